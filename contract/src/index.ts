@@ -1,0 +1,7 @@
+export * from './auth';
+export * from './entry';
+export * from './errors';
+export * from './fields';
+export * from './journal';
+export * from './limits';
+export * from './sync';

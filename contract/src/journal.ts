@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { idSchema, photoSchema, timeSchema } from './fields';
+import { LIMITS } from './limits';
+
+const shortBase64 = z.base64().max(256);
+
+export const kdfSchema = z.object({
+	name: z.literal('argon2id'),
+	memoryKiB: z.int().positive(),
+	passes: z.int().positive(),
+	lanes: z.int().positive(),
+});
+export type Kdf = z.infer<typeof kdfSchema>;
+
+export const retiredKeySchema = z.object({
+	keyId: idSchema,
+	kdf: kdfSchema,
+	kdfSalt: shortBase64,
+	wrappedKey: shortBase64,
+	offProof: shortBase64.nullable(),
+});
+export type RetiredKey = z.infer<typeof retiredKeySchema>;
+
+export const protectionSchema = z.object({
+	protection: z.enum(['none', 'password', 'encrypted']),
+	passwordVerifier: shortBase64.nullable(),
+	keyId: idSchema.nullable(),
+	kdf: kdfSchema.nullable(),
+	kdfSalt: shortBase64.nullable(),
+	wrappedKey: shortBase64.nullable(),
+	retiredKeys: z.array(retiredKeySchema).max(1000),
+});
+export type Protection = z.infer<typeof protectionSchema>;
+
+function isWhole(data: Protection): boolean {
+	const isEncrypted = data.protection === 'encrypted';
+	return (
+		(data.kdfSalt !== null) === (data.protection !== 'none') &&
+		(data.passwordVerifier !== null) === (data.protection === 'password') &&
+		[data.keyId, data.kdf, data.wrappedKey].every((part) => (part !== null) === isEncrypted)
+	);
+}
+
+export const journalTitleSchema = z
+	.string()
+	.max(
+		LIMITS.journalTitleCharacters,
+		`A title can have up to ${LIMITS.journalTitleCharacters} characters`,
+	)
+	.min(1, 'Give the journal a title');
+
+export const journalDataSchema = z
+	.object({
+		title: journalTitleSchema,
+		coverType: z.enum(['preset', 'photo']),
+		coverPreset: z
+			.int()
+			.min(0)
+			.max(LIMITS.coverPresets - 1)
+			.nullable(),
+		coverPhoto: photoSchema.nullable(),
+		...protectionSchema.shape,
+		mediaKeys: z.array(idSchema).max(2),
+		createdAt: timeSchema,
+		updatedAt: timeSchema,
+	})
+	.refine(isWhole, 'The protection fields do not fit the kind of protection');
+export type JournalData = z.infer<typeof journalDataSchema>;

@@ -1,0 +1,19 @@
+const MIB = 1024 * 1024;
+
+/** Text limits count Unicode code points, as zod does. */
+export const LIMITS = {
+	journalTitleCharacters: 60,
+	entryTitleCharacters: 120,
+	bodyCharacters: 1_000_000,
+	tagCharacters: 30,
+	tagsPerEntry: 20,
+	photosPerEntry: 10,
+	coverPresets: 12,
+	/** Holds the longest body even if JSON escapes every character before it is sealed. */
+	sealedBodyBytes: 9 * MIB,
+	pageRecords: 2000,
+	pageBytes: 16 * MIB,
+	changeIds: 16,
+	tombstoneDays: 30,
+	codeDigits: 6,
+} as const;

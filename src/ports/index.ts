@@ -1,0 +1,20 @@
+import type { Clock } from './clock';
+import type { Lifecycle } from './lifecycle';
+import type { Network } from './network';
+import type { Random } from './random';
+import type { Secrets } from './secrets';
+import type { Server } from './server';
+import type { Databases } from './sql';
+import type { Tabs } from './tabs';
+
+/** All that the app needs from where it runs. An entry point hands one set in. */
+export interface Ports {
+	readonly clock: Clock;
+	readonly databases: Databases;
+	readonly lifecycle: Lifecycle;
+	readonly network: Network;
+	readonly random: Random;
+	readonly secrets: Secrets;
+	readonly server: Server;
+	readonly tabs: Tabs;
+}

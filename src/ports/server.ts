@@ -1,0 +1,36 @@
+import type { PullReply, PushReply, PushRequest, Session } from '@clasp/contract';
+
+// Every call rejects with the contract's `ApiError` when the server refuses or its reply makes no
+// sense, and with `UnreachableError` when no reply comes.
+
+export class UnreachableError extends Error {
+	override readonly name = 'UnreachableError';
+}
+
+export interface AuthApi {
+	sendCode(email: string): Promise<void>;
+	verifyCode(email: string, code: string): Promise<Session>;
+	refresh(refreshToken: string): Promise<Session>;
+	revoke(refreshToken: string): Promise<void>;
+}
+
+export interface Credentials {
+	token(): string;
+	/** Gives a token to replace one that got a 401. Rejects if the sign-in is over. */
+	renew(refusedToken: string): Promise<string>;
+}
+
+export interface SyncApi {
+	pull(since: string | null): Promise<PullReply>;
+	push(request: PushRequest): Promise<PushReply>;
+}
+
+/** Calls that carry the bearer token. After a 401, each is repeated once with a renewed token. */
+export interface AccountApi {
+	readonly sync: SyncApi;
+}
+
+export interface Server {
+	readonly auth: AuthApi;
+	connect(credentials: Credentials): AccountApi;
+}
