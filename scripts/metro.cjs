@@ -1,0 +1,20 @@
+const path = require('node:path');
+
+const { escapeRegExp } = require('es-toolkit');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+const REPOSITORY = path.dirname(__dirname);
+const OUTPUT_FOLDERS = ['dist', '.data', 'test-results'].map(
+	(folder) => new RegExp(`^${escapeRegExp(path.join(REPOSITORY, folder, path.sep))}`),
+);
+
+/** Metro's set-up for both entry points. Run Expo from the repository, where uniwind looks. */
+exports.createMetroConfig = (projectRoot) => {
+	const config = getDefaultConfig(projectRoot);
+	config.watchFolders = [REPOSITORY];
+	config.resolver.blockList = [config.resolver.blockList, OUTPUT_FOLDERS].flat();
+	config.resolver.sourceExts.push('sql');
+	config.resolver.assetExts.push('wasm');
+	return withUniwindConfig(config, { cssEntryFile: './src/global.css' });
+};

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+
+// The Content-Security-Policy forbids `eval`, which zod tries as soon as a schema is defined.
+z.config({ jitless: true });

@@ -1,0 +1,33 @@
+import './browser/zod-config';
+
+import type { Ports } from '@/ports';
+
+import { createDatabases } from './browser/databases';
+import { createLifecycle } from './browser/lifecycle';
+import { network } from './browser/network';
+import { enableOfflineStart } from './browser/offline-start';
+import { random } from './browser/random';
+import { secrets } from './browser/secrets';
+import { createTabs } from './browser/tabs';
+import { systemClock } from './common/clock';
+import { createHttpServer } from './http';
+
+export function createPorts(serverUrl: string): Ports {
+	const tabs = createTabs();
+	return {
+		clock: systemClock,
+		databases: createDatabases(tabs),
+		lifecycle: createLifecycle(),
+		network,
+		random,
+		secrets,
+		server: createHttpServer(serverUrl),
+		tabs,
+	};
+}
+
+/** The released web app talks to the server that served it, and starts without it next time. */
+export function createReleasePorts(): Ports {
+	enableOfflineStart();
+	return createPorts(window.location.origin);
+}
