@@ -127,4 +127,9 @@ export default defineConfig(
 		files: ['**/*.cjs', 'test/phone/**/*.{ts,tsx}'],
 		rules: { '@typescript-eslint/no-require-imports': 'off' },
 	},
+	{
+		// Playwright reads a fixture's needs from its first parameter, which must be a pattern.
+		files: ['test/browser/**'],
+		rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+	},
 );

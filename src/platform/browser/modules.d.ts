@@ -4,8 +4,16 @@ declare module '*.wasm' {
 }
 
 declare module '@journeyapps/wa-sqlite/src/examples/OPFSCoopSyncVFS.js' {
+	interface Vfs extends SQLiteVFS {
+		jOpen(path: string, fileId: number, flags: number, outFlags: DataView): number;
+		jTruncate(fileId: number, size: number): number;
+		jSync(fileId: number, flags: number): number;
+		jClose(fileId: number): number;
+		jDelete(path: string, mustSync: number): number;
+	}
+
 	export const OPFSCoopSyncVFS: {
-		create(name: string, module: unknown): Promise<SQLiteVFS>;
+		create(name: string, module: unknown): Promise<Vfs>;
 	};
 }
 

@@ -3,12 +3,12 @@ import './worker-scope';
 import { Factory, SQLITE_NOTADB, SQLITE_ROW, SQLiteError } from '@journeyapps/wa-sqlite';
 import loadModule from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
 import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm';
-import { OPFSCoopSyncVFS } from '@journeyapps/wa-sqlite/src/examples/OPFSCoopSyncVFS.js';
 import { expose, proxy, type ProxyMarked } from 'comlink';
 
 import type { SqlConnection, SqlValue } from '@/ports/sql';
 
 import { createSqlConnection, type SqlDriver } from '../common/sql-connection';
+import { createDurableVfs } from './durable-vfs';
 
 const VFS_NAME = 'opfs';
 
@@ -29,7 +29,7 @@ interface WasmModule {
 async function loadSqlite(): Promise<SQLiteAPI> {
 	const wasm = (await loadModule({ locateFile: () => wasmUrl })) as WasmModule;
 	const sqlite = Factory(wasm);
-	sqlite.vfs_register(await OPFSCoopSyncVFS.create(VFS_NAME, wasm), true);
+	sqlite.vfs_register(await createDurableVfs(VFS_NAME, wasm), true);
 	const code = wasm.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [VFS_NAME, 1]);
 	if (code !== 0) throw new SQLiteError('Encryption could not be set up', code);
 	return sqlite;

@@ -1,0 +1,55 @@
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { generateSW } from 'workbox-build';
+
+import { REPOSITORY, runExpo } from './expo';
+
+const WEB_ROOT = join(REPOSITORY, 'dist/web');
+const API_PATHS = /^\/(auth|sync|media|account|health)(\/|\?|$)/;
+const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm|webmanifest)$/;
+/** One step below the best, which takes over twice as long to save about 2%. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
+
+/**
+ * It holds the app's files and nothing else. A new version waits until every tab has closed,
+ * so that two versions never share the database.
+ */
+async function writeServiceWorker(): Promise<void> {
+	const { warnings } = await generateSW({
+		swDest: join(WEB_ROOT, 'sw.js'),
+		globDirectory: WEB_ROOT,
+		globPatterns: ['**/*'],
+		// The default would leave out the fonts and SQLite, which Expo puts under assets/node_modules.
+		globIgnores: ['metadata.json'],
+		maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+		dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+		navigateFallback: '/index.html',
+		navigateFallbackDenylist: [API_PATHS],
+		clientsClaim: true,
+		cleanupOutdatedCaches: true,
+		inlineWorkboxRuntime: true,
+		mode: 'production',
+		sourcemap: false,
+	});
+	if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function precompress(path: string): Promise<void> {
+	const bytes = await readFile(path);
+	await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+	await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+await runExpo(['export', '--platform', 'web', '--output-dir', WEB_ROOT]);
+await copyFile(join(REPOSITORY, 'assets/icon.png'), join(WEB_ROOT, 'icon.png'));
+await writeServiceWorker();
+
+const files = await readdir(WEB_ROOT, { recursive: true });
+await Promise.all(
+	files
+		.filter((file) => COMPRESSIBLE.test(file))
+		.map((file) => precompress(join(WEB_ROOT, file))),
+);

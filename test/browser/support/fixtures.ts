@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+	test as base,
+	type BrowserContext,
+	type BrowserContextOptions,
+	expect,
+	type Page,
+} from '@playwright/test';
+
+import { type BuiltBackend, startBuiltBackend } from './backend';
+import { createProblemLog, type ProblemLog } from './problems';
+import { signIn } from './sign-in';
+
+export interface Device {
+	readonly page: Page;
+	readonly context: BrowserContext;
+}
+
+interface DeviceOptions extends BrowserContextOptions {
+	/** The test's own address, unless another is given. */
+	readonly email?: string;
+	/** False leaves the device at the sign-in screen. */
+	readonly isSignedIn?: boolean;
+}
+
+interface Fixtures {
+	email: string;
+	problems: ProblemLog;
+	/** Opens the app in a browser profile of its own. */
+	openDevice: (name: string, options?: DeviceOptions) => Promise<Device>;
+}
+
+export const test = base.extend<Fixtures, { backend: BuiltBackend }>({
+	backend: [
+		async ({}, use) => {
+			const backend = await startBuiltBackend();
+			await use(backend);
+			await backend.close();
+		},
+		{ scope: 'worker' },
+	],
+	baseURL: ({ backend }, use) => use(backend.url),
+	email: ({}, use) => use(`writer-${randomUUID().slice(0, 8)}@example.com`),
+
+	async problems({}, use) {
+		const problems = createProblemLog();
+		await use(problems);
+		expect(problems.unexpected(), 'errors in the browser').toEqual([]);
+	},
+
+	async openDevice({ browser, backend, problems, email: ownEmail }, use) {
+		const contexts: BrowserContext[] = [];
+		await use(async (name, { email = ownEmail, isSignedIn = true, ...options } = {}) => {
+			const context = await browser.newContext(options);
+			contexts.push(context);
+			problems.watch(name, context);
+			const page = await context.newPage();
+			await page.goto('/');
+			if (isSignedIn) await signIn(page, backend.mail, email);
+			// From here on, a test may go offline and reload.
+			await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+			return { page, context };
+		});
+		await Promise.all(contexts.map((context) => context.close()));
+	},
+});
+
+export { expect };
