@@ -43,6 +43,11 @@ const pushedFields = {
 	id: idSchema,
 	version: z.int32().positive(),
 	baseVersion: z.int32().nonnegative(),
+	/**
+	 * The newest change of the copy that `baseVersion` names. A record that was purged and written
+	 * again can reach an old version number with other text, and this tells the two apart.
+	 */
+	baseChangeId: idSchema.optional(),
 	changeId: idSchema,
 	/** Earlier changes that this one includes, newest first. */
 	replaces: changeIdsSchema.optional(),
@@ -62,7 +67,11 @@ export const pushedRecordSchema = z
 export type PushedRecord = z.infer<typeof pushedRecordSchema>;
 
 export type RejectionCode =
-	'invalid_record' | 'key_mismatch' | 'journal_missing' | 'journal_not_empty';
+	| 'invalid_record'
+	| 'key_mismatch'
+	| 'journal_missing'
+	| 'journal_not_empty'
+	| 'conflict_omitted';
 
 // The envelopes leave records unchecked, so that a bad record fails alone.
 

@@ -1,0 +1,62 @@
+CREATE TABLE `entry_counts` (
+	`journal_id` text PRIMARY KEY NOT NULL,
+	`count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `notices` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`message` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notices_message_unique` ON `notices` (`message`);--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`stage` integer NOT NULL,
+	`state` text NOT NULL,
+	`is_sent` integer NOT NULL,
+	`rejection` text,
+	`copies` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
+CREATE INDEX `outbox_in_order` ON `outbox` (`state`,`stage`,`position`);--> statement-breakpoint
+CREATE TABLE `records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`version` integer NOT NULL,
+	`change_id` text NOT NULL,
+	`history` text NOT NULL,
+	`deleted_at` text,
+	`purge_at` integer,
+	`journal_id` text,
+	`entry_time` integer,
+	`tags` text NOT NULL,
+	`data` text
+);
+--> statement-breakpoint
+CREATE INDEX `entries_by_date` ON `records` (`journal_id`,`entry_time`,`id`) WHERE journal_id is not null;--> statement-breakpoint
+CREATE INDEX `journals` ON `records` (`kind`) WHERE kind = 'journal';--> statement-breakpoint
+CREATE INDEX `tombstones` ON `records` (`purge_at`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE TABLE `seen_in_recovery` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_cursor` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`recovery` text,
+	`last_synced_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `tags` (
+	`journal_id` text NOT NULL,
+	`name` text NOT NULL,
+	`uses` integer NOT NULL,
+	PRIMARY KEY(`journal_id`, `name`)
+);
+--> statement-breakpoint
+CREATE TABLE `unreadable_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text
+);

@@ -1,0 +1,79 @@
+import { fillPlaceholders, type Query } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection, SqlRow } from '@/ports/sql';
+
+/** The database, for the length of one turn in its queue. */
+export interface Queries extends SqliteRemoteDatabase {
+	/** Runs a statement built with placeholders once for each set of values. */
+	runEach(
+		statement: { toSQL(): Query },
+		values: readonly Record<string, unknown>[],
+	): Promise<void>;
+}
+
+export type Work<Result> = (queries: Queries) => Promise<Result>;
+
+export interface Database {
+	/** Runs `work` with no write in between its queries. */
+	read<Result>(work: Work<Result>): Promise<Result>;
+	/** Runs `work` as one durable transaction. */
+	write<Result>(work: Work<Result>): Promise<Result>;
+	close(): Promise<void>;
+}
+
+export type Queue = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+export class DatabaseClosedError extends Error {
+	override readonly name = 'DatabaseClosedError';
+}
+
+function queriesOn(connection: SqlConnection): Queries {
+	const orm = drizzle(async (sql, params: SqlRow) => ({
+		rows: await connection.query(sql, params),
+	}));
+	const runEach: Queries['runEach'] = async (statement, values) => {
+		if (values.length === 0) return;
+		const { sql, params } = statement.toSQL();
+		await connection.runEach(
+			sql,
+			values.map((value) => fillPlaceholders(params, value) as SqlRow),
+		);
+	};
+	return Object.assign(orm, { runEach });
+}
+
+async function inTransaction<Result>(
+	connection: SqlConnection,
+	work: () => Promise<Result>,
+): Promise<Result> {
+	await connection.query('BEGIN IMMEDIATE', []);
+	try {
+		const result = await work();
+		await connection.query('COMMIT', []);
+		return result;
+	} catch (error) {
+		// On a full disk SQLite has already rolled back, and saying so again would hide the cause.
+		await Promise.allSettled([connection.query('ROLLBACK', [])]);
+		throw error;
+	}
+}
+
+/** Transactions on one connection corrupt each other if they overlap, so all work takes turns. */
+export function createDatabase(connection: SqlConnection, queue: Queue): Database {
+	const queries = queriesOn(connection);
+	let isClosed = false;
+
+	const inTurn: Queue = (work) =>
+		queue(() => (isClosed ? Promise.reject(new DatabaseClosedError()) : work()));
+
+	return {
+		read: (work) => inTurn(() => work(queries)),
+		write: (work) => inTurn(() => inTransaction(connection, () => work(queries))),
+		close: () =>
+			inTurn(() => {
+				isClosed = true;
+				return connection.close();
+			}),
+	};
+}

@@ -1,0 +1,95 @@
+import type { RecordKind } from '@clasp/contract';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { DataOf, Unsynced } from './record-types';
+
+/** Journals and entries. Writing is stored as JSON, which carries NUL and lone surrogates safely. */
+export const records = sqliteTable(
+	'records',
+	{
+		id: text('id').primaryKey(),
+		kind: text('kind').$type<RecordKind>().notNull(),
+		version: integer('version').notNull(),
+		changeId: text('change_id').notNull(),
+		history: text('history', { mode: 'json' }).$type<readonly string[]>().notNull(),
+		deletedAt: text('deleted_at'),
+		/** When a synced tombstone may be forgotten, on this device's clock. */
+		purgeAt: integer('purge_at'),
+		// These three repeat parts of an entry for indexes and triggers, while a list shows it.
+		journalId: text('journal_id'),
+		entryTime: integer('entry_time'),
+		tags: text('tags', { mode: 'json' }).$type<readonly string[]>().notNull(),
+		data: text('data', { mode: 'json' }).$type<DataOf[RecordKind]>(),
+	},
+	(table) => [
+		index('entries_by_date')
+			.on(table.journalId, table.entryTime, table.id)
+			.where(sql`journal_id is not null`),
+		index('journals')
+			.on(table.kind)
+			.where(sql`kind = 'journal'`),
+		index('tombstones')
+			.on(table.purgeAt)
+			.where(sql`deleted_at is not null`),
+	],
+);
+
+/** A row for each record that is pending or in conflict. */
+export const outbox = sqliteTable(
+	'outbox',
+	{
+		position: integer('position').primaryKey(),
+		id: text('id').notNull().unique(),
+		/** The server needs live journals first, then entries, then deleted journals. */
+		stage: integer('stage').notNull(),
+		state: text('state', { enum: ['pending', 'conflict'] }).notNull(),
+		isSent: integer('is_sent', { mode: 'boolean' }).notNull(),
+		rejection: text('rejection'),
+		copies: text('copies', { mode: 'json' })
+			.$type<Omit<Unsynced<RecordKind>, 'isSent' | 'rejection'>>()
+			.notNull(),
+	},
+	(table) => [index('outbox_in_order').on(table.state, table.stage, table.position)],
+);
+
+/** Kept by triggers on `records`, so that counting costs the same at any size. */
+export const entryCounts = sqliteTable('entry_counts', {
+	journalId: text('journal_id').primaryKey(),
+	count: integer('count').notNull(),
+});
+
+/** Kept by triggers on `records`. A tag goes when its last entry does. */
+export const tags = sqliteTable(
+	'tags',
+	{
+		journalId: text('journal_id').notNull(),
+		name: text('name').notNull(),
+		uses: integer('uses').notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.journalId, table.name] })],
+);
+
+/** One row. */
+export const syncCursor = sqliteTable('sync_cursor', {
+	id: integer('id').primaryKey(),
+	cursor: text('cursor'),
+	/** Set while everything is being pulled again because the server refused the cursor. */
+	recovery: text('recovery', { enum: ['cursor_expired', 'cursor_unknown'] }),
+	lastSyncedAt: integer('last_synced_at'),
+});
+
+/** The ids that the current recovery has found on the server. */
+export const seenInRecovery = sqliteTable('seen_in_recovery', { id: text('id').primaryKey() });
+
+/** Pulled records that failed validation, as they came. */
+export const unreadableRecords = sqliteTable('unreadable_records', {
+	id: text('id').primaryKey(),
+	record: text('record', { mode: 'json' }),
+});
+
+/** What sync decided on the writer's behalf, until they dismiss it. */
+export const notices = sqliteTable('notices', {
+	id: integer('id').primaryKey(),
+	message: text('message', { mode: 'json' }).$type<string>().notNull().unique(),
+});

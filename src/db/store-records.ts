@@ -1,0 +1,59 @@
+import { getTableColumns } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+
+import type { Queries } from './database';
+import { type AnyRecord, shownData, syncStateOf } from './record-types';
+import { outbox, records } from './schema';
+import { isAmong, newValues, placeholders } from './statements';
+
+const RECORD_COLUMNS = getTableColumns(records);
+const OUTBOX_COLUMNS = omit(getTableColumns(outbox), ['position']);
+
+function recordRow(record: AnyRecord): Required<typeof records.$inferInsert> {
+	const shown = record.kind === 'entry' ? shownData(record) : null;
+	return {
+		...record,
+		purgeAt: null,
+		journalId: shown?.journalId ?? null,
+		entryTime: shown && Date.parse(shown.entryDate),
+		tags: shown?.tags ?? [],
+	};
+}
+
+function stageOf({ kind, deletedAt }: AnyRecord): number {
+	if (kind === 'entry') return 1;
+	return deletedAt === null ? 0 : 2;
+}
+
+function outboxRows(record: AnyRecord): (typeof outbox.$inferInsert)[] {
+	const state = syncStateOf(record);
+	if (!record.unsynced || state === 'synced') return [];
+	const { isSent, rejection, ...copies } = record.unsynced;
+	return [{ id: record.id, stage: stageOf(record), state, isSent, rejection, copies }];
+}
+
+/** Writes each record whole, in a few statements however many there are. */
+export async function storeRecords(queries: Queries, list: readonly AnyRecord[]): Promise<void> {
+	await queries.runEach(
+		queries
+			.insert(records)
+			.values(placeholders(RECORD_COLUMNS))
+			.onConflictDoUpdate({
+				target: records.id,
+				set: newValues(omit(RECORD_COLUMNS, ['id'])),
+			}),
+		list.map(recordRow),
+	);
+	await queries.runEach(
+		queries
+			.insert(outbox)
+			.values(placeholders(OUTBOX_COLUMNS))
+			.onConflictDoUpdate({
+				target: outbox.id,
+				set: newValues(omit(OUTBOX_COLUMNS, ['id'])),
+			}),
+		list.flatMap(outboxRows),
+	);
+	const syncedIds = list.filter((record) => !record.unsynced).map((record) => record.id);
+	if (syncedIds.length > 0) await queries.delete(outbox).where(isAmong(outbox.id, syncedIds));
+}

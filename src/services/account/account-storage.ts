@@ -1,0 +1,58 @@
+import { base64 } from '@scure/base';
+import { sql } from 'drizzle-orm';
+
+import { createDatabase, type Database } from '@/db/database';
+import { migrate } from '@/db/migrate';
+import type { Ports } from '@/ports';
+import { type SqlConnection, UnreadableDatabaseError } from '@/ports/sql';
+
+const DEVICE_KEY_BYTES = 32;
+
+function databaseName(userId: string): string {
+	return `clasp-${userId}`;
+}
+
+function keyName(userId: string): string {
+	return `device-key.${userId}`;
+}
+
+async function deviceKey({ secrets, random }: Ports, userId: string): Promise<Uint8Array> {
+	const stored = await secrets.get(keyName(userId));
+	if (stored !== null) return base64.decode(stored);
+	const key = random.bytes(DEVICE_KEY_BYTES);
+	await secrets.set(keyName(userId), base64.encode(key));
+	return key;
+}
+
+async function connect(ports: Ports, userId: string): Promise<SqlConnection> {
+	const name = databaseName(userId);
+	const key = await deviceKey(ports, userId);
+	try {
+		return await ports.databases.open(name, key);
+	} catch (error) {
+		if (!(error instanceof UnreadableDatabaseError)) throw error;
+		// A phone restored from a backup has the file but not its key. Sync fills a new one.
+		await ports.databases.setAside(name);
+		return ports.databases.open(name, key);
+	}
+}
+
+/** Each account has a database of its own, under a key that never leaves the device. */
+export async function openAccountDatabase(ports: Ports, userId: string): Promise<Database> {
+	const lock = `database.${userId}`;
+	const connection = await ports.tabs.exclusively(lock, () => connect(ports, userId));
+	const database = createDatabase(connection, (work) => ports.tabs.exclusively(lock, work));
+	try {
+		await database.read((queries) => queries.run(sql`PRAGMA secure_delete = ON`));
+		await migrate(database);
+		return database;
+	} catch (error) {
+		await database.close();
+		throw error;
+	}
+}
+
+export async function removeAccountStorage(ports: Ports, userId: string): Promise<void> {
+	await ports.secrets.remove(keyName(userId));
+	await ports.databases.remove(databaseName(userId));
+}

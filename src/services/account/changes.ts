@@ -1,0 +1,32 @@
+import { createNanoEvents } from 'nanoevents';
+
+import type { Cancel } from '@/ports/cancel';
+import type { Tabs } from '@/ports/tabs';
+
+/** `edit` is the writer's own change in this tab, which sync has yet to send. */
+export type ChangeSource = 'edit' | 'sync' | 'other-tab';
+
+/** Says that the account's database has changed, in this tab or another. */
+export interface Changes {
+	emit(source: Exclude<ChangeSource, 'other-tab'>): void;
+	subscribe(listener: (source: ChangeSource) => void): Cancel;
+}
+
+export function createChanges(tabs: Tabs, userId: string): Changes {
+	const topic = `changes.${userId}`;
+	const events = createNanoEvents<{ change: (source: ChangeSource) => void }>();
+	return {
+		emit(source) {
+			events.emit('change', source);
+			tabs.announce(topic);
+		},
+		subscribe(listener) {
+			const stopOwn = events.on('change', listener);
+			const stopOthers = tabs.onAnnounce(topic, () => listener('other-tab'));
+			return () => {
+				stopOwn();
+				stopOthers();
+			};
+		},
+	};
+}

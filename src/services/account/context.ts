@@ -1,0 +1,31 @@
+import type { User } from '@clasp/contract';
+
+import type { Database, Work } from '@/db/database';
+import type { Ports } from '@/ports';
+import type { AccountApi } from '@/ports/server';
+
+import { ClaspError, StorageError } from '../errors';
+
+import type { Changes } from './changes';
+
+/** What a service is handed to do its work for the signed-in writer. */
+export interface Context {
+	readonly user: User;
+	readonly ports: Ports;
+	readonly api: AccountApi;
+	readonly database: Database;
+	readonly changes: Changes;
+}
+
+export function timestamp({ ports }: Context): string {
+	return new Date(ports.clock.now()).toISOString();
+}
+
+/** Commits something that the writer did, and lets the screens and sync know. */
+export async function commitEdit<Result>(context: Context, work: Work<Result>): Promise<Result> {
+	const result = await context.database.write(work).catch((error: unknown) => {
+		throw error instanceof ClaspError ? error : new StorageError(error);
+	});
+	context.changes.emit('edit');
+	return result;
+}

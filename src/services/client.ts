@@ -1,0 +1,98 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Ports } from '@/ports';
+
+import { type Account, openAccount } from './account/account';
+import { describeError } from './errors';
+import { loadPreferences, type Preferences } from './preferences';
+import { createCredentials } from './session/credentials';
+import { requestCode, signInWithCode } from './session/sign-in';
+import { beginSignOut, finishSignOut } from './session/sign-out';
+import { readSession, SESSION_TOPIC } from './session/stored-session';
+import type { ReadonlyStore } from './store';
+import { createTurns } from './turns';
+
+export type ClientState =
+	/** `expiredEmail` names an account whose sign-in ended by itself, and whose journals are kept. */
+	| { readonly status: 'signed-out'; readonly expiredEmail: string | null }
+	| { readonly status: 'signed-in'; readonly account: Account }
+	/** Signed in, but the account's database couldn't be opened. */
+	| { readonly status: 'failed'; readonly message: string };
+
+export interface Client {
+	readonly state: ReadonlyStore<ClientState>;
+	readonly preferences: Preferences;
+	sendCode(email: string): Promise<void>;
+	signIn(email: string, code: string): Promise<void>;
+	/** Removes the account from this device, unsynced changes included. */
+	signOut(): Promise<void>;
+	/** Tries again to leave the `failed` state. */
+	retry(): Promise<void>;
+	close(): Promise<void>;
+}
+
+const SIGNED_OUT: ClientState = { status: 'signed-out', expiredEmail: null };
+
+/** The whole app without its screens. */
+export async function createClient(ports: Ports): Promise<Client> {
+	const state = createStore<ClientState>(() => SIGNED_OUT);
+	const inTurn = createTurns();
+
+	async function become(next: ClientState): Promise<void> {
+		const previous = state.getState();
+		state.setState(next, true);
+		if (previous.status === 'signed-in') await previous.account.close();
+	}
+
+	async function stateForSession(): Promise<ClientState> {
+		const session = await readSession(ports);
+		if (!session?.tokens)
+			return { status: 'signed-out', expiredEmail: session?.user.email ?? null };
+		const current = state.getState();
+		if (current.status === 'signed-in' && current.account.user.id === session.user.id)
+			return current;
+		const credentials = createCredentials(ports, {
+			userId: session.user.id,
+			token: session.tokens.token,
+			onExpired: () => void followSession(),
+		});
+		const account = await openAccount(ports, session.user, ports.server.connect(credentials));
+		return { status: 'signed-in', account };
+	}
+
+	/** The stored session is the truth that all tabs share; this makes `state` agree with it. */
+	function followSession(): Promise<void> {
+		return inTurn(async () => {
+			const next = await stateForSession().catch((error: unknown): ClientState => ({
+				status: 'failed',
+				message: describeError(error),
+			}));
+			if (next !== state.getState()) await become(next);
+		});
+	}
+
+	await finishSignOut(ports);
+	const stopFollowing = ports.tabs.onAnnounce(SESSION_TOPIC, () => void followSession());
+	const [preferences] = await Promise.all([loadPreferences(ports), followSession()]);
+
+	return {
+		state,
+		preferences,
+		sendCode: (email) => requestCode(ports, email),
+		async signIn(email, code) {
+			await finishSignOut(ports);
+			await signInWithCode(ports, email, code);
+			await followSession();
+		},
+		async signOut() {
+			await beginSignOut(ports);
+			await followSession();
+			await finishSignOut(ports);
+		},
+		retry: followSession,
+		async close() {
+			stopFollowing();
+			await inTurn(() => become(SIGNED_OUT));
+		},
+	};
+}

@@ -1,0 +1,15 @@
+import { type LocalEntry, rivalsOf } from '@/db/record-types';
+
+import { rebase } from '../records/lineage';
+import { unsyncedOf } from '../records/revise';
+
+/** The entry once the writer has weighed its first rival. Their choice is saved on top of this. */
+export function withoutFirstRival(entry: LocalEntry): LocalEntry {
+	const unsynced = unsyncedOf(entry);
+	if (unsynced.theirs) return rebase(entry, unsynced.theirs);
+	return { ...entry, unsynced: { ...unsynced, displaced: unsynced.displaced.slice(1) } };
+}
+
+export function withoutRivals(entry: LocalEntry): LocalEntry {
+	return rivalsOf(entry).reduce(withoutFirstRival, entry);
+}

@@ -1,0 +1,32 @@
+import { UTCDate } from '@date-fns/utc';
+
+import type { Clock } from '@/ports/clock';
+
+import type { EntryFields } from './entry-fields';
+
+export type EntryMoment = Pick<EntryFields, 'entryDate' | 'utcOffsetMinutes'>;
+
+const MINUTE = 60_000;
+
+export function currentMoment(clock: Clock): EntryMoment {
+	const now = clock.now();
+	return {
+		entryDate: new Date(now).toISOString(),
+		utcOffsetMinutes: clock.utcOffsetMinutes(now),
+	};
+}
+
+/** The time on the writer's wall, as a date that date-fns formats the same in every time zone. */
+export function wallClockOf({ entryDate, utcOffsetMinutes }: EntryMoment): UTCDate {
+	return new UTCDate(Date.parse(entryDate) + utcOffsetMinutes * MINUTE);
+}
+
+/** The moment at which the wall shows this time in this device's zone. */
+export function momentAt(clock: Clock, wallClock: UTCDate): EntryMoment {
+	const wall = wallClock.getTime();
+	const utcOffsetMinutes = clock.utcOffsetMinutes(wall - clock.utcOffsetMinutes(wall) * MINUTE);
+	return {
+		entryDate: new Date(wall - utcOffsetMinutes * MINUTE).toISOString(),
+		utcOffsetMinutes,
+	};
+}

@@ -1,0 +1,46 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+
+import { loadEntries } from '@/db/load-records';
+import { records } from '@/db/schema';
+
+import type { Context } from '../account/context';
+
+import { type EntrySummary, summarize } from './entry-summary';
+
+/** A place in a journal's list. It holds while entries come and go above it. */
+export interface EntryKey {
+	readonly entryDate: string;
+	readonly id: string;
+}
+
+export interface EntryPage {
+	readonly entries: readonly EntrySummary[];
+	/** Where the next page starts, or null on the last. */
+	readonly next: EntryKey | null;
+}
+
+export interface PageRequest {
+	readonly after?: EntryKey | null;
+	readonly limit?: number;
+}
+
+/** Newest first. A page costs the same wherever it is in the journal. */
+export async function listEntries(
+	{ database }: Context,
+	journalId: string,
+	{ after, limit = 40 }: PageRequest = {},
+): Promise<EntryPage> {
+	const isAfterKey = after
+		? sql`(${records.entryTime}, ${records.id}) < (${Date.parse(after.entryDate)}, ${after.id})`
+		: undefined;
+	const found = await database.read((queries) =>
+		loadEntries(queries, {
+			where: and(eq(records.journalId, journalId), isAfterKey),
+			orderBy: [desc(records.entryTime), desc(records.id)],
+			limit: limit + 1,
+		}),
+	);
+	const entries = found.slice(0, limit).flatMap(summarize);
+	const last = found.length > limit ? entries.at(-1) : undefined;
+	return { entries, next: last ? { entryDate: last.entryDate, id: last.id } : null };
+}

@@ -1,0 +1,6 @@
+export interface Progress {
+	readonly done: number;
+	readonly total: number;
+}
+
+export type OnProgress = (progress: Progress) => void;

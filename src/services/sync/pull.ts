@@ -1,0 +1,48 @@
+import type { PullReply } from '@clasp/contract';
+import { noop } from 'es-toolkit';
+
+import type { Context } from '../account/context';
+import type { OnProgress } from '../progress';
+
+import { applyRecords } from './apply-records';
+import { readCursor, type Recovery, writeCursor } from './cursor';
+import { finishRecovery, markSeen } from './recovery';
+import { screenRecords } from './screen-records';
+import { reviveJournalsInUse } from './tombstones';
+
+/** A page and its cursor commit together, so a pull that is cut short skips nothing. */
+async function commitPage(
+	context: Context,
+	page: PullReply,
+	recovery: Recovery | null,
+): Promise<void> {
+	await context.database.write(async (queries) => {
+		const applying = { context, queries, isServerRestored: recovery === 'cursor_unknown' };
+		const { valid, ids } = await screenRecords(queries, page.records);
+		await applyRecords(applying, valid);
+		await writeCursor(queries, { cursor: page.cursor });
+		if (recovery) await markSeen(queries, ids);
+		if (page.remaining > 0) return;
+		if (recovery) await finishRecovery(applying);
+		await reviveJournalsInUse(context, queries);
+	});
+	context.changes.emit('sync');
+}
+
+/** Pulls until this device has caught up with the server. */
+export async function pullAll(context: Context, onProgress: OnProgress): Promise<void> {
+	const { cursor, recovery } = await context.database.read(readCursor);
+	let request: Promise<PullReply> | null = context.api.sync.pull(cursor);
+	let done = 0;
+	while (request) {
+		const page: PullReply = await request;
+		const isNothingNew = page.cursor === cursor && page.records.length === 0;
+		if (isNothingNew && !recovery) return;
+		// The next page travels while this one is stored. If it fails, the await above says so.
+		request = page.remaining > 0 ? context.api.sync.pull(page.cursor) : null;
+		request?.catch(noop);
+		await commitPage(context, page, recovery);
+		done += page.records.length;
+		if (request) onProgress({ done, total: done + page.remaining });
+	}
+}

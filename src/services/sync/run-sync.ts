@@ -1,0 +1,54 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Context } from '../account/context';
+import { ClaspError } from '../errors';
+import type { Progress } from '../progress';
+
+import { readCursor, writeCursor } from './cursor';
+import { pullAll } from './pull';
+import { pushAll } from './push';
+import { beginRecovery, recoveryCalledFor } from './recovery';
+import { purgeTombstones } from './tombstones';
+
+export interface SyncProgress extends Progress {
+	readonly direction: 'download' | 'upload';
+}
+
+type OnSyncProgress = (progress: SyncProgress) => void;
+
+const MOST_ROUNDS = 5;
+
+/** Resolves to whether the device and the server have nothing more to tell each other. */
+async function runRound(context: Context, onProgress: OnSyncProgress): Promise<boolean> {
+	try {
+		await pullAll(context, (progress) => onProgress({ direction: 'download', ...progress }));
+		return !(await pushAll(context, (progress) =>
+			onProgress({ direction: 'upload', ...progress }),
+		));
+	} catch (error) {
+		const recovery = recoveryCalledFor(error);
+		if (!recovery) throw error;
+		await context.database.write((queries) => beginRecovery(queries, recovery));
+		return false;
+	}
+}
+
+/** The time shows to the minute, so syncs within one minute are spared a write. */
+async function recordSuccess({ database, ports }: Context): Promise<void> {
+	const now = ports.clock.now();
+	const minuteOf = (time: number): number => Math.floor(time / millisecondsInMinute);
+	const { lastSyncedAt } = await database.read(readCursor);
+	if (lastSyncedAt !== null && minuteOf(lastSyncedAt) === minuteOf(now)) return;
+	await database.write(async (queries) => {
+		await purgeTombstones(queries, now);
+		await writeCursor(queries, { lastSyncedAt: now });
+	});
+}
+
+/** One whole sync: a pull and a push, repeated if the server moved on between them. */
+export async function runSync(context: Context, onProgress: OnSyncProgress): Promise<void> {
+	for (let round = 0; round < MOST_ROUNDS; round += 1) {
+		if (await runRound(context, onProgress)) return recordSuccess(context);
+	}
+	throw new ClaspError('Some changes couldn’t be synced yet. They are safe on this device.');
+}

@@ -1,0 +1,37 @@
+import { type PulledRecord, pulledRecordSchema } from '@clasp/contract';
+import { getTableColumns } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Queries } from '@/db/database';
+import { unreadableRecords } from '@/db/schema';
+import { isAmong, newValues, placeholders } from '@/db/statements';
+
+export interface Screened {
+	readonly valid: readonly PulledRecord[];
+	/** The ids of all the records, valid or not. */
+	readonly ids: readonly string[];
+}
+
+const namedSchema = z.object({ id: z.string() }).catch({ id: 'unnamed' });
+const COLUMNS = getTableColumns(unreadableRecords);
+
+/** Sets aside each record that fails validation, until the server sends a good copy of it. */
+export async function screenRecords(queries: Queries, raw: readonly unknown[]): Promise<Screened> {
+	const valid: PulledRecord[] = [];
+	const unreadable: (typeof unreadableRecords.$inferInsert)[] = [];
+	for (const record of raw) {
+		const result = pulledRecordSchema.safeParse(record);
+		if (result.success) valid.push(result.data);
+		else unreadable.push({ id: namedSchema.parse(record).id, record });
+	}
+	const validIds = valid.map((record) => record.id);
+	await queries.delete(unreadableRecords).where(isAmong(unreadableRecords.id, validIds));
+	await queries.runEach(
+		queries
+			.insert(unreadableRecords)
+			.values(placeholders(COLUMNS))
+			.onConflictDoUpdate({ target: unreadableRecords.id, set: newValues(COLUMNS) }),
+		unreadable,
+	);
+	return { valid, ids: [...validIds, ...unreadable.map((row) => row.id)] };
+}

@@ -1,0 +1,49 @@
+import { type Copy, type LocalEntry, type Revision, type Versioned } from '@/db/record-types';
+
+import { includes, type Meeting, rebase, relate } from '../records/lineage';
+import { revisionOf, unsyncedOf } from '../records/revise';
+
+export type SaySame = (one: Copy<'entry'>, other: Copy<'entry'>) => boolean;
+
+type Winner = 'server' | 'device' | 'neither';
+
+function decide(meeting: Meeting<'entry'>, saySame: SaySame): Winner {
+	const { local, server } = meeting;
+	const relation = relate(meeting);
+	if (relation.is === 'behind') return 'server';
+	if (relation.is === 'ahead') return 'device';
+	if (saySame(local, server)) return 'server';
+	if (relation.base && saySame(local, relation.base)) return 'server';
+	if (relation.base && saySame(server, relation.base)) return 'device';
+	return 'neither';
+}
+
+/** A restored server may have lost the copy that we were in conflict with. We still hold it. */
+function heldOnlyHere({ local, isServerRestored }: Meeting<'entry'>): readonly Revision<'entry'>[] {
+	const { theirs, displaced } = unsyncedOf(local);
+	return theirs && isServerRestored ? [revisionOf(theirs), ...displaced] : displaced;
+}
+
+function withRivals(
+	entry: LocalEntry,
+	theirs: Versioned<'entry'> | null,
+	displaced: readonly Revision<'entry'>[],
+): LocalEntry {
+	if (!entry.unsynced && !theirs && displaced.length === 0) return entry;
+	return { ...entry, unsynced: { ...unsyncedOf(entry), theirs, displaced } };
+}
+
+/** What an entry becomes on meeting the server's copy. In doubt it keeps both, as a conflict. */
+export function settleEntry(meeting: Meeting<'entry'>, saySame: SaySame): LocalEntry {
+	const { local, server } = meeting;
+	const displaced = heldOnlyHere(meeting);
+	const notOnServer = displaced.filter((revision) => !includes(server, revision));
+	switch (decide(meeting, saySame)) {
+		case 'server':
+			return withRivals({ ...server, unsynced: null }, null, notOnServer);
+		case 'device':
+			return withRivals(rebase(local, server), null, displaced);
+		case 'neither':
+			return withRivals(local, server, notOnServer);
+	}
+}
