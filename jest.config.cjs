@@ -1,0 +1,48 @@
+/** Packages that ship as ES modules or source, which Metro would compile. */
+const UNCOMPILED = [
+	'@?react-native',
+	'@?expo',
+	'@lodev09',
+	'@scure',
+	'@shopify',
+	'axios',
+	'heroui-native',
+	'lucide-react-native',
+	'nanoevents',
+	'standard-navigation',
+	'uniwind',
+];
+
+function project(platform) {
+	// Watch plugins belong to a whole run, and Jest warns of them in a project.
+	const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+	const babel = [
+		'babel-jest',
+		{
+			caller: { name: 'metro', bundler: 'metro', platform },
+			plugins: [require.resolve('./test/phone/support/require-context.cjs')],
+		},
+	];
+	return {
+		...preset,
+		roots: ['<rootDir>/test/phone'],
+		testMatch: ['**/*.test.ts?(x)'],
+		resolver: '<rootDir>/test/phone/support/resolver.cjs',
+		moduleNameMapper: {
+			'\\.css$': '<rootDir>/test/phone/support/no-styles.cjs',
+			'^@/(.*)$': '<rootDir>/src/$1',
+			...preset.moduleNameMapper,
+		},
+		transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+		transformIgnorePatterns: [
+			`/node_modules/(?!${UNCOMPILED.join('|')})`,
+			...preset.transformIgnorePatterns.slice(1),
+		],
+		setupFilesAfterEnv: [
+			'<rootDir>/test/phone/support/set-up-modules.ts',
+			'<rootDir>/test/phone/support/set-up-views.ts',
+		],
+	};
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };

@@ -1,0 +1,48 @@
+import { existsSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+export const documentsPath = mkdtempSync(join(tmpdir(), 'clasp-phone-'));
+
+class FileSystemFile {
+	readonly uri;
+
+	constructor(uri: string) {
+		this.uri = uri;
+	}
+
+	protected get path() {
+		return fileURLToPath(this.uri);
+	}
+
+	get exists() {
+		return existsSync(this.path);
+	}
+
+	validatePath() {}
+
+	rename(name: string) {
+		renameSync(this.path, join(dirname(this.path), name));
+	}
+
+	delete() {
+		rmSync(this.path, { recursive: true });
+	}
+}
+
+class FileSystemDirectory extends FileSystemFile {
+	listAsRecords() {
+		return readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
+			isDirectory: entry.isDirectory(),
+			uri: pathToFileURL(join(this.path, entry.name)).href,
+		}));
+	}
+}
+
+/** On the real disk, unlike Expo's own mock, so that it sees the files that SQLite writes. */
+export const FileSystem = {
+	documentDirectory: `${pathToFileURL(documentsPath).href}/`,
+	FileSystemFile,
+	FileSystemDirectory,
+};

@@ -1,0 +1,2 @@
+/** Tests emit `onNetworkStateChanged` on it. */
+export const ExpoNetwork = new globalThis.expo.NativeModule();

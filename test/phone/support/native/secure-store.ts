@@ -1,0 +1,14 @@
+const LARGEST_VALUE_BYTES = 2048;
+
+export const keychain = new Map<string, { value: string; keychainAccessible?: string }>();
+
+export const ExpoSecureStore = {
+	WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'when unlocked, this device only',
+	getValueWithKeyAsync: async (key: string) => keychain.get(key)?.value ?? null,
+	deleteValueWithKeyAsync: async (key: string) => keychain.delete(key),
+	async setValueWithKeyAsync(value: string, key: string, options: object) {
+		if (Buffer.byteLength(value) > LARGEST_VALUE_BYTES)
+			throw new Error('The value is too large');
+		keychain.set(key, { value, ...options });
+	},
+};

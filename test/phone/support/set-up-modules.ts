@@ -1,0 +1,28 @@
+import { randomFillSync, randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+
+import { documentsPath, FileSystem } from './native/file-system';
+import { ExpoNetwork } from './native/network';
+import { ExpoSecureStore, keychain } from './native/secure-store';
+import { ExpoSQLite } from './native/sqlite';
+
+/** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript halves run as they are. */
+const NATIVE_MODULES: Record<string, object> = {
+	ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
+	ExpoNetwork,
+	ExpoSecureStore,
+	ExpoSQLite,
+	FileSystem,
+};
+
+const core = require('expo-modules-core');
+const requireExpoMock = core.requireNativeModule;
+core.requireNativeModule = (name: string) => NATIVE_MODULES[name] ?? requireExpoMock(name);
+
+function erasePhone() {
+	keychain.clear();
+	rmSync(documentsPath, { recursive: true, force: true });
+}
+
+beforeEach(erasePhone);
+afterAll(erasePhone);
