@@ -1,0 +1,83 @@
+CREATE TABLE "commits" (
+	"user_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"token" uuid NOT NULL,
+	CONSTRAINT "commits_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "grants" (
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "grants_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"generation" integer NOT NULL,
+	"token_hash" text NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "grants_user_id_session_id_serial_pk" PRIMARY KEY("user_id","session_id","serial"),
+	CONSTRAINT "grants_token" UNIQUE("token_hash"),
+	CONSTRAINT "grants_refresh" UNIQUE("refresh_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "heads" (
+	"user_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"token" uuid NOT NULL,
+	"purged_seq" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "heads_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	"change_ids" json NOT NULL,
+	"writers" json NOT NULL,
+	"journal_id" uuid,
+	"key_id" uuid,
+	"protection" json,
+	"buried_at" timestamp with time zone,
+	"bytes" integer NOT NULL,
+	"json" text NOT NULL,
+	CONSTRAINT "records_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"refreshed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"plan" text DEFAULT 'free' NOT NULL,
+	"plan_renews_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "commits" ADD CONSTRAINT "commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grants" ADD CONSTRAINT "grants_user_id_session_id_sessions_user_id_id_fk" FOREIGN KEY ("user_id","session_id") REFERENCES "public"."sessions"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "heads" ADD CONSTRAINT "heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "journals_by_seq" ON "records" USING btree ("user_id","seq") WHERE kind = 'journal';--> statement-breakpoint
+CREATE INDEX "entries_by_seq" ON "records" USING btree ("user_id","seq") WHERE kind = 'entry';--> statement-breakpoint
+CREATE INDEX "live_entries" ON "records" USING btree ("user_id","journal_id") WHERE journal_id is not null;--> statement-breakpoint
+CREATE INDEX "tombstones" ON "records" USING btree ("user_id","buried_at") WHERE buried_at is not null;

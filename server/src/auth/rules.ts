@@ -1,0 +1,31 @@
+import { ApiError } from '@clasp/contract';
+
+import { ago, DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
+
+export const CODE_MS = 10 * MINUTE_MS;
+export const TOKEN_MS = HOUR_MS;
+export const REFRESH_TOKEN_MS = 365 * DAY_MS;
+const CODE_TRIES = 5;
+
+export interface SentCode {
+	readonly sentAt: Date;
+	/** The guess in hand included. */
+	readonly tries: number;
+}
+
+/** Why a guess is refused, or null if it signs in. A code that was used is no longer held. */
+export function refuseGuess(
+	sent: SentCode | undefined,
+	isMatch: boolean,
+	now: Date,
+): ApiError | null {
+	if (!sent || sent.tries > CODE_TRIES || sent.sentAt <= ago(CODE_MS, now)) {
+		return new ApiError('code_expired', 'Code expired');
+	}
+	if (isMatch) return null;
+	return new ApiError('code_incorrect', "That code isn't right. Check the newest email.");
+}
+
+export function signInOver(): ApiError {
+	return new ApiError('unauthorized', 'Your sign-in has expired. Sign in again.');
+}

@@ -1,0 +1,35 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import { purgeSignIns } from './auth/purge';
+import type { Context } from './context';
+import { HOUR_MS } from './durations';
+import { purgeTombstones } from './sync/purge';
+
+type CleanUpContext = Pick<Context, 'db' | 'now'>;
+
+/** Safe to run on several instances at once. */
+export async function cleanUp({ db, now }: CleanUpContext): Promise<void> {
+	await purgeTombstones(db, now());
+	await purgeSignIns(db, now());
+}
+
+/** Cleans up now and every hour. The function it returns stops that, after any run under way. */
+export function scheduleCleanUp(
+	context: CleanUpContext,
+	log: FastifyBaseLogger,
+): () => Promise<void> {
+	let lastRun = Promise.resolve();
+
+	function run(): void {
+		lastRun = lastRun
+			.then(() => cleanUp(context))
+			.catch((err: unknown) => log.error({ err }, 'clean-up failed'));
+	}
+
+	run();
+	const timer = setInterval(run, HOUR_MS);
+	return () => {
+		clearInterval(timer);
+		return lastRun;
+	};
+}

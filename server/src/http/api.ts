@@ -1,0 +1,13 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+/** Fastify, with each request typed by its route's zod schemas. */
+export type Api = FastifyInstance<
+	Server,
+	IncomingMessage,
+	ServerResponse,
+	FastifyBaseLogger,
+	ZodTypeProvider
+>;

@@ -1,0 +1,83 @@
+import { constants } from 'node:zlib';
+
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { requireCaller } from '../auth/caller';
+import { addAuthRoutes } from '../auth/routes';
+import type { Context } from '../context';
+import { MINUTE_MS } from '../durations';
+import { addSyncRoutes } from '../sync/routes';
+import { notFound, sendError } from './errors';
+import { type LoggerOption, loggerOptions } from './logging';
+import { securityHeaders } from './security-headers';
+import { serveWebApp } from './web-app';
+
+export interface AppOptions {
+	/** The absolute path of the built web app. Without it, only the API is served. */
+	readonly webRoot?: string;
+	/** Other origins whose pages may call the API. */
+	readonly webOrigins?: readonly string[];
+	/** Silent when left out. */
+	readonly logger?: LoggerOption;
+}
+
+function createFastify({ settings }: Context, logger?: LoggerOption): FastifyInstance {
+	const app = Fastify({
+		logger: loggerOptions(logger),
+		trustProxy: settings.TRUSTED_PROXIES,
+		bodyLimit: 16 * 1024,
+		requestTimeout: 10 * MINUTE_MS,
+		// Refusing these would fail a whole push for one record.
+		onProtoPoisoning: 'remove',
+		onConstructorPoisoning: 'remove',
+		// Fastify's own refusal isn't in the contract's shape, and the database is still open.
+		return503OnClosing: false,
+		frameworkErrors: sendError,
+	});
+	app.setValidatorCompiler(validatorCompiler);
+	app.setErrorHandler(sendError);
+	app.addHook('onSend', (_request, reply, _payload, done) => {
+		if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+		// Kept alive, the connection of a request in flight would hold up a shutdown.
+		if (!app.server.listening) reply.header('connection', 'close');
+		done();
+	});
+	return app;
+}
+
+async function addAccountRoutes(scope: FastifyInstance, context: Context): Promise<void> {
+	// The fastest levels: higher ones cost a page of records more time than they save.
+	await scope.register(compress, {
+		globalDecompression: false,
+		encodings: ['br', 'gzip'],
+		threshold: 8 * 1024,
+		brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 0 } },
+		zlibOptions: { level: 1 },
+	});
+	requireCaller(scope, context);
+	addSyncRoutes(scope, context);
+}
+
+export async function buildApp(context: Context, options: AppOptions): Promise<FastifyInstance> {
+	const app = createFastify(context, options.logger);
+	await app.register(helmet, securityHeaders(context.settings.PUBLIC_URL));
+	if (options.webOrigins) {
+		const methods = ['GET', 'POST', 'DELETE'];
+		await app.register(cors, { origin: [...options.webOrigins], methods, maxAge: 3600 });
+	}
+
+	app.get('/health', { logLevel: 'warn' }, async () => {
+		await context.db.execute('select 1');
+		return { status: 'ok' };
+	});
+	addAuthRoutes(app, context);
+	await app.register((scope) => addAccountRoutes(scope, context));
+
+	if (options.webRoot) await serveWebApp(app, options.webRoot);
+	else app.setNotFoundHandler(notFound);
+	return app;
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import type { PoolClient } from 'pg';
+
+import { signInOver } from '../auth/rules';
+import type { Database, Transaction } from '../db/database';
+import { commits, heads } from '../db/schema';
+import type { Head } from './rules/cursor';
+
+const LOCK_HEAD = `
+	select seq, token, purged_seq as "purgedSeq" from heads where user_id = $1 for update`;
+
+/** Each step must send all of its statements before it first waits. */
+interface Turn<Read, Result> {
+	read(client: PoolClient): Promise<Read>;
+	write(client: PoolClient, head: Head, read: Read): Promise<Result>;
+}
+
+/** Even an empty history has a commit of its own, so no cursor fits two accounts. */
+export async function startHistory(tx: Transaction, userId: string): Promise<void> {
+	const first = { userId, seq: 0, token: randomUUID() };
+	await tx.insert(heads).values(first);
+	await tx.insert(commits).values(first);
+}
+
+/**
+ * A transaction that has a user's records to itself, in two round trips: the reads travel with the
+ * lock and run once it is held, and the writes travel with the commit, which a failed write turns
+ * into a rollback.
+ */
+export async function takeTurn<Read, Result>(
+	db: Database,
+	userId: string,
+	turn: Turn<Read, Result>,
+): Promise<Result> {
+	const client = await db.$client.connect();
+	let isBroken = false;
+	try {
+		const [, locked, read] = await Promise.all([
+			client.query('begin isolation level read committed'),
+			client.query<Head>({ name: 'lock-head', text: LOCK_HEAD, values: [userId] }),
+			turn.read(client),
+		]);
+		const [head] = locked.rows;
+		if (!head) throw signInOver();
+		const [result] = await Promise.all([
+			turn.write(client, head, read),
+			client.query('commit'),
+		]);
+		return result;
+	} catch (error) {
+		await client.query('rollback').catch(() => (isBroken = true));
+		throw error;
+	} finally {
+		client.release(isBroken);
+	}
+}

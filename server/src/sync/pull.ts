@@ -1,0 +1,18 @@
+import type { Caller } from '../auth/caller';
+import type { Context } from '../context';
+import { readPage } from './page-query';
+import { checkCursor, isCaughtUp } from './rules/cursor';
+import { planPage, progressAfter } from './rules/paging';
+import { replyText } from './rules/replies';
+
+/** Gives the reply's JSON text. */
+export async function pull({ db }: Context, caller: Caller, since?: string): Promise<string> {
+	const plan = planPage(since, caller.head);
+	if (isCaughtUp(plan.cursor, caller.head)) {
+		return replyText('records', [], { cursor: since, remaining: 0 });
+	}
+
+	const { page, head, knownToken } = await readPage(db, caller.userId, plan);
+	checkCursor(plan.cursor, head, knownToken);
+	return replyText('records', page.records, progressAfter(plan, page, head));
+}
