@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 
 import bundle from '../../drizzle/migrations';
-
 import type { Database, Queries } from './database';
 
 const MIGRATIONS: readonly string[] = Object.values(bundle.migrations);

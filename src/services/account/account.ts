@@ -5,7 +5,6 @@ import type { AccountApi } from '@/ports/server';
 
 import { createDrafts, type Drafts } from '../entries/drafts';
 import { startSync, type Sync } from '../sync/sync';
-
 import { openAccountDatabase } from './account-storage';
 import { createChanges } from './changes';
 import type { Context } from './context';

@@ -5,7 +5,6 @@ import type { Ports } from '@/ports';
 import type { AccountApi } from '@/ports/server';
 
 import { ClaspError, StorageError } from '../errors';
-
 import type { Changes } from './changes';
 
 /** What a service is handed to do its work for the signed-in writer. */

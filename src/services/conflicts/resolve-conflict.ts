@@ -5,7 +5,6 @@ import { storeRecords } from '@/db/store-records';
 import { commitEdit, type Context } from '../account/context';
 import { reviseEntry } from '../entries/save-entry';
 import { ClaspError } from '../errors';
-
 import type { Conflict } from './conflicts';
 import { withoutFirstRival } from './rivals';
 

@@ -7,10 +7,8 @@ import type { Context } from '../account/context';
 import { describeError } from '../errors';
 import type { ReadonlyStore } from '../store';
 import { createTurns } from '../turns';
-
 import { createAutosave } from './autosave';
-import { currentMoment } from './entry-date';
-import { type EntryFields, isBlank, sameFields } from './entry-fields';
+import { blankFields, type EntryFields, isBlank, sameFields } from './entry-fields';
 import { type EntryAddress, type EntrySnapshot, readEntry, saveEntry } from './save-entry';
 
 export interface DraftState {
@@ -47,15 +45,8 @@ function statusOf({
 }
 
 export function createDraft(context: Context, address: EntryAddress, first: EntrySnapshot): Draft {
-	const blank = {
-		title: '',
-		body: '',
-		tags: [],
-		photos: [],
-		...currentMoment(context.ports.clock),
-	};
 	const state = createStore<DraftState>(() => ({
-		fields: first.fields ?? blank,
+		fields: first.fields ?? blankFields(context.ports.clock),
 		revision: 0,
 		saveError: null,
 		...statusOf(first),
@@ -68,6 +59,7 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 	let settled = state.getState().fields;
 	/** An entry begun here leaves nothing behind if it is emptied again. */
 	let isOwnNewEntry = first.fields === null;
+	let isFollowDue = false;
 
 	const hasTyping = (): boolean => state.getState().fields !== settled;
 
@@ -111,7 +103,6 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 		}));
 	}
 
-	let isFollowDue = false;
 	function followSoon(): void {
 		if (isFollowDue) return;
 		isFollowDue = true;

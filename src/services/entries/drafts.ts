@@ -2,7 +2,6 @@ import { once } from 'es-toolkit';
 
 import type { Context } from '../account/context';
 import type { Sync } from '../sync/sync';
-
 import { createDraft, type Draft } from './draft';
 import { type EntryAddress, readEntry } from './save-entry';
 

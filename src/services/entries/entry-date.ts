@@ -2,9 +2,10 @@ import { UTCDate } from '@date-fns/utc';
 
 import type { Clock } from '@/ports/clock';
 
-import type { EntryFields } from './entry-fields';
-
-export type EntryMoment = Pick<EntryFields, 'entryDate' | 'utcOffsetMinutes'>;
+export interface EntryMoment {
+	readonly entryDate: string;
+	readonly utcOffsetMinutes: number;
+}
 
 const MINUTE = 60_000;
 

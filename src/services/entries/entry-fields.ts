@@ -2,6 +2,10 @@ import { type EntryData, entryContentSchema, timeSchema } from '@clasp/contract'
 import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 
+import type { Clock } from '@/ports/clock';
+
+import { currentMoment } from './entry-date';
+
 export const entryFieldsSchema = entryContentSchema.extend({
 	entryDate: timeSchema,
 	utcOffsetMinutes: entryContentSchema.shape.utcOffsetMinutes.unwrap(),
@@ -23,6 +27,10 @@ function meaningOf(fields: EntryFields | null): unknown {
 /** Null stands for an entry that is deleted or not yet written. */
 export function sameFields(one: EntryFields | null, other: EntryFields | null): boolean {
 	return isEqual(meaningOf(one), meaningOf(other));
+}
+
+export function blankFields(clock: Clock): EntryFields {
+	return { title: '', body: '', tags: [], photos: [], ...currentMoment(clock) };
 }
 
 export function isBlank({ title, body, tags, photos }: EntryFields): boolean {

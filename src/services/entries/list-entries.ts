@@ -4,7 +4,6 @@ import { loadEntries } from '@/db/load-records';
 import { records } from '@/db/schema';
 
 import type { Context } from '../account/context';
-
 import { type EntrySummary, summarize } from './entry-summary';
 
 /** A place in a journal's list. It holds while entries come and go above it. */

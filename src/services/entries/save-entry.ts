@@ -9,7 +9,6 @@ import { withoutRivals } from '../conflicts/rivals';
 import { NotFoundError } from '../errors';
 import { editJournal, requireJournal } from '../journals/journals';
 import { newRecord, revise, revisionOf, unsyncedOf } from '../records/revise';
-
 import { type EntryFields, entryFieldsSchema, fieldsOf, sameFields } from './entry-fields';
 
 export interface EntryAddress {

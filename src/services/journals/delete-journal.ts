@@ -9,7 +9,6 @@ import { commitEdit, type Context, timestamp } from '../account/context';
 import { withoutRivals } from '../conflicts/rivals';
 import type { OnProgress } from '../progress';
 import { revise } from '../records/revise';
-
 import { countEntries, requireJournal } from './journals';
 
 const ENTRIES_AT_ONCE = 500;

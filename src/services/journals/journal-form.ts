@@ -2,7 +2,6 @@ import { type JournalData, journalDataSchema, journalTitleSchema } from '@clasp/
 import { z } from 'zod';
 
 import { tidyLine } from '../text';
-
 import { NO_PROTECTION } from './protection';
 
 export const journalFormSchema = z.object({

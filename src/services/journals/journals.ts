@@ -10,7 +10,6 @@ import { storeRecords } from '@/db/store-records';
 import { commitEdit, type Context, timestamp } from '../account/context';
 import { NotFoundError } from '../errors';
 import { newRecord, revise } from '../records/revise';
-
 import { type JournalForm, journalFormSchema, newJournalData } from './journal-form';
 import type { ProtectionKind } from './protection';
 

@@ -4,7 +4,6 @@ import type { Ports } from '@/ports';
 import { UnreachableError } from '@/ports/server';
 
 import { ClaspError } from '../errors';
-
 import { changeSession, toStoredSession } from './stored-session';
 
 function explainOffline(error: unknown): never {

@@ -5,7 +5,6 @@ import type { Ports } from '@/ports';
 
 import { removeAccountStorage } from '../account/account-storage';
 import { type SecretSlot, secretSlot } from '../secret-slot';
-
 import { changeSession, readSession } from './stored-session';
 
 /** The user whose data is still to be removed, so that a sign-out survives being cut short. */

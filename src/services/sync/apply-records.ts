@@ -10,7 +10,6 @@ import { storeRecords } from '@/db/store-records';
 import type { Context } from '../account/context';
 import { fieldsOf, sameFields } from '../entries/entry-fields';
 import type { Meeting } from '../records/lineage';
-
 import { mergeJournal } from './merge-journal';
 import { addNotice } from './notices';
 import { type SaySame, settleEntry } from './settle-entry';

@@ -3,7 +3,6 @@ import { noop } from 'es-toolkit';
 
 import type { Context } from '../account/context';
 import type { OnProgress } from '../progress';
-
 import { applyRecords } from './apply-records';
 import { readCursor, type Recovery, writeCursor } from './cursor';
 import { finishRecovery, markSeen } from './recovery';

@@ -6,7 +6,6 @@ import { outbox } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
-
 import { applyRecords } from './apply-records';
 import { writeCursor } from './cursor';
 import { screenRecords } from './screen-records';

@@ -5,7 +5,6 @@ import { outbox } from '@/db/schema';
 
 import type { Context } from '../account/context';
 import type { OnProgress } from '../progress';
-
 import { readCursor } from './cursor';
 import { OUTBOX_START, takeBatch } from './push-batch';
 import { commitPushReply } from './push-reply';

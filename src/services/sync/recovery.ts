@@ -9,7 +9,6 @@ import { storeRecords } from '@/db/store-records';
 
 import { type Context, timestamp } from '../account/context';
 import { revisionOf, unsyncedOf } from '../records/revise';
-
 import { type Applying, applyRecords } from './apply-records';
 import { readCursor, type Recovery, writeCursor } from './cursor';
 

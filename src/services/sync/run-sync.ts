@@ -3,7 +3,6 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Context } from '../account/context';
 import { ClaspError } from '../errors';
 import type { Progress } from '../progress';
-
 import { readCursor, writeCursor } from './cursor';
 import { pullAll } from './pull';
 import { pushAll } from './push';

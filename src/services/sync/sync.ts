@@ -5,7 +5,6 @@ import { UnreachableError } from '@/ports/server';
 import type { Context } from '../account/context';
 import { describeError } from '../errors';
 import type { ReadonlyStore } from '../store';
-
 import { readCursor } from './cursor';
 import { runSync, type SyncProgress } from './run-sync';
 import { scheduleSync } from './sync-schedule';

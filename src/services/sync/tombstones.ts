@@ -9,7 +9,6 @@ import { storeRecords } from '@/db/store-records';
 
 import type { Context } from '../account/context';
 import { countEntries, editJournal } from '../journals/journals';
-
 import { addNotice } from './notices';
 
 /** Call only when a pull has caught up: until then, the entries' own tombstones may be on the way. */

@@ -3,7 +3,6 @@ import { orderBy } from 'es-toolkit';
 import { tags } from '@/db/schema';
 
 import type { Context } from '../account/context';
-
 import { tagName } from './add-tags';
 
 const SUGGESTIONS = 6;
