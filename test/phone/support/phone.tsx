@@ -1,4 +1,11 @@
-import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import {
+	act,
+	configure,
+	fireEventAsync,
+	renderAsync,
+	screen,
+	userEvent,
+} from '@testing-library/react-native';
 import { mapValues } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -22,8 +29,8 @@ function gate<Api extends object>(api: Api, isOnline: () => boolean) {
 	}) as Api;
 }
 
-/** The real app on the real phone adapters, talking to a server in memory. */
-export function createPhone(cloud = createMemoryServer()) {
+/** The real app on the real phone adapters, talking to a server in memory. `ports` replaces some. */
+export function createPhone({ cloud = createMemoryServer(), ports = {} } = {}) {
 	let isOnline = true;
 	const server: Server = {
 		auth: gate(cloud.server.auth, () => isOnline),
@@ -40,14 +47,16 @@ export function createPhone(cloud = createMemoryServer()) {
 	const press = async (name: string | RegExp) =>
 		user.press((await screen.findAllByRole('button', { name }))[0]);
 	const fill = async (label: string, text: string) =>
-		user.paste(await screen.findByLabelText(label), text);
+		fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 	return {
 		cloud,
 		press,
 		fill,
 		async launch() {
-			render(<Root ports={{ ...createPorts('https://clasp.test'), server }} />);
+			await renderAsync(
+				<Root ports={{ ...createPorts('https://clasp.test'), server, ...ports }} />,
+			);
 			await screen.findAllByRole('button');
 		},
 		quit: () => screen.unmountAsync(),

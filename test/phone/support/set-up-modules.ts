@@ -5,9 +5,11 @@ import { documentsPath, FileSystem } from './native/file-system';
 import { ExpoNetwork } from './native/network';
 import { ExpoSecureStore, keychain } from './native/secure-store';
 import { ExpoSQLite } from './native/sqlite';
+import app from '../../../app.json';
 
 /** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript halves run as they are. */
 const NATIVE_MODULES: Record<string, object> = {
+	ExponentConstants: { manifest: app.expo, executionEnvironment: 'bare' },
 	ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
 	ExpoNetwork,
 	ExpoSecureStore,
@@ -16,8 +18,10 @@ const NATIVE_MODULES: Record<string, object> = {
 };
 
 const core = require('expo-modules-core');
-const requireExpoMock = core.requireNativeModule;
-core.requireNativeModule = (name: string) => NATIVE_MODULES[name] ?? requireExpoMock(name);
+for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
+	const findExpoMock = core[finder];
+	core[finder] = (name: string) => NATIVE_MODULES[name] ?? findExpoMock(name);
+}
 
 function erasePhone() {
 	keychain.clear();
