@@ -3,7 +3,7 @@ import { journalsDeleted, readBatch } from '@clasp/server/sync/rules/batch';
 import { checkCursor, type Cursor, type Head } from '@clasp/server/sync/rules/cursor';
 import { decidePush, type PushOrigin } from '@clasp/server/sync/rules/decide-push';
 import { planPage, progressAfter } from '@clasp/server/sync/rules/paging';
-import { REPLY_RECORD_BYTES, replyText } from '@clasp/server/sync/rules/replies';
+import { REPLY_RECORD_BYTES, replyBody } from '@clasp/server/sync/rules/replies';
 import type { StoredRecord } from '@clasp/server/sync/rules/stored-record';
 import { orderBy } from 'es-toolkit';
 
@@ -42,7 +42,7 @@ export function pullFrom(history: History, since: string | null): string {
 		hasMore: due.length > records.length,
 		left: plan.pass.left ?? due.length,
 	};
-	return replyText('records', records, progressAfter(plan, page, history.head));
+	return replyBody('records', records, progressAfter(plan, page, history.head)).toString();
 }
 
 export function pushTo(history: History, request: PushRequest, origin: PushOrigin): string {
@@ -61,7 +61,7 @@ export function pushTo(history: History, request: PushRequest, origin: PushOrigi
 	history.tokens.set(commit.seq, commit.token);
 	history.head = { ...history.head, ...commit };
 	const conflicts = conflictIds.flatMap((id) => history.records.get(id) ?? []);
-	return replyText('conflicts', conflicts, reply);
+	return replyBody('conflicts', conflicts, reply).toString();
 }
 
 export function purge(history: History, cutoff: Date) {

@@ -2,6 +2,7 @@ import { ApiError, type Session } from '@clasp/contract';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
+import { inTransaction } from '../db/database';
 import { signInCodes } from '../db/schema';
 import { codeMail } from './code-mail';
 import { refuseGuess } from './rules';
@@ -32,7 +33,7 @@ export async function verifyCode(context: Context, email: string, code: string):
 	const { db, now, settings } = context;
 	const forAddress = eq(signInCodes.emailHash, digest(settings, email));
 
-	const outcome = await db.transaction(async (tx) => {
+	const outcome = await inTransaction(db, async (tx) => {
 		const [sent] = await tx
 			.update(signInCodes)
 			.set({ tries: sql`${signInCodes.tries} + 1` })

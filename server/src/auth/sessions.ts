@@ -4,7 +4,7 @@ import type { Session, User } from '@clasp/contract';
 import { and, desc, eq, exists, gt, inArray, lt, ne, or } from 'drizzle-orm';
 
 import type { Context } from '../context';
-import type { Transaction } from '../db/database';
+import { inTransaction, type Transaction } from '../db/database';
 import { grants, sessions, users } from '../db/schema';
 import { ago } from '../durations';
 import { REFRESH_TOKEN_MS, signInOver } from './rules';
@@ -69,7 +69,7 @@ export async function openSession(
 export function refreshSession(context: Context, refreshToken: string): Promise<Session> {
 	const now = context.now();
 	const isPresented = eq(grants.refreshHash, digest(context.settings, refreshToken));
-	return context.db.transaction(async (tx) => {
+	return inTransaction(context.db, async (tx) => {
 		// This also locks the session, so its refreshes and its sign-out take turns.
 		const [found] = await tx
 			.update(sessions)

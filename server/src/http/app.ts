@@ -50,13 +50,14 @@ function createFastify({ settings }: Context, logger?: LoggerOption): FastifyIns
 }
 
 async function addAccountRoutes(scope: FastifyInstance, context: Context): Promise<void> {
-	// The fastest levels: higher ones cost a page of records more time than they save.
+	// Large chunks and the fastest levels, or compressing a page takes longer than sending it.
+	const chunkSize = 512 * 1024;
 	await scope.register(compress, {
 		globalDecompression: false,
 		encodings: ['br', 'gzip'],
 		threshold: 8 * 1024,
-		brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 0 } },
-		zlibOptions: { level: 1 },
+		brotliOptions: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 0 } },
+		zlibOptions: { chunkSize, level: 1 },
 	});
 	requireCaller(scope, context);
 	addSyncRoutes(scope, context);

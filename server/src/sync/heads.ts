@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 
 import { signInOver } from '../auth/rules';
-import type { Database, Transaction } from '../db/database';
+import { type Database, type Transaction, withConnection } from '../db/database';
 import { commits, heads } from '../db/schema';
 import type { Head } from './rules/cursor';
 
@@ -28,30 +28,28 @@ export async function startHistory(tx: Transaction, userId: string): Promise<voi
  * lock and run once it is held, and the writes travel with the commit, which a failed write turns
  * into a rollback.
  */
-export async function takeTurn<Read, Result>(
+export function takeTurn<Read, Result>(
 	db: Database,
 	userId: string,
 	turn: Turn<Read, Result>,
 ): Promise<Result> {
-	const client = await db.$client.connect();
-	let isBroken = false;
-	try {
-		const [, locked, read] = await Promise.all([
-			client.query('begin isolation level read committed'),
-			client.query<Head>({ name: 'lock-head', text: LOCK_HEAD, values: [userId] }),
-			turn.read(client),
-		]);
-		const [head] = locked.rows;
-		if (!head) throw signInOver();
-		const [result] = await Promise.all([
-			turn.write(client, head, read),
-			client.query('commit'),
-		]);
-		return result;
-	} catch (error) {
-		await client.query('rollback').catch(() => (isBroken = true));
-		throw error;
-	} finally {
-		client.release(isBroken);
-	}
+	return withConnection(db, async (client) => {
+		try {
+			const [, locked, read] = await Promise.all([
+				client.query('begin isolation level read committed'),
+				client.query<Head>({ name: 'lock-head', text: LOCK_HEAD, values: [userId] }),
+				turn.read(client),
+			]);
+			const [head] = locked.rows;
+			if (!head) throw signInOver();
+			const [result] = await Promise.all([
+				turn.write(client, head, read),
+				client.query('commit'),
+			]);
+			return result;
+		} catch (error) {
+			await client.query('rollback');
+			throw error;
+		}
+	});
 }

@@ -1,14 +1,14 @@
 import type { RecordKind } from '@clasp/contract';
 
 import { signInOver } from '../auth/rules';
-import type { Database } from '../db/database';
+import { type Database, withConnection } from '../db/database';
 import type { Head } from './rules/cursor';
 import type { Page, PagePlan } from './rules/paging';
 import { REPLY_RECORD_BYTES } from './rules/replies';
 
 // Rows past either cap come without their text, and show that the pass has more.
 const READ_PAGE = `
-	select kind, seq,
+	select kind, seq, bytes,
 		case when row_number() over page = 1
 			or (row_number() over page <= $5 and sum(bytes) over page <= ${REPLY_RECORD_BYTES})
 		then candidate.json end as "json"
@@ -38,6 +38,7 @@ const READ_STANDING = `
 interface Row {
 	readonly kind: RecordKind;
 	readonly seq: number;
+	readonly bytes: number;
 	readonly json: string | null;
 }
 
@@ -59,17 +60,18 @@ export async function readPage(
 	userId: string,
 	{ cursor, pass, after, limit }: PagePlan,
 ): Promise<PageReading> {
-	const client = await db.$client.connect();
-	const [{ rows }, standings] = await Promise.all([
-		client.query<Row>(READ_PAGE, [userId, after, pass.journal, pass.entry, limit]),
-		client.query<Standing>(READ_STANDING, [
-			userId,
-			cursor.commit.seq,
-			pass.left,
-			after,
-			pass.top,
+	const [{ rows }, standings] = await withConnection(db, (client) =>
+		Promise.all([
+			client.query<Row>(READ_PAGE, [userId, after, pass.journal, pass.entry, limit]),
+			client.query<Standing>(READ_STANDING, [
+				userId,
+				cursor.commit.seq,
+				pass.left,
+				after,
+				pass.top,
+			]),
 		]),
-	]).finally(() => client.release());
+	);
 
 	const [standing] = standings.rows;
 	if (!standing) throw signInOver();

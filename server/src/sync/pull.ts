@@ -3,16 +3,16 @@ import type { Context } from '../context';
 import { readPage } from './page-query';
 import { checkCursor, isCaughtUp } from './rules/cursor';
 import { planPage, progressAfter } from './rules/paging';
-import { replyText } from './rules/replies';
+import { replyBody } from './rules/replies';
 
-/** Gives the reply's JSON text. */
-export async function pull({ db }: Context, caller: Caller, since?: string): Promise<string> {
+/** Gives the reply's JSON. */
+export async function pull({ db }: Context, caller: Caller, since?: string): Promise<Buffer> {
 	const plan = planPage(since, caller.head);
 	if (isCaughtUp(plan.cursor, caller.head)) {
-		return replyText('records', [], { cursor: since, remaining: 0 });
+		return replyBody('records', [], { cursor: since, remaining: 0 });
 	}
 
 	const { page, head, knownToken } = await readPage(db, caller.userId, plan);
 	checkCursor(plan.cursor, head, knownToken);
-	return replyText('records', page.records, progressAfter(plan, page, head));
+	return replyBody('records', page.records, progressAfter(plan, page, head));
 }

@@ -2,9 +2,8 @@ import type { PoolClient } from 'pg';
 
 import { type Batch, idsInvolved, journalsDeleted } from './rules/batch';
 import type { PushDecision, PushState } from './rules/decide-push';
-import type { RecordFacts, StoredRecord } from './rules/stored-record';
-
-type RecordText = Pick<StoredRecord, 'json'>;
+import { joinTexts } from './rules/replies';
+import type { RecordFacts, RecordText } from './rules/stored-record';
 
 // The limit keeps this a look-up by key for each id, where a join might read the whole account.
 const WANTED_RECORDS = `
@@ -16,7 +15,7 @@ const READ_FACTS = `
 		key_id as "keyId", protection, buried_at as "buriedAt", bytes
 	from ${WANTED_RECORDS}`;
 
-const READ_TEXTS = `select record.json from ${WANTED_RECORDS}`;
+const READ_TEXTS = `select record.json, bytes from ${WANTED_RECORDS}`;
 
 const READ_TOKEN = 'select token from commits where user_id = $1 and seq = $2';
 
@@ -35,7 +34,10 @@ const WRITE_COMMIT = `
 			writers json, "journalId" uuid, "keyId" uuid, protection json, "buriedAt" timestamptz,
 			bytes integer),
 		string_to_table($5, chr(10))
-	)
+	)`;
+
+// Left off when every record is new, as in a first sync, because it slows each insert.
+const OR_REPLACE = `
 	on conflict (user_id, id) do update set
 		seq = excluded.seq, version = excluded.version, change_ids = excluded.change_ids,
 		writers = excluded.writers, journal_id = excluded.journal_id, key_id = excluded.key_id,
@@ -75,10 +77,11 @@ export async function readTexts(
 export async function writeCommit(
 	client: PoolClient,
 	userId: string,
-	{ writes, commit }: PushDecision,
+	{ writes, isAllNew, commit }: PushDecision,
 ): Promise<void> {
 	if (writes.length === 0) return;
 	const facts = JSON.stringify(writes.map((record) => ({ ...record, json: undefined })));
-	const texts = writes.map(({ json }) => json).join('\n');
-	await client.query(WRITE_COMMIT, [userId, commit.seq, commit.token, facts, texts]);
+	const texts = joinTexts(writes, '\n');
+	const statement = isAllNew ? WRITE_COMMIT : WRITE_COMMIT + OR_REPLACE;
+	await client.query(statement, [userId, commit.seq, commit.token, facts, texts]);
 }

@@ -8,25 +8,25 @@ import { takeTurn } from './heads';
 import { readPushState, readTexts, writeCommit } from './push-queries';
 import { readBatch } from './rules/batch';
 import { decidePush } from './rules/decide-push';
-import { replyText } from './rules/replies';
+import { replyBody } from './rules/replies';
 
-/** Gives the reply's JSON text, once what it accepts is committed. */
+/** Gives the reply's JSON, once what it accepts is committed. */
 export async function push(
 	{ db, now }: Context,
 	{ userId, sessionId }: Caller,
 	request: PushRequest,
-): Promise<string> {
+): Promise<Buffer> {
 	const batch = readBatch(request);
 	return takeTurn(db, userId, {
 		read: (client) => readPushState(client, userId, batch),
-		async write(client, head, state): Promise<string> {
+		async write(client, head, state): Promise<Buffer> {
 			const origin = { sessionId, now: now(), token: randomUUID() };
 			const decision = decidePush(batch, { ...state, head }, origin);
 			const [conflicts] = await Promise.all([
 				readTexts(client, userId, decision.conflictIds),
 				writeCommit(client, userId, decision),
 			]);
-			return replyText('conflicts', conflicts, decision.reply);
+			return replyBody('conflicts', conflicts, decision.reply);
 		},
 	});
 }

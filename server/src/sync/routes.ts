@@ -8,16 +8,16 @@ import { push } from './push';
 
 export function addSyncRoutes(api: Api, context: Context): void {
 	api.get('/sync/pull', { schema: { querystring: pullQuerySchema } }, async (request, reply) => {
-		const text = await pull(context, callerOf(request), request.query.since);
-		return reply.type('application/json').send(Buffer.from(text));
+		const body = await pull(context, callerOf(request), request.query.since);
+		return reply.type('application/json').send(body);
 	});
 
 	api.post(
 		'/sync/push',
 		{ schema: { body: pushRequestSchema }, bodyLimit: LIMITS.pageBytes },
 		async (request, reply) => {
-			const text = await push(context, callerOf(request), request.body);
-			return reply.type('application/json').send(Buffer.from(text));
+			const body = await push(context, callerOf(request), request.body);
+			return reply.type('application/json').send(body);
 		},
 	);
 }

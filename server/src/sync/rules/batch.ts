@@ -23,7 +23,8 @@ export interface Batch {
 	readonly invalid: readonly Rejection[];
 }
 
-const namedSchema = z.object({ id: z.string().max(64) });
+const recordSchema = z.compile(pushedRecordSchema);
+const namedSchema = z.compile(z.object({ id: z.string().max(64) }));
 
 function isJournalTombstone({ kind, data }: PushedRecord): boolean {
 	return kind === 'journal' && data === null;
@@ -50,7 +51,7 @@ export function readBatch(request: PushRequest): Batch {
 	const records: PushedRecord[] = [];
 	const invalid: Rejection[] = [];
 	for (const { raw, id } of named) {
-		const { data, error } = pushedRecordSchema.safeParse(raw);
+		const { data, error } = recordSchema.safeParse(raw);
 		if (data && !isRepeated.get(id)) {
 			records.push(data);
 		} else {

@@ -25,6 +25,8 @@ export interface PushOrigin {
 
 export interface PushDecision {
 	readonly writes: readonly StoredRecord[];
+	/** Whether no write replaces a stored record. */
+	readonly isAllNew: boolean;
 	/** The newest commit once the writes are stored. */
 	readonly commit: Commit;
 	readonly conflictIds: readonly string[];
@@ -111,5 +113,6 @@ export function decidePush(batch: Batch, state: PushState, origin: PushOrigin): 
 	const cursor = batch.cursor
 		? encodeCursor(cursorAfterPush(batch.cursor, head, commit))
 		: undefined;
-	return { writes, commit, conflictIds, reply: { accepted, rejected, cursor } };
+	const isAllNew = ledger.records.size === state.stored.length + writes.length;
+	return { writes, isAllNew, commit, conflictIds, reply: { accepted, rejected, cursor } };
 }

@@ -15,7 +15,7 @@ export interface PagePlan {
 }
 
 export interface Page {
-	readonly records: readonly Pick<StoredRecord, 'kind' | 'seq' | 'json'>[];
+	readonly records: readonly Pick<StoredRecord, 'kind' | 'seq' | 'json' | 'bytes'>[];
 	/** Whether the pass has records beyond these. */
 	readonly hasMore: boolean;
 	/** The plan's `pass.left`, or a count of the pass where that is null. */

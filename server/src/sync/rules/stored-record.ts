@@ -37,6 +37,8 @@ export interface StoredRecord extends RecordFacts {
 	readonly json: string;
 }
 
+export type RecordText = Pick<StoredRecord, 'json' | 'bytes'>;
+
 export interface Stamp {
 	readonly seq: number;
 	readonly sessionId: string;
