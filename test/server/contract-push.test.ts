@@ -32,6 +32,19 @@ describeBothServers('pushing', (target) => {
 		}
 	});
 
+	test('any other base change is a conflict, even at the right version', async () => {
+		const { push, days } = await withJournal(target);
+		const first = entry(days.id);
+		await push([first]);
+		expect(await push([{ ...edited(first), baseChangeId: randomUUID() }])).toMatchObject({
+			accepted: [],
+			conflicts: [{ version: 1, changeIds: [first.changeId] }],
+		});
+		expect(await push([{ ...edited(first), baseChangeId: first.changeId }])).toMatchObject({
+			accepted: [{ version: 2 }],
+		});
+	});
+
 	test('a record that the server lacks is stored whatever its base, once', async () => {
 		const { push, days } = await withJournal(target);
 		const records = [

@@ -50,13 +50,18 @@ function reject(id: string, code: RejectionCode): Rejection {
 	return { id, code, message: REASONS[code] };
 }
 
+function isBasedOn({ baseVersion, baseChangeId }: PushedRecord, stored: RecordFacts): boolean {
+	if (baseChangeId !== undefined && baseChangeId !== stored.changeIds[0]) return false;
+	return baseVersion === stored.version;
+}
+
 function judge(pushed: PushedRecord, ledger: Ledger): 'accept' | 'conflict' | RejectionCode {
 	const stored = ledger.records.get(pushed.id);
 	if (stored) {
 		if (stored.kind !== pushed.kind) return 'invalid_record';
 		const isRepeat =
 			stored.version === pushed.version && stored.changeIds[0] === pushed.changeId;
-		if (isRepeat || stored.version !== pushed.baseVersion) return 'conflict';
+		if (isRepeat || !isBasedOn(pushed, stored)) return 'conflict';
 	}
 	if (!pushed.data) return ledger.liveEntries.get(pushed.id) ? 'journal_not_empty' : 'accept';
 	if (pushed.kind === 'journal') return 'accept';
