@@ -1,0 +1,1 @@
+export { JournalsPage as default } from '@/components/journals/journals-page';

@@ -1,0 +1,1 @@
+export { NewJournalPage as default } from '@/components/journals/new-journal-page';

@@ -1,0 +1,90 @@
+import { format } from 'date-fns/format';
+import { difference } from 'es-toolkit';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TagChips } from '@/components/entries/tag-chips';
+import { Icon } from '@/components/ui/icon';
+import { MarkedText, type Run } from '@/components/ui/marked-text';
+import { Text } from '@/components/ui/text';
+import { counted, formatInstant } from '@/components/ui/wording';
+import { useAccount } from '@/hooks/use-account';
+import type { ConflictSide } from '@/services/conflicts/conflicts';
+import { wallClockOf } from '@/services/entries/entry-date';
+import type { EntryFields } from '@/services/entries/entry-fields';
+
+interface Props {
+	readonly name: string;
+	readonly side: ConflictSide;
+	readonly rival: ConflictSide;
+	readonly title: readonly Run[];
+	readonly body: readonly Run[];
+}
+
+function dateOf(fields: EntryFields): string {
+	return format(wallClockOf(fields), 'd MMMM yyyy, HH:mm');
+}
+
+export function VersionCard({
+	name,
+	side: { fields, changedAt },
+	rival,
+	title,
+	body,
+}: Props): ReactNode {
+	const { clock } = useAccount().ports;
+	return (
+		<View
+			role="group"
+			aria-label={name}
+			className="grow basis-38 rounded-card bg-surface px-3 shadow-surface md:px-6"
+		>
+			<View className="border-b border-border py-3 md:py-4">
+				<Text role="heading" aria-level={2} variant="label">
+					{name}
+				</Text>
+				<Text
+					variant="caption"
+					tone="muted"
+				>{`${fields ? 'Edited' : 'Deleted'} ${formatInstant(Date.parse(changedAt), clock.now())}`}</Text>
+			</View>
+			{fields ? (
+				<View className="gap-2 pt-3 pb-4 md:gap-3 md:pt-4 md:pb-6">
+					<MarkedText
+						variant="caption"
+						runs={[
+							{
+								text: dateOf(fields),
+								isMarked: dateOf(fields) !== dateOf(rival.fields ?? fields),
+							},
+						]}
+					/>
+					<MarkedText selectable variant="heading" runs={title} />
+					<MarkedText
+						selectable
+						variant="excerpt"
+						runs={body}
+						className="text-[13px] leading-[22px] md:text-base md:leading-7"
+					/>
+					<TagChips
+						tags={fields.tags}
+						marked={difference(fields.tags, (rival.fields ?? fields).tags)}
+					/>
+					{fields.photos.length > 0 && (
+						<Text variant="caption" tone="muted">
+							{counted(fields.photos.length, 'photo')}
+						</Text>
+					)}
+				</View>
+			) : (
+				<View className="items-center gap-2 py-10">
+					<Icon as={Trash} size={32} tone="muted" />
+					<Text variant="detail" tone="muted" className="text-center">
+						Keeping this side deletes the entry.
+					</Text>
+				</View>
+			)}
+		</View>
+	);
+}

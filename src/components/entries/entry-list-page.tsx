@@ -1,0 +1,58 @@
+import { useRouter } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { Page } from '@/components/layout/page';
+import { OfflineMark } from '@/components/sync/offline-mark';
+import { IconButton } from '@/components/ui/icon-button';
+import { Unloaded } from '@/components/ui/loaded';
+import { entryPath, journalPath } from '@/hooks/paths';
+import { useAccount } from '@/hooks/use-account';
+import { useJournal } from '@/hooks/use-journal';
+import { useSyncNow } from '@/hooks/use-sync';
+import { newEntryId } from '@/services/entries/drafts';
+
+import { EntryList } from './entry-list';
+
+export function EntryListPage({ journalId }: { readonly journalId: string }): ReactNode {
+	const account = useAccount();
+	const router = useRouter();
+	const journal = useJournal(journalId);
+	const sync = useSyncNow();
+	if (!journal.data)
+		return (
+			<Page parent="/journals">
+				<Unloaded from={journal} />
+			</Page>
+		);
+
+	function write(): void {
+		router.push(entryPath({ journalId, entryId: newEntryId(account) }));
+	}
+
+	const tools = (
+		<>
+			<OfflineMark />
+			{Platform.OS === 'web' && (
+				<IconButton
+					icon={RefreshCw}
+					label="Refresh"
+					isBusy={sync.isRunning}
+					onPress={sync.start}
+				/>
+			)}
+			<IconButton
+				icon={SlidersHorizontal}
+				label="Edit journal"
+				onPress={() => router.navigate(`${journalPath(journalId)}/edit`)}
+			/>
+		</>
+	);
+	return (
+		<Page parent="/journals" tools={tools} add={{ label: 'New entry', onPress: write }}>
+			<EntryList journal={journal.data} onWrite={write} />
+		</Page>
+	);
+}

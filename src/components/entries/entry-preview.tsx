@@ -1,0 +1,53 @@
+import { format } from 'date-fns/format';
+import { useRouter } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { SyncBadge } from '@/components/sync/sync-badge';
+import { Text } from '@/components/ui/text';
+import { counted } from '@/components/ui/wording';
+import { conflictPath, entryPath } from '@/hooks/paths';
+import { wallClockOf } from '@/services/entries/entry-date';
+import type { EntrySummary } from '@/services/entries/entry-summary';
+
+import { TagChips } from './tag-chips';
+
+/** An entry's card. It opens the editor, or the Conflict Resolver if there are two versions. */
+export const EntryPreview = memo(function EntryPreview({
+	entry,
+}: {
+	readonly entry: EntrySummary;
+}): ReactNode {
+	const router = useRouter();
+	const { id: entryId, journalId, excerpt, syncState } = entry;
+	const title = entry.title.trim();
+	const pathOf = syncState === 'conflict' ? conflictPath : entryPath;
+	return (
+		<Pressable
+			role="button"
+			onPress={() => router.navigate(pathOf({ journalId, entryId }))}
+			className="gap-3 rounded-card bg-surface px-4.5 py-4 shadow-surface hover:opacity-85 active:opacity-70"
+		>
+			<View className="gap-1">
+				{title !== '' && (
+					<Text variant="heading" numberOfLines={2}>
+						{title}
+					</Text>
+				)}
+				{excerpt !== '' && <Text variant="excerpt">{excerpt}</Text>}
+				{title === '' && excerpt === '' && (
+					<Text variant="heading" tone="muted">
+						Untitled
+					</Text>
+				)}
+			</View>
+			<TagChips tags={entry.tags} />
+			<View className="flex-row items-center gap-3">
+				<Text variant="caption" tone="muted" className="flex-1">
+					{`${format(wallClockOf(entry), 'EEE d MMMM, HH:mm')} · ${counted(entry.wordCount, 'word').replace(' ', '\u00A0')}`}
+				</Text>
+				<SyncBadge state={syncState} />
+			</View>
+		</Pressable>
+	);
+});

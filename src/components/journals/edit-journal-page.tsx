@@ -1,0 +1,59 @@
+import { pick, pickBy } from 'es-toolkit';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+
+import { Page } from '@/components/layout/page';
+import { Unloaded } from '@/components/ui/loaded';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { journalPath } from '@/hooks/paths';
+import { useAccount } from '@/hooks/use-account';
+import { useJournal } from '@/hooks/use-journal';
+import type { JournalForm } from '@/services/journals/journal-form';
+import { type Journal, updateJournal } from '@/services/journals/journals';
+
+import { DeleteJournalDialog } from './delete-journal-dialog';
+import { JournalFormPage } from './journal-form-page';
+
+function EditJournal({ journal }: { readonly journal: Journal }): ReactNode {
+	const account = useAccount();
+	const [initial] = useState(pick(journal, ['title', 'coverPreset']));
+	const [isDeleting, setIsDeleting] = useState(false);
+
+	function save(form: JournalForm): Promise<void> {
+		const changes = pickBy(form, (value, name) => value !== initial[name]);
+		return updateJournal(account, journal.id, changes);
+	}
+
+	return (
+		<JournalFormPage
+			heading="Edit journal"
+			parent={journalPath(journal.id)}
+			initial={initial}
+			save={save}
+			canDiscard={isDeleting}
+		>
+			<RowGroup>
+				<Row
+					icon={Trash}
+					tone="danger"
+					label="Delete journal"
+					onPress={() => setIsDeleting(true)}
+				/>
+			</RowGroup>
+			{isDeleting && (
+				<DeleteJournalDialog journal={journal} onClose={() => setIsDeleting(false)} />
+			)}
+		</JournalFormPage>
+	);
+}
+
+export function EditJournalPage({ journalId }: { readonly journalId: string }): ReactNode {
+	const journal = useJournal(journalId);
+	if (journal.data) return <EditJournal journal={journal.data} />;
+	return (
+		<Page parent="/journals">
+			<Unloaded from={journal} />
+		</Page>
+	);
+}

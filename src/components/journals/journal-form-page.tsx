@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { Href } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
+
+import { CoverChooser } from '@/components/covers/cover-chooser';
+import { Page } from '@/components/layout/page';
+import { PageScroll } from '@/components/layout/page-scroll';
+import { PageTitle } from '@/components/layout/page-title';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { FormField } from '@/components/ui/form-field';
+import { LeaveGuard } from '@/components/ui/leave-guard';
+import { useGoBack } from '@/hooks/use-go-back';
+import { type JournalForm, journalFormSchema } from '@/services/journals/journal-form';
+
+interface Props extends PropsWithChildren {
+	readonly heading: string;
+	readonly parent: Href;
+	readonly initial: JournalForm;
+	readonly save: (form: JournalForm) => Promise<unknown>;
+	/** Lets the page go without asking about unsaved changes. */
+	readonly canDiscard?: boolean;
+}
+
+export function JournalFormPage({
+	heading,
+	parent,
+	initial,
+	save,
+	canDiscard = false,
+	children,
+}: Props): ReactNode {
+	const goBack = useGoBack(parent);
+	const { control, handleSubmit, formState } = useForm({
+		resolver: zodResolver(journalFormSchema),
+		defaultValues: initial,
+	});
+	const cover = useController({ control, name: 'coverPreset' }).field;
+	const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: save });
+
+	// In an effect, so that the guard has seen the save before the page is left.
+	const leave = useEffectEvent(goBack);
+	useEffect(() => {
+		if (isSuccess) leave();
+	}, [isSuccess]);
+
+	function submit(): void {
+		if (!isPending && !isSuccess) void handleSubmit((form) => mutate(form))();
+	}
+
+	return (
+		<Page
+			parent={parent}
+			tools={
+				<Button
+					label="Save"
+					isBusy={isPending}
+					onPress={submit}
+					className="mr-3 min-h-11"
+				/>
+			}
+		>
+			<PageScroll>
+				<PageTitle>{heading}</PageTitle>
+				<ErrorNotice error={error} />
+				<FormField
+					control={control}
+					name="title"
+					label="Journal title"
+					placeholder="Daily, Travels, Dreams…"
+					enterKeyHint="done"
+					onSubmitEditing={Platform.OS === 'web' ? submit : undefined}
+				/>
+				<CoverChooser value={cover.value} onChange={cover.onChange} />
+				{children}
+			</PageScroll>
+			<LeaveGuard hasChanges={formState.isDirty && !isSuccess && !canDiscard} />
+		</Page>
+	);
+}

@@ -1,0 +1,22 @@
+import { LIMITS } from '@clasp/contract';
+import { randomInt } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+
+import { useAccount } from '@/hooks/use-account';
+import { createJournal } from '@/services/journals/journals';
+
+import { JournalFormPage } from './journal-form-page';
+
+export function NewJournalPage(): ReactNode {
+	const account = useAccount();
+	// A shelf has some variety even if the writer never picks a cover.
+	const [initial] = useState(() => ({ title: '', coverPreset: randomInt(LIMITS.coverPresets) }));
+	return (
+		<JournalFormPage
+			heading="New journal"
+			parent="/journals"
+			initial={initial}
+			save={(form) => createJournal(account, form)}
+		/>
+	);
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { type Control, Controller, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { Field, type FieldProps } from './field';
+
+interface Props<Values extends FieldValues, Output> extends FieldProps {
+	readonly control: Control<Values, unknown, Output>;
+	readonly name: FieldPathByValue<Values, string>;
+}
+
+export function FormField<Values extends FieldValues, Output>({
+	control,
+	name,
+	...props
+}: Props<Values, Output>): ReactNode {
+	return (
+		<Controller
+			control={control}
+			name={name}
+			render={({ field, fieldState }) => (
+				<Field
+					ref={field.ref}
+					value={field.value}
+					onChangeText={field.onChange}
+					onBlur={field.onBlur}
+					error={fieldState.error?.message}
+					{...props}
+				/>
+			)}
+		/>
+	);
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { tv, type VariantProps } from 'tailwind-variants';
+
+export const textStyles = tv({
+	variants: {
+		variant: {
+			display: 'font-display text-5xl leading-tight',
+			title: 'font-display text-3xl leading-tight',
+			heading: 'font-display text-xl leading-snug',
+			prose: 'font-prose text-[17px] leading-[30px]',
+			excerpt: 'font-prose text-sm leading-6',
+			body: 'font-normal text-base',
+			label: 'font-medium text-base',
+			detail: 'font-normal text-sm',
+			caption: 'font-normal text-xs',
+			capitals: 'font-medium text-xs uppercase tracking-[1.6px]',
+		},
+		tone: {
+			ink: 'text-foreground',
+			muted: 'text-muted',
+			inverse: 'text-accent-foreground',
+			success: 'text-success',
+			warning: 'text-warning',
+			danger: 'text-danger',
+		},
+	},
+	defaultVariants: { variant: 'body', tone: 'ink' },
+});
+
+type Props = Readonly<TextProps & VariantProps<typeof textStyles>>;
+
+export function Text({ variant, tone, className, ...props }: Props): ReactNode {
+	return <NativeText className={textStyles({ variant, tone, className })} {...props} />;
+}

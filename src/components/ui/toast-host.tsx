@@ -1,0 +1,48 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+
+import { useCurrentToast, useShowToast } from '@/hooks/use-toast';
+
+import { Text } from './text';
+import { TextButton } from './text-button';
+
+const SHOWN_MS = 10_000;
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+
+export function ToastHost(): ReactNode {
+	const toast = useCurrentToast();
+	const show = useShowToast();
+
+	useEffect(() => {
+		if (!toast) return undefined;
+		// iOS has no live regions.
+		if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+		const timer = setTimeout(() => show(null), SHOWN_MS);
+		return (): void => clearTimeout(timer);
+	}, [toast, show]);
+
+	function act(): void {
+		show(null);
+		toast?.action?.onPress();
+	}
+
+	return (
+		<View
+			aria-live="polite"
+			style={styles.passThrough}
+			className="absolute inset-x-5 bottom-safe-offset-24 items-center md:bottom-9"
+		>
+			{toast && (
+				<View className="w-full max-w-sm flex-row items-center gap-2 rounded-control bg-accent pr-2 pl-5 shadow-overlay">
+					<Text tone="inverse" className="flex-1 py-3.5">
+						{toast.message}
+					</Text>
+					{toast.action && (
+						<TextButton label={toast.action.label} tone="inverse" onPress={act} />
+					)}
+				</View>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,44 @@
+import { LIMITS } from '@clasp/contract';
+import { noop } from 'es-toolkit';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+
+import { describeError } from '@/services/errors';
+
+import { useClient } from './use-client';
+
+interface CodeState {
+	readonly phase: 'typing' | 'checking' | 'resending' | 'resent';
+	readonly digits: string;
+	readonly error?: string;
+}
+
+interface CodeEntry extends CodeState {
+	/** Signs in at the last digit. */
+	readonly type: (digits: string) => void;
+	readonly resend: () => void;
+}
+
+export function useCodeEntry(email: string): CodeEntry {
+	const client = useClient();
+	const [state, setState] = useState<CodeState>({ phase: 'typing', digits: '' });
+
+	function fail(error: unknown): void {
+		notificationAsync(NotificationFeedbackType.Error).catch(noop);
+		setState({ phase: 'typing', digits: '', error: describeError(error) });
+	}
+
+	function type(digits: string): void {
+		if (state.phase === 'checking') return;
+		const isWhole = digits.length === LIMITS.codeDigits;
+		setState({ phase: isWhole ? 'checking' : 'typing', digits });
+		if (isWhole) client.signIn(email, digits).catch(fail);
+	}
+
+	function resend(): void {
+		setState({ phase: 'resending', digits: '' });
+		client.sendCode(email).then(() => setState({ phase: 'resent', digits: '' }), fail);
+	}
+
+	return { ...state, type, resend };
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { OpenDraft } from '@/services/entries/drafts';
+import type { EntryAddress } from '@/services/entries/save-entry';
+
+import { entryPath } from './paths';
+import { useAccount } from './use-account';
+import { type Loadable, useOpened } from './use-opened';
+import { useShowToast } from './use-toast';
+
+/** If the save on leaving fails, a toast leads back to the text, which the draft still holds. */
+export function useDraft({ journalId, entryId }: EntryAddress): Loadable<OpenDraft> {
+	const { drafts } = useAccount();
+	const showToast = useShowToast();
+	const open = useCallback(async () => {
+		const draft = await drafts.open({ journalId, entryId });
+		async function close(): Promise<void> {
+			await draft.close();
+			if (draft.state.getState().saveError === null) return;
+			showToast({
+				message: 'Your last changes aren’t saved yet',
+				action: { label: 'Reopen', onPress: () => router.push(entryPath(draft)) },
+			});
+		}
+		return { ...draft, close };
+	}, [drafts, journalId, entryId, showToast]);
+	return useOpened(open);
+}

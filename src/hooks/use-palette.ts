@@ -1,0 +1,7 @@
+import { type Palette, PaletteContext } from '@/providers/palette-provider';
+
+import { useProvided } from './use-provided';
+
+export function usePalette(): Palette {
+	return useProvided(PaletteContext);
+}
