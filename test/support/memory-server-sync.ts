@@ -26,7 +26,7 @@ function tokenAt(history: History, cursor: Cursor | null) {
 	return (cursor && history.tokens.get(cursor.commit.seq)) ?? null;
 }
 
-export function pullFrom(history: History, since: string | null): string {
+export function pullFrom(history: History, since: string | null, pageRecords: number): string {
 	const plan = planPage(since, history.head);
 	checkCursor(plan.cursor, history.head, tokenAt(history, plan.cursor));
 
@@ -35,7 +35,7 @@ export function pullFrom(history: History, since: string | null): string {
 	);
 	let bytes = 0;
 	const records = orderBy(due, ['kind', 'seq'], ['desc', 'desc'])
-		.slice(0, plan.limit)
+		.slice(0, Math.min(plan.limit, pageRecords))
 		.filter((record, index) => (bytes += record.bytes) <= REPLY_RECORD_BYTES || index === 0);
 	const page = {
 		records,

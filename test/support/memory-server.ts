@@ -42,7 +42,7 @@ function receivePush(request: PushRequest) {
 }
 
 /** A server with no I/O or timers, whose clock moves only by `advanceDays`. */
-export function createMemoryServer({ random = systemRandom }: { random?: Random } = {}) {
+export function createMemoryServer({ random = systemRandom, pageRecords = Infinity } = {}) {
 	let now = new Date('2026-01-01T00:00:00Z');
 	let histories: MemoryBackup = new Map();
 	const auth = createMemoryAuth(random, () => now);
@@ -71,7 +71,9 @@ export function createMemoryServer({ random = systemRandom }: { random?: Random 
 			sync: {
 				async pull(since) {
 					const { user } = await admit(credentials);
-					return pullReplySchema.parse(JSON.parse(pullFrom(historyOf(user), since)));
+					return pullReplySchema.parse(
+						JSON.parse(pullFrom(historyOf(user), since, pageRecords)),
+					);
 				},
 				async push(request) {
 					const received = receivePush(request);

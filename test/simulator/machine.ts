@@ -1,0 +1,99 @@
+import Sqlite from 'better-sqlite3';
+import { difference } from 'es-toolkit';
+
+import type { Databases } from '@/ports/sql';
+
+import { Device } from '../support/device';
+import { createHardware, type Hardware } from '../support/hardware';
+import { connectionTo } from '../support/node-databases';
+import { Link } from './network';
+import { createSeededRandom } from './seeded-random';
+import { Tab } from './tab';
+import type { World } from './world';
+
+/** One database that outlasts each run of the app, with its statements kept prepared. */
+function lastingDatabases(sqlite: Sqlite.Database): Databases {
+	const connection = { ...connectionTo(sqlite), close: async () => undefined };
+	const refuse = () => Promise.reject(new Error('No history gives up a database'));
+	return { open: async () => connection, setAside: refuse, remove: refuse };
+}
+
+/** A device: its storage, its connection and the tabs that run on it. */
+export class Machine {
+	readonly link: Link;
+	readonly hardware: Hardware;
+	tabs: Tab[] = [];
+	/** How many more port calls the app gets to make before it is killed. */
+	callsLeft = Infinity;
+	isKilled = false;
+	private readonly sqlite = new Sqlite(':memory:');
+	private outbox?: Sqlite.Statement;
+	private conflictIds: string[] = [];
+
+	constructor(
+		readonly name: string,
+		readonly world: World,
+	) {
+		this.link = new Link(name, world.chronicle);
+		this.hardware = createHardware(
+			this.link.to(world.backend.server),
+			lastingDatabases(this.sqlite),
+			createSeededRandom(`${world.history.salt}/${name}`),
+		);
+		this.hardware.intercept = (call, proceed) => {
+			if (this.callsLeft-- === 0) {
+				if (this.sqlite.inTransaction) world.chronicle.count('is killed in a transaction');
+				const statement = call.name.startsWith('sql.') ? String(call.args[0]) : '';
+				this.kill(`before ${call.name} ${statement.slice(0, 30)}`);
+			}
+			return proceed();
+		};
+	}
+
+	async openTab() {
+		const device = await new Device(this.hardware, this.world.backend).launch();
+		const tab = new Tab(this.name + '′'.repeat(this.tabs.length), device, this);
+		this.tabs.push(tab);
+		if (!tab.isSignedIn) await device.signIn(this.world.email);
+	}
+
+	kill(detail?: string) {
+		this.world.chronicle.tell(this.name, 'is killed', detail);
+		this.isKilled = true;
+		for (const { device } of this.tabs) device.run.kill();
+	}
+
+	async restart() {
+		this.world.chronicle.tell(this.name, this.isKilled ? 'starts again' : 'signs in again');
+		this.callsLeft = Infinity;
+		// A tab saves its typing when its sign-in ends.
+		for (const tab of this.tabs) if (!tab.isSignedIn) tab.editor?.trustSave();
+		await Promise.all(this.tabs.splice(0).map(({ device }) => device.kill()));
+		for (const exchange of [...this.link.open]) this.link.timeOut(exchange);
+		this.isKilled = false;
+		await this.openTab();
+	}
+
+	/** Reads beneath the app, so that looking uses up none of its port calls. */
+	unsynced(state: 'pending' | 'conflict') {
+		this.outbox ??= this.sqlite.prepare('select id from outbox where state = ?').pluck();
+		return this.outbox.all(state) as string[];
+	}
+
+	newConflicts() {
+		const known = this.conflictIds;
+		this.conflictIds = this.unsynced('conflict');
+		return difference(this.conflictIds, known);
+	}
+
+	/** Runs the simulator's own errand with the countdown to a kill held. */
+	async undisturbed<Result>(errand: () => Promise<Result>) {
+		const { callsLeft } = this;
+		this.callsLeft = Infinity;
+		return errand().finally(() => (this.callsLeft = callsLeft));
+	}
+
+	discard() {
+		this.sqlite.close();
+	}
+}
