@@ -5,17 +5,15 @@ import type { Context } from '../account/context';
 import type { OnProgress } from '../progress';
 import { applyRecords } from './apply-records';
 import { readCursor, type Recovery, writeCursor } from './cursor';
-import { finishRecovery, markSeen } from './recovery';
+import { beginRecovery, finishRecovery, markSeen, recoveryCalledFor } from './recovery';
 import { screenRecords } from './screen-records';
 import { reviveJournalsInUse } from './tombstones';
 
 /** A page and its cursor commit together, so a pull that is cut short skips nothing. */
-async function commitPage(
-	context: Context,
-	page: PullReply,
-	recovery: Recovery | null,
-): Promise<void> {
+async function commitPage(context: Context, page: PullReply, begins?: Recovery): Promise<void> {
 	await context.database.write(async (queries) => {
+		if (begins) await beginRecovery(queries, begins);
+		const { recovery } = await readCursor(queries);
 		const applying = { context, queries, isServerRestored: recovery === 'cursor_unknown' };
 		const { valid, ids } = await screenRecords(queries, page.records);
 		await applyRecords(applying, valid);
@@ -40,8 +38,22 @@ export async function pullAll(context: Context, onProgress: OnProgress): Promise
 		// The next page travels while this one is stored. If it fails, the await above says so.
 		request = page.remaining > 0 ? context.api.sync.pull(page.cursor) : null;
 		request?.catch(noop);
-		await commitPage(context, page, recovery);
+		await commitPage(context, page);
 		done += page.records.length;
 		if (request) onProgress({ done, total: done + page.remaining });
 	}
+}
+
+/** Starts the pull over after a 410. */
+export async function startOver(context: Context, calledFor: Recovery): Promise<void> {
+	const { database, api } = context;
+	if (calledFor === 'cursor_unknown') {
+		return database.write((queries) => beginRecovery(queries, calledFor));
+	}
+	// A pull with no cursor can't show a restore, whose losses would then pass for deletions. So the
+	// old cursor is kept, and tried again, until there is a new one to take its place.
+	const { cursor } = await database.read(readCursor);
+	const first = await api.sync.pull(null);
+	const recovery = await api.sync.pull(cursor).then(() => calledFor, recoveryCalledFor);
+	await commitPage(context, first, recovery);
 }

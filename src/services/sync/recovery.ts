@@ -14,9 +14,11 @@ import { readCursor, type Recovery, writeCursor } from './cursor';
 
 const RECORDS_AT_ONCE = 500;
 
-export function recoveryCalledFor(error: unknown): Recovery | null {
-	if (!(error instanceof ApiError)) return null;
-	return error.code === 'cursor_expired' || error.code === 'cursor_unknown' ? error.code : null;
+/** Throws any error that isn't a 410 for the cursor. */
+export function recoveryCalledFor(error: unknown): Recovery {
+	const code = error instanceof ApiError ? error.code : null;
+	if (code === 'cursor_expired' || code === 'cursor_unknown') return code;
+	throw error;
 }
 
 /** Starts the pull over. Once a restore is suspected, that holds until a recovery ends. */

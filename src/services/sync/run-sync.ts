@@ -4,9 +4,9 @@ import type { Context } from '../account/context';
 import { ClaspError } from '../errors';
 import type { Progress } from '../progress';
 import { readCursor, writeCursor } from './cursor';
-import { pullAll } from './pull';
+import { pullAll, startOver } from './pull';
 import { pushAll } from './push';
-import { beginRecovery, recoveryCalledFor } from './recovery';
+import { recoveryCalledFor } from './recovery';
 import { purgeTombstones } from './tombstones';
 
 export interface SyncProgress extends Progress {
@@ -25,9 +25,7 @@ async function runRound(context: Context, onProgress: OnSyncProgress): Promise<b
 			onProgress({ direction: 'upload', ...progress }),
 		));
 	} catch (error) {
-		const recovery = recoveryCalledFor(error);
-		if (!recovery) throw error;
-		await context.database.write((queries) => beginRecovery(queries, recovery));
+		await startOver(context, recoveryCalledFor(error));
 		return false;
 	}
 }

@@ -7,12 +7,25 @@ export type SaySame = (one: Copy<'entry'>, other: Copy<'entry'>) => boolean;
 
 type Winner = 'server' | 'device' | 'neither';
 
+/** Written over nothing, as when Undo brings back an entry whose tombstone was forgotten here. */
+function isBegunHere(local: LocalEntry): boolean {
+	const { base, sent } = unsyncedOf(local);
+	return base === null && local.history.length === sent.length;
+}
+
+/** A purged tombstone can't say whether it deleted our base or a copy that we sent since. */
+function isBaseInDoubt({ local, server }: Meeting<'entry'>): boolean {
+	return server.version === 0 && unsyncedOf(local).sent.length > 0;
+}
+
 function decide(meeting: Meeting<'entry'>, saySame: SaySame): Winner {
 	const { local, server } = meeting;
 	const relation = relate(meeting);
 	if (relation.is === 'behind') return 'server';
 	if (relation.is === 'ahead') return 'device';
 	if (saySame(local, server)) return 'server';
+	if (isBaseInDoubt(meeting)) return 'neither';
+	if (!relation.base && !server.data && isBegunHere(local)) return 'device';
 	if (relation.base && saySame(local, relation.base)) return 'server';
 	if (relation.base && saySame(server, relation.base)) return 'device';
 	return 'neither';
