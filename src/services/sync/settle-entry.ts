@@ -37,6 +37,13 @@ function heldOnlyHere({ local, isServerRestored }: Meeting<'entry'>): readonly R
 	return theirs && isServerRestored ? [revisionOf(theirs), ...displaced] : displaced;
 }
 
+/** A base that a restore has lost mustn't count when the conflict meets a later server copy. */
+function withoutLostBase({ local, server, isServerRestored }: Meeting<'entry'>): LocalEntry {
+	const unsynced = unsyncedOf(local);
+	if (!isServerRestored || !unsynced.base || includes(server, unsynced.base)) return local;
+	return { ...local, unsynced: { ...unsynced, base: null } };
+}
+
 function withRivals(
 	entry: LocalEntry,
 	theirs: Versioned<'entry'> | null,
@@ -57,6 +64,6 @@ export function settleEntry(meeting: Meeting<'entry'>, saySame: SaySame): LocalE
 		case 'device':
 			return withRivals(rebase(local, server), null, displaced);
 		case 'neither':
-			return withRivals(local, server, notOnServer);
+			return withRivals(withoutLostBase(meeting), server, notOnServer);
 	}
 }

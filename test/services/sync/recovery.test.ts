@@ -106,6 +106,21 @@ onBothServers('after the server is restored from a backup', (begin) => {
 		expect(await a.texts(journalId)).toEqual(['lost by the server', 'written after']);
 	});
 
+	test('a conflict over text that the server lost outlasts further edits', async () => {
+		const { a, b, journalId, backend } = await begin();
+		const entry = await b.write(journalId, 'one');
+		await syncInTurn(b, a);
+		const backup = await backend.backup();
+		await a.edit(entry, 'only on A');
+		await a.sync();
+		await backend.restore(backup);
+		for (const text of ['two', 'three']) {
+			await b.edit(entry, text);
+			await syncInTurn(b, a);
+		}
+		expect(await a.conflict(entry)).toMatchObject({ mine: { fields: { body: 'only on A' } } });
+	});
+
 	test('a conflict keeps the other side although the server has lost it', async () => {
 		const { a, b, journalId, backend } = await begin();
 		const entry = await a.write(journalId, 'one');
