@@ -17,20 +17,23 @@ test('a restore just after a cursor has expired deletes nothing', async () => {
 	expect(await a.texts(journalId)).toEqual(['newer than the backup']);
 });
 
-test('text typed back after a lost reply outlasts a purged delete', async () => {
-	const { a, b, journalId, backend } = await beginStory();
-	const entry = await a.write(journalId, 'one');
-	await a.sync();
-	await a.edit(entry, 'two');
-	loseNextReply(a);
-	await syncInTurn(a, b);
-	await a.edit(entry, 'one');
-	await b.remove(entry);
-	await b.sync();
-	await backend.advanceDays(45);
-	await a.sync();
-	expect(await a.conflict(entry)).toMatchObject({ mine: { fields: { body: 'one' } } });
-});
+test.each([0, 45])(
+	'text typed back after a lost reply outlasts a %i-day-old delete',
+	async (days) => {
+		const { a, b, journalId, backend } = await beginStory();
+		const entry = await a.write(journalId, 'one');
+		await a.sync();
+		await a.edit(entry, 'two');
+		loseNextReply(a);
+		await syncInTurn(a, b);
+		await a.edit(entry, 'one');
+		await b.remove(entry);
+		await b.sync();
+		await backend.advanceDays(days);
+		await a.sync();
+		expect(await a.conflict(entry)).toMatchObject({ mine: { fields: { body: 'one' } } });
+	},
+);
 
 test('undoing a delete that a wrong clock made the device forget is no conflict', async () => {
 	const { a, b, journalId } = await beginStory();
