@@ -12,6 +12,7 @@ const OUTPUT_FOLDERS = ['dist', '.data', 'test-results'].map(
 /** Metro's set-up for both entry points. Run Expo from the repository, where uniwind looks. */
 exports.createMetroConfig = (projectRoot) => {
 	const config = getDefaultConfig(projectRoot);
+	config.cacheVersion = require('./migrations-hash.cjs');
 	config.watchFolders = [REPOSITORY];
 	config.resolver.blockList = [config.resolver.blockList, OUTPUT_FOLDERS].flat();
 	config.resolver.sourceExts.push('sql');

@@ -14,8 +14,8 @@ import { createPorts } from '@/platform';
 import { type Server, UnreachableError } from '@/ports/server';
 import { Root } from '@/root';
 
-import { ExpoNetwork } from './native/network';
 import { createMemoryServer } from '../../support/memory-server';
+import { ExpoNetwork } from './native/network';
 
 configure({ asyncUtilTimeout: 20_000 });
 

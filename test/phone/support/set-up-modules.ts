@@ -1,11 +1,11 @@
 import { randomFillSync, randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 
+import app from '../../../app.json';
 import { documentsPath, FileSystem } from './native/file-system';
 import { ExpoNetwork } from './native/network';
 import { ExpoSecureStore, keychain } from './native/secure-store';
 import { ExpoSQLite } from './native/sqlite';
-import app from '../../../app.json';
 
 /** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript halves run as they are. */
 const NATIVE_MODULES: Record<string, object> = {
