@@ -1,6 +1,16 @@
 CREATE TABLE `entry_counts` (
+	`journal_id` text NOT NULL,
+	`key_id` text NOT NULL,
+	`count` integer NOT NULL,
+	PRIMARY KEY(`journal_id`, `key_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `journal_guards` (
 	`journal_id` text PRIMARY KEY NOT NULL,
-	`count` integer NOT NULL
+	`held_key` text,
+	`sealed_key_id` text,
+	`is_scrub_due` integer DEFAULT false NOT NULL,
+	`tries` text
 );
 --> statement-breakpoint
 CREATE TABLE `notices` (
@@ -22,7 +32,8 @@ CREATE TABLE `outbox` (
 CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
 CREATE INDEX `outbox_in_order` ON `outbox` (`state`,`stage`,`position`);--> statement-breakpoint
 CREATE TABLE `records` (
-	`id` text PRIMARY KEY NOT NULL,
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
 	`kind` text NOT NULL,
 	`version` integer NOT NULL,
 	`change_id` text NOT NULL,
@@ -31,10 +42,12 @@ CREATE TABLE `records` (
 	`purge_at` integer,
 	`journal_id` text,
 	`entry_time` integer,
+	`key_id` text NOT NULL,
 	`tags` text NOT NULL,
 	`data` text
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `records_id_unique` ON `records` (`id`);--> statement-breakpoint
 CREATE INDEX `entries_by_date` ON `records` (`journal_id`,`entry_time`,`id`) WHERE journal_id is not null;--> statement-breakpoint
 CREATE INDEX `journals` ON `records` (`kind`) WHERE kind = 'journal';--> statement-breakpoint
 CREATE INDEX `tombstones` ON `records` (`purge_at`) WHERE deleted_at is not null;--> statement-breakpoint
@@ -59,4 +72,8 @@ CREATE TABLE `tags` (
 CREATE TABLE `unreadable_records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`record` text
+);
+--> statement-breakpoint
+CREATE TABLE `unsealed_arrivals` (
+	`id` text PRIMARY KEY NOT NULL
 );

@@ -13,12 +13,18 @@ export const kdfSchema = z.object({
 });
 export type Kdf = z.infer<typeof kdfSchema>;
 
-export const retiredKeySchema = z.object({
+export const wrappedKeySchema = z.object({
 	keyId: idSchema,
 	kdf: kdfSchema,
 	kdfSalt: shortBase64,
 	wrappedKey: shortBase64,
+});
+export type WrappedKey = z.infer<typeof wrappedKeySchema>;
+
+export const retiredKeySchema = wrappedKeySchema.extend({
 	offProof: shortBase64.nullable(),
+	/** This key sealed under the key that replaced it. */
+	link: z.object({ keyId: idSchema, wrappedKey: shortBase64 }).optional(),
 });
 export type RetiredKey = z.infer<typeof retiredKeySchema>;
 

@@ -25,6 +25,11 @@ export interface Versioned<Kind extends RecordKind> extends Revision<Kind> {
 	readonly history: readonly string[];
 }
 
+export interface Displaced<Kind extends RecordKind> extends Revision<Kind> {
+	/** What the editor had loaded, if no key was open to compare it with this revision. */
+	readonly unlessSameAs?: Copy<Kind>;
+}
+
 /** What a device keeps about a record until the server has taken it. */
 export interface Unsynced<Kind extends RecordKind> {
 	readonly baseVersion: number;
@@ -36,8 +41,10 @@ export interface Unsynced<Kind extends RecordKind> {
 	readonly sent: readonly Revision<Kind>[];
 	/** The server's copy, while it conflicts with this one. */
 	readonly theirs: Versioned<Kind> | null;
+	/** No key was open to tell whether `theirs` really conflicts. */
+	readonly isUndecided?: boolean;
 	/** Conflicting revisions that the server may not hold, such as another tab's. */
-	readonly displaced: readonly Revision<Kind>[];
+	readonly displaced: readonly Displaced<Kind>[];
 	/** Why the server last refused the current revision. */
 	readonly rejection: string | null;
 }
@@ -60,9 +67,14 @@ export function rivalsOf<Kind extends RecordKind>({
 	return unsynced.theirs ? [unsynced.theirs, ...unsynced.displaced] : unsynced.displaced;
 }
 
+export function isWaiting({ unsynced }: LocalRecord<RecordKind>): boolean {
+	if (unsynced?.theirs && unsynced.isUndecided) return true;
+	return unsynced?.displaced.some((copy) => copy.unlessSameAs) ?? false;
+}
+
 export function syncStateOf(record: LocalRecord<RecordKind>): SyncState {
 	if (!record.unsynced) return 'synced';
-	return rivalsOf(record).length > 0 ? 'conflict' : 'pending';
+	return rivalsOf(record).length > 0 && !isWaiting(record) ? 'conflict' : 'pending';
 }
 
 /** What a list shows for an entry. One deleted here but edited elsewhere stays in sight. */

@@ -1,14 +1,19 @@
-import type { RecordKind } from '@clasp/contract';
+import type { RecordKind, WrappedKey } from '@clasp/contract';
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { DataOf, Unsynced } from './record-types';
 
+/** The `keyId` column's value for an entry that isn't sealed. */
+export const UNSEALED = '';
+
 /** Journals and entries. Writing is stored as JSON, which carries NUL and lone surrogates safely. */
 export const records = sqliteTable(
 	'records',
 	{
-		id: text('id').primaryKey(),
+		/** Rises with every write, so that a reader can ask for what has changed since. */
+		sequence: integer('sequence').primaryKey({ autoIncrement: true }),
+		id: text('id').notNull().unique(),
 		kind: text('kind').$type<RecordKind>().notNull(),
 		version: integer('version').notNull(),
 		changeId: text('change_id').notNull(),
@@ -16,9 +21,10 @@ export const records = sqliteTable(
 		deletedAt: text('deleted_at'),
 		/** When a synced tombstone may be forgotten, on this device's clock. */
 		purgeAt: integer('purge_at'),
-		// These three repeat parts of an entry for indexes and triggers, while a list shows it.
+		// These four repeat parts of an entry for indexes and triggers, while a list shows it.
 		journalId: text('journal_id'),
 		entryTime: integer('entry_time'),
+		keyId: text('key_id').notNull(),
 		tags: text('tags', { mode: 'json' }).$type<readonly string[]>().notNull(),
 		data: text('data', { mode: 'json' }).$type<DataOf[RecordKind]>(),
 	},
@@ -43,7 +49,8 @@ export const outbox = sqliteTable(
 		id: text('id').notNull().unique(),
 		/** The server needs live journals first, then entries, then deleted journals. */
 		stage: integer('stage').notNull(),
-		state: text('state', { enum: ['pending', 'conflict'] }).notNull(),
+		/** A record is `waiting` when only a key can tell whether it is in conflict. */
+		state: text('state', { enum: ['pending', 'waiting', 'conflict'] }).notNull(),
 		isSent: integer('is_sent', { mode: 'boolean' }).notNull(),
 		rejection: text('rejection'),
 		copies: text('copies', { mode: 'json' })
@@ -54,10 +61,15 @@ export const outbox = sqliteTable(
 );
 
 /** Kept by triggers on `records`, so that counting costs the same at any size. */
-export const entryCounts = sqliteTable('entry_counts', {
-	journalId: text('journal_id').primaryKey(),
-	count: integer('count').notNull(),
-});
+export const entryCounts = sqliteTable(
+	'entry_counts',
+	{
+		journalId: text('journal_id').notNull(),
+		keyId: text('key_id').notNull(),
+		count: integer('count').notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.journalId, table.keyId] })],
+);
 
 /** Kept by triggers on `records`. A tag goes when its last entry does. */
 export const tags = sqliteTable(
@@ -93,3 +105,24 @@ export const notices = sqliteTable('notices', {
 	id: integer('id').primaryKey(),
 	message: text('message', { mode: 'json' }).$type<string>().notNull().unique(),
 });
+
+export interface TryCount {
+	readonly failures: number;
+	/** Of the current lockout. */
+	readonly secondsLeft: number;
+}
+
+/** What this device alone knows about a journal's protection. None of it syncs. */
+export const journalGuards = sqliteTable('journal_guards', {
+	journalId: text('journal_id').primaryKey(),
+	/** The key that the device still goes by, although the server says that it is out of use. */
+	heldKey: text('held_key', { mode: 'json' }).$type<WrappedKey>(),
+	/** The key under which every entry was last found sealed, here and on the server. */
+	sealedKeyId: text('sealed_key_id'),
+	/** Entries have left a key, or plaintext, and may have left traces in the file. */
+	isScrubDue: integer('is_scrub_due', { mode: 'boolean' }).notNull().default(false),
+	tries: text('tries', { mode: 'json' }).$type<TryCount>(),
+});
+
+/** Entries that arrived unsealed in an encrypted journal, until the writer vouches for them. */
+export const unsealedArrivals = sqliteTable('unsealed_arrivals', { id: text('id').primaryKey() });

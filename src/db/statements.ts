@@ -2,7 +2,7 @@ import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
 
 /** `column IN (…)` with one parameter, however many values there are. */
-export function isAmong(column: Column, values: readonly string[]): SQL {
+export function isAmong(column: Column | SQL, values: readonly string[]): SQL {
 	return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 

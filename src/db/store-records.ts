@@ -2,18 +2,20 @@ import { getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Queries } from './database';
-import { type AnyRecord, shownData, syncStateOf } from './record-types';
-import { outbox, records } from './schema';
+import { type AnyRecord, isWaiting, shownData, syncStateOf } from './record-types';
+import { outbox, records, UNSEALED } from './schema';
 import { isAmong, newValues, placeholders } from './statements';
 
 const RECORD_COLUMNS = getTableColumns(records);
 const OUTBOX_COLUMNS = omit(getTableColumns(outbox), ['position']);
 
-function recordRow(record: AnyRecord): Required<typeof records.$inferInsert> {
+function recordRow(record: AnyRecord): Record<keyof typeof RECORD_COLUMNS, unknown> {
 	const shown = record.kind === 'entry' ? shownData(record) : null;
 	return {
 		...record,
+		sequence: null,
 		purgeAt: null,
+		keyId: shown?.keyId ?? UNSEALED,
 		journalId: shown?.journalId ?? null,
 		entryTime: shown && Date.parse(shown.entryDate),
 		tags: shown?.tags ?? [],
@@ -26,7 +28,7 @@ function stageOf({ kind, deletedAt }: AnyRecord): number {
 }
 
 function outboxRows(record: AnyRecord): (typeof outbox.$inferInsert)[] {
-	const state = syncStateOf(record);
+	const state = isWaiting(record) ? 'waiting' : syncStateOf(record);
 	if (!record.unsynced || state === 'synced') return [];
 	const { isSent, rejection, ...copies } = record.unsynced;
 	return [{ id: record.id, stage: stageOf(record), state, isSent, rejection, copies }];

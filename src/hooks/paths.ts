@@ -1,4 +1,4 @@
-import type { EntryAddress } from '@/services/entries/save-entry';
+import type { EntryAddress } from '@/services/entries/read-entry';
 
 export function journalPath(journalId: string): string {
 	return `/journals/${encodeURIComponent(journalId)}`;

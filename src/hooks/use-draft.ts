@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { OpenDraft } from '@/services/entries/drafts';
-import type { EntryAddress } from '@/services/entries/save-entry';
+import type { EntryAddress } from '@/services/entries/read-entry';
 
 import { entryPath } from './paths';
 import { useAccount } from './use-account';

@@ -26,7 +26,7 @@ export function useResolution(conflict: Conflict): UseMutationResult<void, Error
 		async mutationFn(resolution: Resolution) {
 			await resolveConflict(account, conflict, resolution);
 			void account.sync.now();
-			if (await getConflict(account, conflict.entryId)) return;
+			if (await getConflict(account, conflict)) return;
 			const isDeleted = resolution !== 'both' && !conflict[resolution].fields;
 			showToast({ message: isDeleted ? 'Entry deleted' : OUTCOMES[resolution] });
 			// An editor behind this screen could show neither two entries nor none.

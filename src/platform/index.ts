@@ -3,6 +3,7 @@ import type { Ports } from '@/ports';
 import { systemClock } from './common/clock';
 import { createSingleTab } from './common/single-tab';
 import { createHttpServer } from './http';
+import { cryptography } from './phone/cryptography';
 import { databases } from './phone/databases';
 import { lifecycle } from './phone/lifecycle';
 import { network } from './phone/network';
@@ -13,6 +14,7 @@ import { parseServerUrl } from './phone/server-url';
 export function createPorts(serverUrl: string): Ports {
 	return {
 		clock: systemClock,
+		cryptography,
 		databases,
 		lifecycle,
 		network,

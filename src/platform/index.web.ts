@@ -2,6 +2,7 @@ import './browser/zod-config';
 
 import type { Ports } from '@/ports';
 
+import { cryptography } from './browser/cryptography';
 import { createDatabases } from './browser/databases';
 import { createLifecycle } from './browser/lifecycle';
 import { network } from './browser/network';
@@ -16,6 +17,7 @@ export function createPorts(serverUrl: string): Ports {
 	const tabs = createTabs();
 	return {
 		clock: systemClock,
+		cryptography,
 		databases: createDatabases(tabs),
 		lifecycle: createLifecycle(),
 		network,

@@ -1,4 +1,5 @@
 import type { Clock } from './clock';
+import type { Cryptography } from './cryptography';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { Random } from './random';
@@ -10,6 +11,7 @@ import type { Tabs } from './tabs';
 /** All that the app needs from where it runs. An entry point hands one set in. */
 export interface Ports {
 	readonly clock: Clock;
+	readonly cryptography: Cryptography;
 	readonly databases: Databases;
 	readonly lifecycle: Lifecycle;
 	readonly network: Network;

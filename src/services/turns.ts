@@ -14,3 +14,13 @@ export function createTurns(): Queue {
 		}
 	};
 }
+
+/** Runs `work` in its turn. Calls made before it has started share that one run. */
+export function coalesce<Result>(queue: Queue, work: () => Promise<Result>): () => Promise<Result> {
+	let waiting: Promise<Result> | null = null;
+	return () =>
+		(waiting ??= queue(() => {
+			waiting = null;
+			return work();
+		}));
+}

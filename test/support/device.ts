@@ -4,8 +4,12 @@ import { type Resolution, resolveConflict } from '@/services/conflicts/resolve-c
 import { newEntryId } from '@/services/entries/drafts';
 import { blankFields, type EntryFields } from '@/services/entries/entry-fields';
 import { listEntries } from '@/services/entries/list-entries';
-import { type EntryAddress, readEntry, saveEntry } from '@/services/entries/save-entry';
+import { type EntryAddress, readEntry } from '@/services/entries/read-entry';
+import { saveEntry } from '@/services/entries/save-entry';
 import { createJournal, listJournals } from '@/services/journals/journals';
+import { changeProtection } from '@/services/locks/change-protection';
+import type { ProtectionChoice } from '@/services/locks/protection-choice';
+import { unlockJournal } from '@/services/locks/unlock';
 import { summarizeSync } from '@/services/sync/sync-summary';
 
 import type { Hardware } from './hardware';
@@ -72,6 +76,17 @@ export class Device {
 		return listJournals(this.account);
 	}
 
+	/** Waits for the entries to be converted too, as does `unlock`. */
+	async protect(journalId: string, next: ProtectionChoice, current?: string) {
+		await changeProtection(this.account, journalId, { current, next });
+		await this.account.converter.now();
+	}
+
+	async unlock(journalId: string, secret: string) {
+		await unlockJournal(this.account, journalId, secret);
+		await this.account.converter.now();
+	}
+
 	open(address: EntryAddress) {
 		return this.account.drafts.open(address);
 	}
@@ -88,13 +103,13 @@ export class Device {
 	}
 
 	async edit(address: EntryAddress, body: string, fields: Partial<EntryFields> = {}) {
-		const { fields: loaded } = await readEntry(this.account, address);
-		const from = loaded ?? blankFields(this.hardware.clock);
+		const loaded = await readEntry(this.account, address);
+		const from = loaded.fields ?? blankFields(this.hardware.clock);
 		await saveEntry(this.account, { ...address, loaded, fields: { ...from, body, ...fields } });
 	}
 
 	async remove(address: EntryAddress) {
-		const { fields: loaded } = await readEntry(this.account, address);
+		const loaded = await readEntry(this.account, address);
 		await saveEntry(this.account, { ...address, loaded, fields: null });
 	}
 
@@ -111,8 +126,8 @@ export class Device {
 		return (await this.entries(journalId)).map((entry) => entry.excerpt).sort();
 	}
 
-	conflict({ entryId }: EntryAddress) {
-		return getConflict(this.account, entryId);
+	conflict(address: EntryAddress) {
+		return getConflict(this.account, address);
 	}
 
 	async resolve(address: EntryAddress, resolution: Resolution) {

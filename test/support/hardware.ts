@@ -8,6 +8,7 @@ import { type Server, UnreachableError } from '@/ports/server';
 import type { Databases } from '@/ports/sql';
 
 import { createManualClock } from './manual-clock';
+import { quickCryptography } from './node-cryptography';
 
 /** A call on a port, such as `sync.push`, `sql.query` or `secrets.set`. */
 export interface Call {
@@ -64,6 +65,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 
 		const ports: Ports = {
 			random,
+			cryptography: hardware.cryptography,
 			clock: {
 				...hardware.clock,
 				after: (milliseconds, callback) =>
@@ -122,6 +124,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 	const hardware = {
 		clock: createManualClock(),
 		secrets,
+		cryptography: quickCryptography,
 		intercept: passThrough,
 		launch,
 		setOnline(value: boolean) {

@@ -98,6 +98,17 @@ export async function startRealServer({
 			);
 			return rows.map(({ json }) => JSON.parse(json) as PulledRecord);
 		},
+		/** Every row of every table, as text. */
+		async dump() {
+			const tables = await pool.query(
+				`select tablename from pg_tables where schemaname = 'public'`,
+			);
+			const contents = tables.rows.map(async ({ tablename }) => [
+				tablename,
+				(await pool.query(`table "${tablename}"`)).rows,
+			]);
+			return JSON.stringify(Object.fromEntries(await Promise.all(contents)));
+		},
 		async close() {
 			await running.close();
 			await pool.end();

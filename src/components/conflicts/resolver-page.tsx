@@ -15,7 +15,7 @@ import { entryPath, journalPath } from '@/hooks/paths';
 import { useAccountQuery } from '@/hooks/use-account-query';
 import { useResolution } from '@/hooks/use-resolution';
 import { type Conflict, getConflict } from '@/services/conflicts/conflicts';
-import type { EntryAddress } from '@/services/entries/save-entry';
+import type { EntryAddress } from '@/services/entries/read-entry';
 
 import { ResolutionBar } from './resolution-bar';
 import { Versions } from './versions';
@@ -51,7 +51,7 @@ function Resolver({ conflict }: { readonly conflict: Conflict }): ReactNode {
 
 export function ResolverPage({ journalId, entryId }: EntryAddress): ReactNode {
 	const conflict = useAccountQuery<Conflict | null>(['conflict', entryId], (account) =>
-		getConflict(account, entryId),
+		getConflict(account, { journalId, entryId }),
 	);
 	// A link must not show one journal's entry under the address of another.
 	if (conflict.data?.journalId === journalId) return <Resolver conflict={conflict.data} />;

@@ -11,7 +11,7 @@ import { useDraft } from '@/hooks/use-draft';
 import { useEntryRemoval } from '@/hooks/use-entry-removal';
 import { useTagField } from '@/hooks/use-tag-field';
 import type { OpenDraft } from '@/services/entries/drafts';
-import type { EntryAddress } from '@/services/entries/save-entry';
+import type { EntryAddress } from '@/services/entries/read-entry';
 
 import { BodyInput } from './body-input';
 import { DateLine } from './date-line';

@@ -26,7 +26,7 @@ export function DeleteJournalDialog({ journal, onClose }: Props): ReactNode {
 	const [typed, setTyped] = useState('');
 	const [progress, setProgress] = useState<WorkDone | null>(null);
 	const { mutate, isPending, error } = useMutation({
-		mutationFn: () => deleteJournal(account, journal.id, setProgress),
+		mutationFn: () => deleteJournal(account, journal.id, { onProgress: setProgress }),
 		onSuccess: () => router.dismissTo('/journals'),
 	});
 	const isConfirmed = typed.trim().toUpperCase() === CONFIRMATION;

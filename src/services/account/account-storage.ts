@@ -1,12 +1,13 @@
-import { base64 } from '@scure/base';
 import { sql } from 'drizzle-orm';
 
 import { createDatabase, type Database } from '@/db/database';
 import { migrate } from '@/db/migrate';
 import type { Ports } from '@/ports';
+import { KEY_BYTES } from '@/ports/cryptography';
 import { type SqlConnection, UnreadableDatabaseError } from '@/ports/sql';
 
-const DEVICE_KEY_BYTES = 32;
+import { fromBase64, toBase64 } from '../crypto/base64';
+import { forgetKeys } from '../encryption/remembered-keys';
 
 function databaseName(userId: string): string {
 	return `clasp-${userId}`;
@@ -18,9 +19,9 @@ function keyName(userId: string): string {
 
 async function deviceKey({ secrets, random }: Ports, userId: string): Promise<Uint8Array> {
 	const stored = await secrets.get(keyName(userId));
-	if (stored !== null) return base64.decode(stored);
-	const key = random.bytes(DEVICE_KEY_BYTES);
-	await secrets.set(keyName(userId), base64.encode(key));
+	if (stored !== null) return fromBase64(stored);
+	const key = random.bytes(KEY_BYTES);
+	await secrets.set(keyName(userId), toBase64(key));
 	return key;
 }
 
@@ -54,5 +55,6 @@ export async function openAccountDatabase(ports: Ports, userId: string): Promise
 
 export async function removeAccountStorage(ports: Ports, userId: string): Promise<void> {
 	await ports.secrets.remove(keyName(userId));
+	await forgetKeys({ ports, user: { id: userId } });
 	await ports.databases.remove(databaseName(userId));
 }

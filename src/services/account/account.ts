@@ -3,7 +3,11 @@ import type { User } from '@clasp/contract';
 import type { Ports } from '@/ports';
 import type { AccountApi } from '@/ports/server';
 
+import { type Converter, startConverter } from '../encryption/converter';
 import { createDrafts, type Drafts } from '../entries/drafts';
+import { createGate } from '../locks/gate';
+import { createJournalTries } from '../locks/journal-tries';
+import { startRelocking } from '../locks/relock';
 import { startSync, type Sync } from '../sync/sync';
 import { openAccountDatabase } from './account-storage';
 import { createChanges } from './changes';
@@ -13,20 +17,36 @@ import type { Context } from './context';
 export interface Account extends Context {
 	readonly sync: Sync;
 	readonly drafts: Drafts;
+	readonly converter: Converter;
 	close(): Promise<void>;
 }
 
 export async function openAccount(ports: Ports, user: User, api: AccountApi): Promise<Account> {
 	const database = await openAccountDatabase(ports, user.id);
-	const context = { user, ports, api, database, changes: createChanges(ports.tabs, user.id) };
+	const context = {
+		user,
+		ports,
+		api,
+		database,
+		changes: createChanges(ports.tabs, user.id),
+		gate: createGate(),
+		tries: createJournalTries(ports, database),
+	};
 	const sync = await startSync(context);
 	const drafts = createDrafts(context, sync);
+	const converter = startConverter(context, sync);
+	const stopRelocking = startRelocking(context);
 	return {
 		...context,
 		sync,
 		drafts,
+		converter,
 		async close() {
 			sync.stop();
+			converter.stop();
+			stopRelocking();
+			context.tries.stop();
+			context.gate.close();
 			await drafts.stop();
 			await database.close();
 		},

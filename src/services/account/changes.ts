@@ -3,10 +3,10 @@ import { createNanoEvents } from 'nanoevents';
 import type { Cancel } from '@/ports/cancel';
 import type { Tabs } from '@/ports/tabs';
 
-/** `edit` is the writer's own change in this tab, which sync has yet to send. */
-export type ChangeSource = 'edit' | 'sync' | 'other-tab';
+/** `edit` is the writer's own change in this tab, and `gate` a journal locking or unlocking in it. */
+export type ChangeSource = 'edit' | 'sync' | 'gate' | 'other-tab';
 
-/** Says that the account's database has changed, in this tab or another. */
+/** Says that what the services read may have changed. */
 export interface Changes {
 	emit(source: Exclude<ChangeSource, 'other-tab'>): void;
 	subscribe(listener: (source: ChangeSource) => void): Cancel;
@@ -18,7 +18,7 @@ export function createChanges(tabs: Tabs, userId: string): Changes {
 	return {
 		emit(source) {
 			events.emit('change', source);
-			tabs.announce(topic);
+			if (source !== 'gate') tabs.announce(topic);
 		},
 		subscribe(listener) {
 			const stopOwn = events.on('change', listener);

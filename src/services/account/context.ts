@@ -5,6 +5,8 @@ import type { Ports } from '@/ports';
 import type { AccountApi } from '@/ports/server';
 
 import { ClaspError, StorageError } from '../errors';
+import type { Gate } from '../locks/gate';
+import type { JournalTries } from '../locks/journal-tries';
 import type { Changes } from './changes';
 
 /** What a service is handed to do its work for the signed-in writer. */
@@ -14,6 +16,8 @@ export interface Context {
 	readonly api: AccountApi;
 	readonly database: Database;
 	readonly changes: Changes;
+	readonly gate: Gate;
+	readonly tries: JournalTries;
 }
 
 export function timestamp({ ports }: Context): string {

@@ -1,60 +1,72 @@
 import { desc, eq } from 'drizzle-orm';
 
-import { loadEntries, loadEntry } from '@/db/load-records';
-import { type LocalEntry, type Revision, rivalsOf, shownData } from '@/db/record-types';
+import { loadEntries } from '@/db/load-records';
+import { type Revision, rivalsOf, syncStateOf } from '@/db/record-types';
 import { outbox, records } from '@/db/schema';
 
 import type { Context } from '../account/context';
-import { type EntryFields, fieldsOf } from '../entries/entry-fields';
+import type { Unreadable } from '../encryption/entry-seal';
+import { type EntryFields, readFields } from '../entries/entry-fields';
 import { type EntrySummary, summarize } from '../entries/entry-summary';
+import { type EntryAddress, loadEntryAt } from '../entries/read-entry';
+import type { Pass } from '../locks/gate';
+import { readJournal, readOpenJournals } from '../locks/gated-reads';
 
 export interface ConflictSide {
 	readonly changeId: string;
-	/** Null if this side deleted the entry. */
+	/** Null if this side deleted the entry, or is unreadable. */
 	readonly fields: EntryFields | null;
+	readonly unreadable: Unreadable | null;
 	/** When it was saved or deleted, by the clock of the device that did it. */
 	readonly changedAt: string;
 }
 
-export interface Conflict {
-	readonly entryId: string;
-	readonly journalId: string;
+export interface Conflict extends EntryAddress {
 	readonly mine: ConflictSide;
 	readonly other: ConflictSide;
 }
 
-function sideOf({ changeId, data, deletedAt }: Revision<'entry'>): ConflictSide {
-	return {
-		changeId,
-		fields: data && fieldsOf(data),
-		changedAt: data?.updatedAt ?? deletedAt ?? '',
-	};
-}
-
-export function conflictOf(entry: LocalEntry): Conflict | null {
-	const [rival] = rivalsOf(entry);
-	const shown = shownData(entry);
-	if (!rival || !shown) return null;
-	return {
-		entryId: entry.id,
-		journalId: shown.journalId,
-		mine: sideOf(entry),
-		other: sideOf(rival),
-	};
+async function sideOf(
+	id: string,
+	{ changeId, data, deletedAt }: Revision<'entry'>,
+	{ keys }: Pass,
+): Promise<ConflictSide> {
+	const read = await readFields(id, data, keys);
+	const content =
+		typeof read === 'string'
+			? { fields: null, unreadable: read }
+			: { fields: read, unreadable: null };
+	return { changeId, ...content, changedAt: data?.updatedAt ?? deletedAt ?? '' };
 }
 
 /** Null if the entry has no conflict. With several rivals, resolving one brings up the next. */
-export async function getConflict(context: Context, entryId: string): Promise<Conflict | null> {
-	const entry = await context.database.read((queries) => loadEntry(queries, entryId));
-	return entry ? conflictOf(entry) : null;
+export function getConflict(
+	context: Context,
+	{ journalId, entryId }: EntryAddress,
+): Promise<Conflict | null> {
+	return readJournal(context, journalId, async (queries, pass) => {
+		const entry = await loadEntryAt(queries, { journalId, entryId });
+		const rival = entry && syncStateOf(entry) === 'conflict' && rivalsOf(entry)[0];
+		if (!entry || !rival) return null;
+		return {
+			journalId,
+			entryId,
+			mine: await sideOf(entryId, entry, pass),
+			other: await sideOf(entryId, rival, pass),
+		};
+	});
 }
 
-export async function listConflicts({ database }: Context): Promise<EntrySummary[]> {
-	const entries = await database.read((queries) =>
-		loadEntries(queries, {
-			where: eq(outbox.state, 'conflict'),
-			orderBy: [desc(records.entryTime)],
+/** Those of locked journals are left out. */
+export function listConflicts(context: Context): Promise<EntrySummary[]> {
+	return readOpenJournals(context, (passes) =>
+		context.database.read(async (queries) => {
+			const where = eq(outbox.state, 'conflict');
+			return summarize(
+				queries,
+				await loadEntries(queries, { where, orderBy: [desc(records.entryTime)] }),
+				passes,
+			);
 		}),
 	);
-	return entries.flatMap(summarize);
 }

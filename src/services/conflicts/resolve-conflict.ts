@@ -1,10 +1,13 @@
-import { loadEntry } from '@/db/load-records';
-import { rivalsOf } from '@/db/record-types';
+import { type LocalEntry, rivalsOf } from '@/db/record-types';
 import { storeRecords } from '@/db/store-records';
 
 import { commitEdit, type Context } from '../account/context';
-import { reviseEntry } from '../entries/save-entry';
+import { readFields } from '../entries/entry-fields';
+import { loadEntryAt, UnreadableEntryError } from '../entries/read-entry';
+import { copyOf, reviseEntry } from '../entries/revise-entry';
 import { ClaspError } from '../errors';
+import type { Pass } from '../locks/gate';
+import { requireLock } from '../locks/journal-lock';
 import type { Conflict } from './conflicts';
 import { withoutFirstRival } from './rivals';
 
@@ -18,28 +21,33 @@ export class ConflictChangedError extends ClaspError {
 	}
 }
 
+async function duplicate(context: Context, entry: LocalEntry, pass: Pass): Promise<LocalEntry> {
+	const fields = await readFields(entry.id, entry.data, pass.keys);
+	if (typeof fields === 'string') throw new UnreadableEntryError(fields);
+	const id = context.ports.random.uuid();
+	return reviseEntry(context, { id }, await copyOf(context, { id, pass, fields }));
+}
+
 /** Applies a choice only to the two sides that the writer was shown. */
 export function resolveConflict(
 	context: Context,
-	{ entryId, journalId, mine, other }: Conflict,
+	shown: Conflict,
 	resolution: Resolution,
 ): Promise<void> {
 	return commitEdit(context, async (queries) => {
-		const entry = await loadEntry(queries, entryId);
-		if (entry?.changeId !== mine.changeId || rivalsOf(entry)[0]?.changeId !== other.changeId) {
+		const pass = context.gate.admit(await requireLock(queries, shown.journalId));
+		const mine = await loadEntryAt(queries, shown);
+		const other = mine && rivalsOf(mine)[0];
+		if (mine?.changeId !== shown.mine.changeId || other?.changeId !== shown.other.changeId) {
 			throw new ConflictChangedError();
 		}
 		// The other side keeps the entry's id, so that a device still typing in it sees no conflict.
-		const sides = { mine: [mine], other: [other], both: [other, mine] }[resolution];
-		const [kept = null, duplicate] = sides.flatMap((side) => side.fields ?? []);
-		const stored = withoutFirstRival(entry);
-		const results = [reviseEntry(context, { id: entryId, journalId, stored, fields: kept })];
-		if (duplicate) {
-			const id = context.ports.random.uuid();
-			results.push(
-				reviseEntry(context, { id, journalId, stored: undefined, fields: duplicate }),
-			);
-		}
+		const kept = { mine, other, both: other.data ? other : mine }[resolution];
+		const results = [
+			reviseEntry(context, { id: mine.id, stored: withoutFirstRival(mine) }, kept),
+		];
+		if (resolution === 'both' && mine.data && other.data)
+			results.push(await duplicate(context, mine, pass));
 		await storeRecords(queries, results);
 	});
 }

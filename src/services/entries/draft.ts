@@ -9,7 +9,8 @@ import type { ReadonlyStore } from '../store';
 import { createTurns } from '../turns';
 import { createAutosave } from './autosave';
 import { blankFields, type EntryFields, isBlank, sameFields } from './entry-fields';
-import { type EntryAddress, type EntrySnapshot, readEntry, saveEntry } from './save-entry';
+import { type EntryAddress, type EntrySnapshot, readEntry } from './read-entry';
+import { saveEntry } from './save-entry';
 
 export interface DraftState {
 	readonly fields: EntryFields;
@@ -54,7 +55,7 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 	const inTurn = createTurns();
 	const autosave = createAutosave(context.ports, () => void flush());
 	/** The stored entry that the typing on screen started from. */
-	let loaded = first.fields;
+	let loaded = first;
 	/** The value of `fields` when it last held no unsaved typing. */
 	let settled = state.getState().fields;
 	/** An entry begun here leaves nothing behind if it is emptied again. */
@@ -64,10 +65,9 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 	const hasTyping = (): boolean => state.getState().fields !== settled;
 
 	async function store(typed: EntryFields, fields: EntryFields | null): Promise<void> {
-		if (!sameFields(fields, loaded)) {
-			const { syncState } = await saveEntry(context, { ...address, loaded, fields });
-			loaded = fields;
-			state.setState({ syncState, isDeleted: false });
+		if (!sameFields(fields, loaded.fields)) {
+			loaded = await saveEntry(context, { ...address, loaded, fields });
+			state.setState({ syncState: loaded.syncState, isDeleted: false });
 		}
 		settled = typed;
 		state.setState({ saveError: null });
@@ -92,8 +92,8 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 		isFollowDue = false;
 		const snapshot = await readEntry(context, address);
 		state.setState({ syncState: snapshot.syncState });
-		if (hasTyping() || sameFields(snapshot.fields, loaded)) return;
-		loaded = snapshot.fields;
+		if (hasTyping() || sameFields(snapshot.fields, loaded.fields)) return;
+		loaded = snapshot;
 		settled = snapshot.fields ?? settled;
 		isOwnNewEntry = false;
 		state.setState(({ revision }) => ({
@@ -117,8 +117,9 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 	async function remove(): Promise<Undo> {
 		const typed = state.getState().fields;
 		await store(typed, null);
+		const deleted = loaded;
 		return async () => {
-			await saveEntry(context, { ...address, loaded: null, fields: typed });
+			await saveEntry(context, { ...address, loaded: deleted, fields: typed });
 		};
 	}
 

@@ -3,7 +3,7 @@ import { once } from 'es-toolkit';
 import type { Context } from '../account/context';
 import type { Sync } from '../sync/sync';
 import { createDraft, type Draft } from './draft';
-import { type EntryAddress, readEntry } from './save-entry';
+import { type EntryAddress, readEntry } from './read-entry';
 
 /** A screen's hold on a draft. */
 export interface OpenDraft extends Omit<Draft, 'stop'> {
@@ -50,6 +50,8 @@ export function createDrafts(context: Context, sync: Sync): Drafts {
 		if (phase === 'background') void flushAll().then(sync.now);
 	});
 
+	const stopWatchingGate = context.gate.unlocked.subscribe(() => void flushAll());
+
 	return {
 		async open(address) {
 			const snapshot = await readEntry(context, address);
@@ -65,6 +67,7 @@ export function createDrafts(context: Context, sync: Sync): Drafts {
 		flushAll,
 		async stop() {
 			stopWatching();
+			stopWatchingGate();
 			await flushAll();
 			for (const { draft } of drafts.values()) draft.stop();
 			drafts.clear();

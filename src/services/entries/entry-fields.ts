@@ -4,6 +4,8 @@ import type { z } from 'zod';
 
 import type { Clock } from '@/ports/clock';
 
+import type { Keyring } from '../crypto/journal-key';
+import { type Unreadable, unsealEntry } from '../encryption/entry-seal';
 import { currentMoment } from './entry-date';
 
 export const entryFieldsSchema = entryContentSchema.extend({
@@ -14,8 +16,17 @@ export const entryFieldsSchema = entryContentSchema.extend({
 /** All of an entry that the writer sees and can change. */
 export type EntryFields = Readonly<z.infer<typeof entryFieldsSchema>>;
 
-export function fieldsOf(data: EntryData): EntryFields {
-	const { title, body, tags, photos, entryDate, utcOffsetMinutes } = data;
+/** Null stands for an entry that is deleted or not yet written. */
+export type ReadFields = EntryFields | Unreadable | null;
+
+export async function readFields(
+	id: string,
+	data: EntryData | null,
+	keys: Keyring,
+): Promise<ReadFields> {
+	const unsealed = data && (await unsealEntry(id, data, keys));
+	if (!unsealed || typeof unsealed === 'string') return unsealed;
+	const { title, body, tags, photos, entryDate, utcOffsetMinutes } = unsealed;
 	return { title, body, tags, photos, entryDate, utcOffsetMinutes: utcOffsetMinutes ?? 0 };
 }
 
@@ -24,9 +35,8 @@ function meaningOf(fields: EntryFields | null): unknown {
 	return fields && { ...fields, photos: fields.photos.map((photo) => photo.id) };
 }
 
-/** Null stands for an entry that is deleted or not yet written. */
-export function sameFields(one: EntryFields | null, other: EntryFields | null): boolean {
-	return isEqual(meaningOf(one), meaningOf(other));
+export function sameFields(one: ReadFields, other: EntryFields | null): boolean {
+	return typeof one !== 'string' && isEqual(meaningOf(one), meaningOf(other));
 }
 
 export function blankFields(clock: Clock): EntryFields {

@@ -1,6 +1,10 @@
+import type { Queries } from '@/db/database';
 import { type LocalEntry, shownData, type SyncState, syncStateOf } from '@/db/record-types';
 
-import { type EntryFields, fieldsOf } from './entry-fields';
+import type { Unreadable } from '../encryption/entry-seal';
+import { flaggedAmong } from '../encryption/unsealed-arrivals';
+import type { Pass } from '../locks/gate';
+import { type EntryFields, type ReadFields, readFields } from './entry-fields';
 
 export interface EntrySummary extends Omit<EntryFields, 'body'> {
 	readonly id: string;
@@ -9,6 +13,10 @@ export interface EntrySummary extends Omit<EntryFields, 'body'> {
 	readonly excerpt: string;
 	readonly wordCount: number;
 	readonly syncState: SyncState;
+	/** If set, only the date is known, and the other fields are empty. */
+	readonly unreadable: Unreadable | null;
+	/** It came from the server unencrypted, so someone else may have written it: see `trustEntry`. */
+	readonly isSuspect: boolean;
 }
 
 const EXCERPT = /^(?:\s+|\S){0,120}/u;
@@ -25,19 +33,40 @@ export function countWords(text: string): number {
 	return text.match(WORDS)?.length ?? 0;
 }
 
-/** For `flatMap`: a deleted entry has no summary. */
-export function summarize(entry: LocalEntry): EntrySummary[] {
-	const data = shownData(entry);
-	if (!data) return [];
-	const { body, ...fields } = fieldsOf(data);
-	return [
-		{
-			...fields,
-			id: entry.id,
-			journalId: data.journalId,
-			excerpt: excerptOf(body),
-			wordCount: countWords(body),
-			syncState: syncStateOf(entry),
-		},
-	];
+type Preview = Omit<EntrySummary, 'id' | 'journalId' | 'syncState' | 'isSuspect'>;
+
+function previewOf(read: ReadFields, entryDate: string): Preview {
+	const unknown = { title: '', body: '', tags: [], photos: [], entryDate, utcOffsetMinutes: 0 };
+	const { body, ...fields } = typeof read === 'string' || !read ? unknown : read;
+	const unreadable = typeof read === 'string' ? read : null;
+	return { ...fields, excerpt: excerptOf(body), wordCount: countWords(body), unreadable };
+}
+
+/** Leaves out deleted entries, and those of journals that there is no pass for. */
+export async function summarize(
+	queries: Queries,
+	entries: readonly LocalEntry[],
+	passes: readonly Pass[],
+): Promise<EntrySummary[]> {
+	const flagged = await flaggedAmong(
+		queries,
+		entries.map((entry) => entry.id),
+	);
+	const summaries = entries.map(async (entry): Promise<EntrySummary[]> => {
+		const { id } = entry;
+		const data = shownData(entry);
+		const pass = passes.find(({ journalId }) => journalId === data?.journalId);
+		if (!data || !pass) return [];
+		const preview = previewOf(await readFields(id, data, pass.keys), data.entryDate);
+		return [
+			{
+				...preview,
+				id,
+				journalId: pass.journalId,
+				syncState: syncStateOf(entry),
+				isSuspect: flagged.has(id),
+			},
+		];
+	});
+	return (await Promise.all(summaries)).flat();
 }

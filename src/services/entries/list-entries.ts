@@ -4,6 +4,7 @@ import { loadEntries } from '@/db/load-records';
 import { records } from '@/db/schema';
 
 import type { Context } from '../account/context';
+import { readJournal } from '../locks/gated-reads';
 import { type EntrySummary, summarize } from './entry-summary';
 
 /** A place in a journal's list. It holds while entries come and go above it. */
@@ -24,22 +25,22 @@ export interface PageRequest {
 }
 
 /** Newest first. A page costs the same wherever it is in the journal. */
-export async function listEntries(
-	{ database }: Context,
+export function listEntries(
+	context: Context,
 	journalId: string,
 	{ after, limit = 40 }: PageRequest = {},
 ): Promise<EntryPage> {
 	const isAfterKey = after
 		? sql`(${records.entryTime}, ${records.id}) < (${Date.parse(after.entryDate)}, ${after.id})`
 		: undefined;
-	const found = await database.read((queries) =>
-		loadEntries(queries, {
+	return readJournal(context, journalId, async (queries, pass) => {
+		const found = await loadEntries(queries, {
 			where: and(eq(records.journalId, journalId), isAfterKey),
 			orderBy: [desc(records.entryTime), desc(records.id)],
 			limit: limit + 1,
-		}),
-	);
-	const entries = found.slice(0, limit).flatMap(summarize);
-	const last = found.length > limit ? entries.at(-1) : undefined;
-	return { entries, next: last ? { entryDate: last.entryDate, id: last.id } : null };
+		});
+		const entries = await summarize(queries, found.slice(0, limit), [pass]);
+		const last = found.length > limit ? entries.at(-1) : undefined;
+		return { entries, next: last ? { entryDate: last.entryDate, id: last.id } : null };
+	});
 }

@@ -7,28 +7,36 @@ import { storeRecords } from '@/db/store-records';
 
 import { commitEdit, type Context, timestamp } from '../account/context';
 import { withoutRivals } from '../conflicts/rivals';
+import { checkSecret, reloadLock } from '../locks/check-secret';
 import type { OnProgress } from '../progress';
 import { revise } from '../records/revise';
-import { countEntries, requireJournal } from './journals';
+import { countEntries } from './entry-counts';
 
 const ENTRIES_AT_ONCE = 500;
+
+export interface JournalDeletion {
+	/** The journal's password or passphrase, if it has one. */
+	readonly secret?: string;
+	readonly onProgress?: OnProgress;
+}
 
 /**
  * Deletes the journal and each entry that this device knows, conflicting copies included, all or
  * nothing. An entry that it hasn't seen survives, and brings the journal back.
  */
-export function deleteJournal(
+export async function deleteJournal(
 	context: Context,
 	id: string,
-	onProgress?: OnProgress,
+	{ secret = '', onProgress }: JournalDeletion = {},
 ): Promise<void> {
+	const proven = await checkSecret(context, id, secret);
 	const { random } = context.ports;
 	const deletedAt = timestamp(context);
 	const tombstone = (entry: LocalEntry): LocalEntry =>
 		revise(withoutRivals(entry), { changeId: random.uuid(), data: null, deletedAt });
 
-	return commitEdit(context, async (queries) => {
-		const journal = await requireJournal(queries, id);
+	await commitEdit(context, async (queries) => {
+		const { journal } = await reloadLock(queries, proven);
 		const total = (await countEntries(queries)).get(id) ?? 0;
 		for (let done = 0; done < total; done += ENTRIES_AT_ONCE) {
 			onProgress?.({ done, total });
@@ -40,4 +48,5 @@ export function deleteJournal(
 			revise(journal, { changeId: random.uuid(), data: journal.data, deletedAt }),
 		]);
 	});
+	context.gate.close((pass) => pass.journalId === id);
 }

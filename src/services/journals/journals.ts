@@ -1,15 +1,15 @@
-import type { JournalData } from '@clasp/contract';
-import { isEqual, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
-import type { Queries } from '@/db/database';
-import { loadJournal, loadJournals } from '@/db/load-records';
-import { type LocalJournal, type SyncState, syncStateOf } from '@/db/record-types';
-import { entryCounts } from '@/db/schema';
+import { type SyncState, syncStateOf } from '@/db/record-types';
 import { storeRecords } from '@/db/store-records';
 
 import { commitEdit, type Context, timestamp } from '../account/context';
-import { NotFoundError } from '../errors';
-import { newRecord, revise } from '../records/revise';
+import { storeUnlocked } from '../locks/change-protection';
+import { loadLocks, requireLock, writeGuard } from '../locks/journal-lock';
+import { prepareProtection, type ProtectionChoice } from '../locks/protection-choice';
+import { newRecord } from '../records/revise';
+import { editJournal } from './edit-journal';
+import { countEntries } from './entry-counts';
 import { type JournalForm, journalFormSchema, newJournalData } from './journal-form';
 import type { ProtectionKind } from './protection';
 
@@ -18,27 +18,24 @@ export interface Journal {
 	readonly title: string;
 	readonly coverPreset: number;
 	readonly protection: ProtectionKind;
+	readonly isLocked: boolean;
 	readonly entryCount: number;
 	readonly syncState: SyncState;
 }
 
-export async function countEntries(queries: Queries): Promise<ReadonlyMap<string, number>> {
-	const rows = await queries.select().from(entryCounts);
-	return new Map(rows.map((row) => [row.journalId, row.count]));
-}
-
 /** Oldest first, so that a journal keeps its place on the shelf. */
-export function listJournals({ database }: Context): Promise<Journal[]> {
+export function listJournals({ database, gate }: Context): Promise<Journal[]> {
 	return database.read(async (queries) => {
 		const counts = await countEntries(queries);
-		const live = (await loadJournals(queries)).filter((journal) => journal.deletedAt === null);
-		return sortBy(live, [(journal) => journal.data.createdAt, 'id']).map((journal) => ({
-			id: journal.id,
-			title: journal.data.title,
-			coverPreset: journal.data.coverPreset ?? 0,
-			protection: journal.data.protection,
-			entryCount: counts.get(journal.id) ?? 0,
-			syncState: syncStateOf(journal),
+		const live = (await loadLocks(queries)).filter(({ journal }) => journal.deletedAt === null);
+		return sortBy(live, [({ journal }) => journal.data.createdAt + journal.id]).map((lock) => ({
+			id: lock.journal.id,
+			title: lock.journal.data.title,
+			coverPreset: lock.journal.data.coverPreset ?? 0,
+			protection: lock.protection.protection,
+			isLocked: gate.passFor(lock) === null,
+			entryCount: counts.get(lock.journal.id) ?? 0,
+			syncState: syncStateOf(lock.journal),
 		}));
 	});
 }
@@ -47,24 +44,29 @@ export async function getJournal(context: Context, id: string): Promise<Journal 
 	return (await listJournals(context)).find((journal) => journal.id === id) ?? null;
 }
 
-/** Finds a deleted journal too, because writing in one brings it back. */
-export async function requireJournal(queries: Queries, id: string): Promise<LocalJournal> {
-	const journal = await loadJournal(queries, id);
-	if (!journal) throw new NotFoundError('journal');
-	return journal;
-}
-
-/** Gives the new journal's id. */
-export async function createJournal(context: Context, form: JournalForm): Promise<string> {
+/** Gives the new journal's id. A protected one starts out unlocked. */
+export async function createJournal(
+	context: Context,
+	form: JournalForm,
+	choice: ProtectionChoice = { kind: 'none' },
+): Promise<string> {
+	const { random } = context.ports;
+	const id = random.uuid();
+	const plain = newJournalData(journalFormSchema.parse(form), timestamp(context));
+	const { protection, key } = await prepareProtection(context, id, choice);
+	const data = { ...plain, ...protection };
 	const journal = newRecord({
 		kind: 'journal',
-		id: context.ports.random.uuid(),
-		changeId: context.ports.random.uuid(),
-		data: newJournalData(journalFormSchema.parse(form), timestamp(context)),
+		id,
+		changeId: random.uuid(),
+		data,
 		deletedAt: null,
 	});
-	await commitEdit(context, (queries) => storeRecords(queries, [journal]));
-	return journal.id;
+	await commitEdit(context, async (queries) => {
+		if (key) await writeGuard(queries, id, { sealedKeyId: key.keyId });
+		await storeUnlocked(context, queries, { journal, keys: [key] });
+	});
+	return id;
 }
 
 /** Pass only what the writer changed, so that a form left open undoes nothing pulled meanwhile. */
@@ -75,23 +77,8 @@ export async function updateJournal(
 ): Promise<void> {
 	const fields = journalFormSchema.partial().parse(changes);
 	await commitEdit(context, async (queries) => {
-		await storeRecords(queries, [
-			editJournal(context, await requireJournal(queries, id), fields),
-		]);
-	});
-}
-
-/** A live journal with these changes. It stays as it is if they change nothing. */
-export function editJournal(
-	context: Context,
-	journal: LocalJournal,
-	changes: Partial<JournalData>,
-): LocalJournal {
-	const data = { ...journal.data, ...changes };
-	if (journal.deletedAt === null && isEqual(data, journal.data)) return journal;
-	return revise(journal, {
-		changeId: context.ports.random.uuid(),
-		data: { ...data, updatedAt: timestamp(context) },
-		deletedAt: null,
+		const lock = await requireLock(queries, id);
+		context.gate.admit(lock);
+		await storeRecords(queries, [editJournal(context, lock.journal, fields)]);
 	});
 }

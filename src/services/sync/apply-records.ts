@@ -2,18 +2,17 @@ import type { PulledRecord } from '@clasp/contract';
 
 import type { Queries } from '@/db/database';
 import { loadRecords } from '@/db/load-records';
-import type { AnyRecord, LocalJournal } from '@/db/record-types';
+import { type AnyRecord, shownData } from '@/db/record-types';
 import { records } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 import { storeRecords } from '@/db/store-records';
 
 import type { Context } from '../account/context';
-import { fieldsOf, sameFields } from '../entries/entry-fields';
-import type { Meeting } from '../records/lineage';
-import { mergeJournal } from './merge-journal';
-import { addNotice } from './notices';
-import { type SaySame, settleEntry } from './settle-entry';
-import { entryFromWire, journalFromWire } from './wire';
+import { flagUnsealedArrivals } from '../encryption/unsealed-arrivals';
+import { NO_KEYS } from '../locks/gate';
+import { meetJournal } from './apply-journal';
+import { settleWithKeys } from './settle-sealed';
+import { entryFromWire } from './wire';
 
 /** The transaction in which server copies are being applied. */
 export interface Applying {
@@ -22,40 +21,18 @@ export interface Applying {
 	readonly isServerRestored: boolean;
 }
 
-const saySame: SaySame = (one, other) =>
-	sameFields(one.data && fieldsOf(one.data), other.data && fieldsOf(other.data));
-
-async function mergeAndTell(
-	{ context, queries }: Applying,
-	meeting: Meeting<'journal'>,
-): Promise<LocalJournal> {
-	const { journal, overruled } = mergeJournal(meeting, context.ports.random.uuid());
-	const { title } = journal.data;
-	for (const part of overruled) {
-		await addNotice(
-			queries,
-			part === 'title'
-				? `“${meeting.local.data.title}” was also renamed on another device, and is now “${title}”.`
-				: `The ${part} of “${title}” was also changed on another device, and that change stands.`,
-		);
-	}
-	return journal;
-}
-
 async function meet(
 	applying: Applying,
 	pulled: PulledRecord,
 	found?: AnyRecord,
 ): Promise<AnyRecord> {
-	const { isServerRestored } = applying;
-	if (pulled.kind === 'entry') {
-		const server = entryFromWire(pulled);
-		if (found?.kind !== 'entry') return { ...server, unsynced: null };
-		return settleEntry({ local: found, server, isServerRestored }, saySame);
-	}
-	if (found?.kind !== 'journal') return { ...journalFromWire(pulled), unsynced: null };
-	const server = journalFromWire(pulled, found);
-	return mergeAndTell(applying, { local: found, server, isServerRestored });
+	if (pulled.kind === 'journal')
+		return meetJournal(applying, pulled, found?.kind === 'journal' ? found : undefined);
+	const server = entryFromWire(pulled);
+	if (found?.kind !== 'entry') return { ...server, unsynced: null };
+	const { context, isServerRestored } = applying;
+	const pass = context.gate.unlocked.getState().get(shownData(found)?.journalId ?? '');
+	return settleWithKeys({ local: found, server, isServerRestored }, pass?.keys ?? NO_KEYS);
 }
 
 /** Settles server copies against this device's, whether a pull or a push's reply brought them. */
@@ -74,4 +51,5 @@ export async function applyRecords(
 	const results: AnyRecord[] = [];
 	for (const record of pulled) results.push(await meet(applying, record, found.get(record.id)));
 	await storeRecords(applying.queries, results);
+	await flagUnsealedArrivals(applying.queries, results);
 }

@@ -1,5 +1,5 @@
 import type { JournalData } from '@clasp/contract';
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual, omit, pick } from 'es-toolkit';
 
 import type { Copy, LocalJournal } from '@/db/record-types';
 
@@ -22,7 +22,12 @@ const PARTS: readonly Part[] = [
 		of: (data) => pick(data, ['coverType', 'coverPreset', 'coverPhoto', 'mediaKeys']),
 		winner: (_mine, theirs) => theirs,
 	},
-	{ name: 'protection', of: protectionOf, winner: strongerProtection },
+	// Retired keys aren't merged but gathered, from both sides: see `keysToKeep`.
+	{
+		name: 'protection',
+		of: (data) => omit(protectionOf(data), ['retiredKeys']),
+		winner: strongerProtection,
+	},
 ];
 
 export interface MergedJournal {

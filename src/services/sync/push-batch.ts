@@ -7,6 +7,8 @@ import { loadRecords } from '@/db/load-records';
 import { outbox, records } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 
+import { loadLocks } from '../locks/journal-lock';
+import { isPushable } from './pushable';
 import { toWire } from './wire';
 
 /** With the one record that passes it, this still stays under the server's limit for a push. */
@@ -35,6 +37,7 @@ export async function takeBatch(queries: Queries, after: OutboxPlace): Promise<B
 		.where(
 			and(
 				eq(outbox.state, 'pending'),
+				isPushable(await loadLocks(queries)),
 				sql`(${stage}, ${position}) > (${after.stage}, ${after.position})`,
 			),
 		)

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Context } from '../account/context';
+import { completeConversions } from '../encryption/complete-conversions';
 import { ClaspError } from '../errors';
 import type { Progress } from '../progress';
 import { readCursor, writeCursor } from './cursor';
@@ -45,7 +46,9 @@ async function recordSuccess({ database, ports }: Context): Promise<void> {
 /** One whole sync: a pull and a push, repeated if the server moved on between them. */
 export async function runSync(context: Context, onProgress: OnSyncProgress): Promise<void> {
 	for (let round = 0; round < MOST_ROUNDS; round += 1) {
-		if (await runRound(context, onProgress)) return recordSuccess(context);
+		if (!(await runRound(context, onProgress))) continue;
+		await completeConversions(context);
+		return recordSuccess(context);
 	}
 	throw new ClaspError('Some changes couldn’t be synced yet. They are safe on this device.');
 }

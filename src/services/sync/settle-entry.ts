@@ -3,9 +3,9 @@ import { type Copy, type LocalEntry, type Revision, type Versioned } from '@/db/
 import { includes, type Meeting, rebase, relate } from '../records/lineage';
 import { revisionOf, unsyncedOf } from '../records/revise';
 
-export type SaySame = (one: Copy<'entry'>, other: Copy<'entry'>) => boolean;
+export type SaySame = (one: Copy<'entry'>, other: Copy<'entry'>) => boolean | 'unknown';
 
-type Winner = 'server' | 'device' | 'neither';
+type Winner = 'server' | 'device' | 'neither' | 'unknown';
 
 /** Written over nothing, as when Undo brings back an entry whose tombstone was forgotten here. */
 function isBegunHere(local: LocalEntry): boolean {
@@ -23,12 +23,16 @@ function decide(meeting: Meeting<'entry'>, saySame: SaySame): Winner {
 	const relation = relate(meeting);
 	if (relation.is === 'behind') return 'server';
 	if (relation.is === 'ahead') return 'device';
-	if (saySame(local, server)) return 'server';
+	const isSame = saySame(local, server);
+	if (isSame === true) return 'server';
 	if (isBaseInDoubt(meeting)) return 'neither';
 	if (!relation.base && !server.data && isBegunHere(local)) return 'device';
-	if (relation.base && saySame(local, relation.base)) return 'server';
-	if (relation.base && saySame(server, relation.base)) return 'device';
-	return 'neither';
+	const [isOursBase, isTheirsBase] = [local, server].map(
+		(side) => relation.base !== null && saySame(side, relation.base),
+	);
+	if (isOursBase === true) return 'server';
+	if (isTheirsBase === true) return 'device';
+	return [isSame, isOursBase, isTheirsBase].includes('unknown') ? 'unknown' : 'neither';
 }
 
 /** A restored server may have lost the copy that we were in conflict with. We still hold it. */
@@ -48,9 +52,10 @@ function withRivals(
 	entry: LocalEntry,
 	theirs: Versioned<'entry'> | null,
 	displaced: readonly Revision<'entry'>[],
+	isUndecided = false,
 ): LocalEntry {
 	if (!entry.unsynced && !theirs && displaced.length === 0) return entry;
-	return { ...entry, unsynced: { ...unsyncedOf(entry), theirs, displaced } };
+	return { ...entry, unsynced: { ...unsyncedOf(entry), theirs, displaced, isUndecided } };
 }
 
 /** What an entry becomes on meeting the server's copy. In doubt it keeps both, as a conflict. */
@@ -58,12 +63,14 @@ export function settleEntry(meeting: Meeting<'entry'>, saySame: SaySame): LocalE
 	const { local, server } = meeting;
 	const displaced = heldOnlyHere(meeting);
 	const notOnServer = displaced.filter((revision) => !includes(server, revision));
-	switch (decide(meeting, saySame)) {
+	const winner = decide(meeting, saySame);
+	switch (winner) {
 		case 'server':
 			return withRivals({ ...server, unsynced: null }, null, notOnServer);
 		case 'device':
 			return withRivals(rebase(local, server), null, displaced);
 		case 'neither':
-			return withRivals(withoutLostBase(meeting), server, notOnServer);
+		case 'unknown':
+			return withRivals(withoutLostBase(meeting), server, notOnServer, winner === 'unknown');
 	}
 }

@@ -5,6 +5,7 @@ import { UnreachableError } from '@/ports/server';
 import type { Context } from '../account/context';
 import { describeError } from '../errors';
 import type { ReadonlyStore } from '../store';
+import { coalesce } from '../turns';
 import { readCursor } from './cursor';
 import { runSync, type SyncProgress } from './run-sync';
 import { scheduleSync } from './sync-schedule';
@@ -42,10 +43,11 @@ export async function startSync(context: Context): Promise<Sync> {
 		progress: null,
 	}));
 	const schedule = scheduleSync(context, () => void now());
-	let waiting: Promise<void> | null = null;
+
 	let isStopped = false;
 
 	async function run(): Promise<void> {
+		if (isStopped) return;
 		status.setState({ phase: 'syncing', lastError: null });
 		const outcome = await runSync(context, (progress) => status.setState({ progress })).then(
 			(): Partial<SyncStatus> => ({ phase: 'idle', lastSyncedAt: clock.now() }),
@@ -55,13 +57,7 @@ export async function startSync(context: Context): Promise<Sync> {
 		if (!isStopped) schedule.noteResult(outcome.phase === 'idle');
 	}
 
-	function now(): Promise<void> {
-		waiting ??= tabs.exclusively(`sync.${context.user.id}`, async () => {
-			waiting = null;
-			if (!isStopped) await run();
-		});
-		return waiting;
-	}
+	const now = coalesce((work) => tabs.exclusively(`sync.${context.user.id}`, work), run);
 
 	void now();
 	return {

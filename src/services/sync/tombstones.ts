@@ -8,7 +8,8 @@ import { outbox, records } from '@/db/schema';
 import { storeRecords } from '@/db/store-records';
 
 import type { Context } from '../account/context';
-import { countEntries, editJournal } from '../journals/journals';
+import { editJournal } from '../journals/edit-journal';
+import { countEntries } from '../journals/entry-counts';
 import { addNotice } from './notices';
 
 /** Call only when a pull has caught up: until then, the entries' own tombstones may be on the way. */

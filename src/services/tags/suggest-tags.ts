@@ -1,19 +1,36 @@
 import { orderBy } from 'es-toolkit';
 
 import { tags } from '@/db/schema';
+import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
+import { decryptedEntries } from '../encryption/decrypted-entries';
+import { readOpenJournals } from '../locks/gated-reads';
 import { tagName } from './add-tags';
 
 const SUGGESTIONS = 6;
 
-/** How many entries carry each tag. */
-export async function countTags({ database }: Context): Promise<ReadonlyMap<string, number>> {
-	const counts = new Map<string, number>();
-	for (const { name, uses } of await database.read((queries) => queries.select().from(tags))) {
-		counts.set(name, (counts.get(name) ?? 0) + uses);
-	}
-	return counts;
+/** How many entries carry each tag, in the journals that aren't locked. */
+export function countTags(context: Context): Promise<ReadonlyMap<string, number>> {
+	return readOpenJournals(context, async (passes) => {
+		const counts = new Map<string, number>();
+		const add = (name: string, uses: number): unknown =>
+			counts.set(name, (counts.get(name) ?? 0) + uses);
+		const isOpen = isAmong(
+			tags.journalId,
+			passes.map((pass) => pass.journalId),
+		);
+		const stored = await context.database.read((queries) =>
+			queries.select().from(tags).where(isOpen),
+		);
+		for (const { name, uses } of stored) add(name, uses);
+		for (const pass of passes) {
+			for (const fields of (await decryptedEntries(context, pass)).values()) {
+				for (const name of fields.tags) add(name, 1);
+			}
+		}
+		return counts;
+	});
 }
 
 /** Tags that hold the typed text: those that start with it first, then the most used. */

@@ -23,6 +23,8 @@ for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
 	core[finder] = (name: string) => NATIVE_MODULES[name] ?? findExpoMock(name);
 }
 
+jest.mock('react-native-quick-crypto', () => require('./native/quick-crypto'));
+
 function erasePhone() {
 	keychain.clear();
 	rmSync(documentsPath, { recursive: true, force: true });

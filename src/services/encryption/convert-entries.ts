@@ -1,0 +1,79 @@
+import { and, desc, eq, inArray } from 'drizzle-orm';
+
+import type { Queries } from '@/db/database';
+import { loadEntries } from '@/db/load-records';
+import type { LocalEntry } from '@/db/record-types';
+import { outbox, records, UNSEALED } from '@/db/schema';
+import { isAmong } from '@/db/statements';
+import { storeRecords } from '@/db/store-records';
+
+import type { Context } from '../account/context';
+import { countByKey } from '../journals/entry-counts';
+import type { Pass } from '../locks/gate';
+import { requireLock } from '../locks/journal-lock';
+import { revise } from '../records/revise';
+import { settleAgain } from '../sync/settle-sealed';
+import { sealEntry, unsealEntry } from './entry-seal';
+
+/** The entries under another key than their journal's, newest first, and those that await a key. */
+export async function idsToConvert(
+	queries: Queries,
+	{ journalId, sealingKey, keys }: Pass,
+): Promise<string[]> {
+	const isInJournal = eq(records.journalId, journalId);
+	const waiting = await queries
+		.select({ id: outbox.id })
+		.from(outbox)
+		.crossJoin(records)
+		.where(and(eq(outbox.state, 'waiting'), eq(records.id, outbox.id), isInJournal));
+	const keyIds = (await countByKey(queries, journalId))
+		.map((row) => row.keyId)
+		.filter(
+			(keyId) =>
+				keyId !== (sealingKey?.keyId ?? UNSEALED) &&
+				(keyId === UNSEALED || keys.has(keyId)),
+		);
+	const strays =
+		keyIds.length === 0
+			? []
+			: await queries
+					.select({ id: records.id })
+					.from(records)
+					.where(and(isInJournal, inArray(records.keyId, keyIds)))
+					.orderBy(desc(records.entryTime));
+	return [...new Set([...waiting, ...strays].map((row) => row.id))];
+}
+
+async function convert(context: Context, pass: Pass, found: LocalEntry): Promise<LocalEntry> {
+	const entry = await settleAgain(found, pass.keys);
+	const { id, data } = entry;
+	if (!data || data.keyId === (pass.sealingKey?.keyId ?? null)) return entry;
+	const unsealed = await unsealEntry(id, data, pass.keys);
+	if (typeof unsealed === 'string') return entry;
+	return revise(entry, {
+		changeId: context.ports.random.uuid(),
+		data: await sealEntry(id, unsealed, pass.sealingKey),
+		deletedAt: null,
+	});
+}
+
+/**
+ * Brings entries under their journal's key, or out of encryption. Each call stands alone, so being
+ * killed between two loses nothing, and any device that is unlocked can finish what another began.
+ */
+export async function convertEntries(
+	context: Context,
+	journalId: string,
+	ids: readonly string[],
+): Promise<number> {
+	const converted = await context.database.write(async (queries) => {
+		const pass = context.gate.admit(await requireLock(queries, journalId));
+		const found = await loadEntries(queries, { where: isAmong(records.id, ids) });
+		const results = await Promise.all(found.map((entry) => convert(context, pass, entry)));
+		const changed = results.filter((entry, index) => entry !== found[index]);
+		await storeRecords(queries, changed);
+		return changed.length;
+	});
+	if (converted > 0) context.changes.emit('edit');
+	return converted;
+}

@@ -1,0 +1,35 @@
+import type { RetiredKey } from '@clasp/contract';
+import { and, eq, ne, sql } from 'drizzle-orm';
+
+import type { Queries } from '@/db/database';
+import { entryCounts, outbox } from '@/db/schema';
+
+import type { Keyring } from '../crypto/journal-key';
+import type { JournalLock } from '../locks/journal-lock';
+
+async function isInUse(queries: Queries, journalId: string, keyId: string): Promise<boolean> {
+	const sealsEntries = and(eq(entryCounts.journalId, journalId), eq(entryCounts.keyId, keyId));
+	if ((await queries.$count(entryCounts, sealsEntries)) > 0) return true;
+	const unsettled = await queries
+		.select({ id: outbox.id })
+		.from(outbox)
+		.where(
+			and(ne(outbox.state, 'pending'), sql`instr(${outbox.copies}, ${`"keyId":"${keyId}"`})`),
+		)
+		.limit(1);
+	return unsettled.length > 0;
+}
+
+/** The retired keys that something on this device is still sealed under, and that aren't open. */
+export async function missingKeys(
+	queries: Queries,
+	lock: JournalLock,
+	keys: Keyring,
+): Promise<RetiredKey[]> {
+	const missing: RetiredKey[] = [];
+	for (const retired of lock.protection.retiredKeys) {
+		if (!keys.has(retired.keyId) && (await isInUse(queries, lock.journal.id, retired.keyId)))
+			missing.push(retired);
+	}
+	return missing;
+}

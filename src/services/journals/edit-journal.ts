@@ -1,0 +1,22 @@
+import type { JournalData } from '@clasp/contract';
+import { isEqual } from 'es-toolkit';
+
+import type { LocalJournal } from '@/db/record-types';
+
+import { type Context, timestamp } from '../account/context';
+import { revise } from '../records/revise';
+
+/** A live journal with these changes. It stays as it is if they change nothing. */
+export function editJournal(
+	context: Context,
+	journal: LocalJournal,
+	changes: Partial<JournalData>,
+): LocalJournal {
+	const data = { ...journal.data, ...changes };
+	if (journal.deletedAt === null && isEqual(data, journal.data)) return journal;
+	return revise(journal, {
+		changeId: context.ports.random.uuid(),
+		data: { ...data, updatedAt: timestamp(context) },
+		deletedAt: null,
+	});
+}

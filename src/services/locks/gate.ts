@@ -1,0 +1,82 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { JournalKey, Keyring } from '../crypto/journal-key';
+import { ClaspError } from '../errors';
+import type { ReadonlyStore } from '../store';
+import type { JournalLock } from './journal-lock';
+
+/** Leave to read one journal. Nothing turns stored entries into text without one. */
+export interface Pass {
+	readonly journalId: string;
+	/** Names the protection that it was given under. It lapses when that changes. */
+	readonly lockId: string;
+	readonly keys: Keyring;
+	/** What new writing is sealed with, if the journal is encrypted. */
+	readonly sealingKey: JournalKey | null;
+}
+
+/** Knows which journals are open in this tab, and holds their keys, in memory only. */
+export interface Gate {
+	/** The journals that a password or a passphrase has opened, by id. */
+	readonly unlocked: ReadonlyStore<ReadonlyMap<string, Pass>>;
+	/** Null while the journal is locked. */
+	passFor(lock: JournalLock): Pass | null;
+	admit(lock: JournalLock): Pass;
+	open(lock: JournalLock, keys: Keyring): void;
+	/** Locks the journals whose passes fit, or all. Open editors still save what was typed. */
+	close(fits?: (pass: Pass) => boolean): void;
+}
+
+export class JournalLockedError extends ClaspError {
+	override readonly name = 'JournalLockedError';
+
+	constructor() {
+		super('This journal is locked.');
+	}
+}
+
+export const NO_KEYS: Keyring = new Map();
+
+export function lockIdOf({ protection, isDisputed }: JournalLock): string {
+	return [
+		protection.passwordVerifier,
+		protection.keyId,
+		protection.wrappedKey,
+		isDisputed,
+	].join();
+}
+
+function passOf(lock: JournalLock, keys: Keyring): Pass {
+	const sealingKey = keys.get(lock.protection.keyId ?? '') ?? null;
+	return { journalId: lock.journal.id, lockId: lockIdOf(lock), keys, sealingKey };
+}
+
+export function createGate(): Gate {
+	const unlocked = createStore<ReadonlyMap<string, Pass>>(() => new Map());
+
+	function passFor(lock: JournalLock): Pass | null {
+		const pass = unlocked.getState().get(lock.journal.id);
+		if (pass?.lockId === lockIdOf(lock)) return pass;
+		return lock.protection.protection === 'none' ? passOf(lock, NO_KEYS) : null;
+	}
+
+	return {
+		unlocked,
+		passFor,
+		admit(lock) {
+			const pass = passFor(lock);
+			if (!pass) throw new JournalLockedError();
+			return pass;
+		},
+		open(lock, keys) {
+			unlocked.setState(
+				new Map(unlocked.getState()).set(lock.journal.id, passOf(lock, keys)),
+				true,
+			);
+		},
+		close(fits = () => true) {
+			const kept = [...unlocked.getState()].filter(([, pass]) => !fits(pass));
+			if (kept.length < unlocked.getState().size) unlocked.setState(new Map(kept), true);
+		},
+	};
+}

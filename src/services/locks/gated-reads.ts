@@ -1,0 +1,31 @@
+import type { Queries } from '@/db/database';
+
+import type { Context } from '../account/context';
+import type { Pass } from './gate';
+import { loadLocks, requireLock } from './journal-lock';
+
+/** Reads from one journal. Rejects with `JournalLockedError` if it is locked, or locks meanwhile. */
+export function readJournal<Result>(
+	{ database, gate }: Context,
+	journalId: string,
+	read: (queries: Queries, pass: Pass) => Promise<Result>,
+): Promise<Result> {
+	return database.read(async (queries) => {
+		const lock = await requireLock(queries, journalId);
+		const result = await read(queries, gate.admit(lock));
+		gate.admit(lock);
+		return result;
+	});
+}
+
+/** Reads across the journals that aren't locked, and starts again if one locks meanwhile. */
+export async function readOpenJournals<Result>(
+	context: Context,
+	read: (passes: readonly Pass[]) => Promise<Result>,
+): Promise<Result> {
+	const { database, gate } = context;
+	const locks = await database.read((queries) => loadLocks(queries));
+	const unlocked = gate.unlocked.getState();
+	const result = await read(locks.flatMap((lock) => gate.passFor(lock) ?? []));
+	return gate.unlocked.getState() === unlocked ? result : readOpenJournals(context, read);
+}

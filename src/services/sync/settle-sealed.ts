@@ -1,0 +1,65 @@
+import { compact } from 'es-toolkit';
+
+import { type Copy, isWaiting, type LocalEntry } from '@/db/record-types';
+
+import type { Keyring } from '../crypto/journal-key';
+import { readFields, sameFields } from '../entries/entry-fields';
+import { type Meeting, relate } from '../records/lineage';
+import { type SaySame, settleEntry } from './settle-entry';
+
+/** Compares these copies of an entry by what they say once decrypted, as far as the keys allow. */
+async function comparing(
+	id: string,
+	copies: readonly Copy<'entry'>[],
+	keys: Keyring,
+): Promise<SaySame> {
+	const opened = new Map(
+		await Promise.all(
+			copies.map(async ({ data }) => [data, await readFields(id, data, keys)] as const),
+		),
+	);
+	return ({ data: one }, { data: other }) => {
+		if (!one || !other) return one === other;
+		if (one.keyId !== null && one.body === other.body) return one.entryDate === other.entryDate;
+		const [first = null, second = null] = [opened.get(one), opened.get(other)];
+		if (first === 'damaged' || second === 'damaged') return false;
+		return first === 'sealed' || second === 'sealed' ? 'unknown' : sameFields(first, second);
+	};
+}
+
+export async function settleWithKeys(
+	meeting: Meeting<'entry'>,
+	keys: Keyring,
+): Promise<LocalEntry> {
+	const { local, server } = meeting;
+	const relation = relate(meeting);
+	const copies = relation.is === 'diverged' ? compact([local, server, relation.base]) : [];
+	return settleEntry(meeting, await comparing(local.id, copies, keys));
+}
+
+/** Drops each displaced copy that turns out to be just what the editor had loaded, sealed anew. */
+async function settleDisplaced(entry: LocalEntry, keys: Keyring): Promise<LocalEntry> {
+	if (!entry.unsynced) return entry;
+	const copies = entry.unsynced.displaced.flatMap((copy) =>
+		copy.unlessSameAs ? [copy, copy.unlessSameAs] : [],
+	);
+	const saySame = await comparing(entry.id, copies, keys);
+	const displaced = entry.unsynced.displaced.flatMap((copy) => {
+		const { unlessSameAs, ...revision } = copy;
+		const isSame = unlessSameAs && saySame(copy, unlessSameAs);
+		if (isSame === 'unknown') return [copy];
+		return isSame ? [] : [revision];
+	});
+	return { ...entry, unsynced: { ...entry.unsynced, displaced } };
+}
+
+/** Settles an entry that has been waiting for a key. It stays as it is if it still must. */
+export async function settleAgain(entry: LocalEntry, keys: Keyring): Promise<LocalEntry> {
+	if (!isWaiting(entry)) return entry;
+	const local = await settleDisplaced(entry, keys);
+	const server = local.unsynced?.theirs;
+	const settled = server
+		? await settleWithKeys({ local, server, isServerRestored: false }, keys)
+		: local;
+	return isWaiting(settled) ? entry : settled;
+}

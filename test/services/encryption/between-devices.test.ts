@@ -1,0 +1,156 @@
+import { expect, test } from 'vitest';
+
+import { getConversionStatus } from '@/services/encryption/conversion-status';
+import { deleteJournal } from '@/services/journals/delete-journal';
+import { lockJournal } from '@/services/locks/relock';
+import { enterEarlierPassphrase } from '@/services/locks/unlock';
+
+import { duringNextPush, recordCalls } from '../../support/faults';
+import { encrypted, NONE } from '../../support/protection';
+import { onBothServers, syncInTurn } from '../../support/story';
+
+onBothServers('encryption between devices', (beginEmpty) => {
+	async function begin(choice = NONE) {
+		const story = await beginEmpty();
+		const { a, b, journalId } = story;
+		await a.protect(journalId, choice);
+		const entry = await a.write(journalId, 'secret');
+		await syncInTurn(a, b);
+		await b.unlock(journalId, choice.secret);
+		return { ...story, entry };
+	}
+
+	async function expectAgreed({ a, b, journalId }, texts) {
+		await syncInTurn(b, a);
+		for (const device of [a, b]) {
+			expect(await device.texts(journalId)).toEqual(texts);
+			expect(await device.summary()).toMatchObject({ unsynced: 0 });
+			expect(await getConversionStatus(device.account, journalId)).toBeNull();
+		}
+	}
+
+	test('B writes offline while A turns it on: no conflict, and B sends no plaintext', async () => {
+		const story = await begin();
+		const { a, b, journalId, entry } = story;
+		await b.edit(entry, 'secret edit');
+		await b.write(journalId, 'secret new');
+		await a.protect(journalId, encrypted('first words'));
+		const requests = recordCalls(b, 'sync.');
+		await syncInTurn(a, b);
+		expect(await b.summary()).toMatchObject({
+			pending: 2,
+			conflicts: 0,
+			awaitingUnlock: [{ id: journalId }],
+		});
+		await b.unlock(journalId, 'first words');
+		await expectAgreed(story, ['secret edit', 'secret new']);
+		expect(JSON.stringify(requests)).not.toContain('secret');
+	});
+
+	test('plaintext already on its way when it is turned on is not stored', async () => {
+		const { a, b, journalId, backend, email } = await begin();
+		await b.write(journalId, 'secret new');
+		duringNextPush(b, () =>
+			a.protect(journalId, encrypted('first words')).then(() => a.sync()),
+		);
+		await b.sync();
+		expect(JSON.stringify(await backend.records(email))).not.toContain('secret');
+		expect(b.status.phase).toBe('idle');
+	});
+
+	test('B is typing when the change arrives', async () => {
+		const story = await begin();
+		const { a, b, journalId, entry } = story;
+		const draft = await b.open(entry);
+		draft.edit({ body: 'secret typing' });
+		await a.protect(journalId, encrypted('first words'));
+		await syncInTurn(a, b);
+		await draft.close();
+		await b.unlock(journalId, 'first words');
+		await expectAgreed(story, ['secret typing']);
+	});
+
+	test('B writes offline while A turns it off', async () => {
+		const story = await begin(encrypted('first words'));
+		const { a, b, journalId, entry } = story;
+		await b.edit(entry, 'edit');
+		await b.write(journalId, 'new');
+		await a.protect(journalId, NONE, 'first words');
+		await syncInTurn(a, b);
+		await b.unlock(journalId, 'first words');
+		await expectAgreed(story, ['edit', 'new']);
+	});
+
+	test('B sleeps through a change of passphrase and turning off, and the last passphrase will do', async () => {
+		const story = await begin(encrypted('first words'));
+		const { a, b, journalId, entry } = story;
+		await b.edit(entry, 'edit');
+		await a.protect(journalId, encrypted('other words'), 'first words');
+		await a.protect(journalId, NONE, 'other words');
+		await syncInTurn(a, b);
+		await b.unlock(journalId, 'other words');
+		await expectAgreed(story, ['edit']);
+	});
+
+	test('two passphrases are chosen: the first to sync stands, and the other still opens its entries', async () => {
+		const story = await begin();
+		const { a, b, journalId } = story;
+		b.hardware.setOnline(false);
+		await b.protect(journalId, encrypted('words of B'));
+		await b.write(journalId, 'secret of B');
+		await a.protect(journalId, encrypted('words of A'));
+		await a.sync();
+		b.hardware.setOnline(true);
+		await b.sync();
+		await b.unlock(journalId, 'words of A');
+		expect(await getConversionStatus(b.account, journalId)).toMatchObject({
+			needsEarlierPassphrase: true,
+		});
+		await enterEarlierPassphrase(b.account, journalId, 'words of B');
+		await b.account.converter.now();
+		await expectAgreed(story, ['secret', 'secret of B']);
+	});
+
+	test('on, off and on again before a sync', async () => {
+		const story = await begin();
+		const { a, b, journalId, entry } = story;
+		a.hardware.setOnline(false);
+		await a.protect(journalId, encrypted('first words'));
+		await a.protect(journalId, NONE, 'first words');
+		await a.protect(journalId, encrypted('other words'));
+		await b.edit(entry, 'secret edit');
+		await b.sync();
+		a.hardware.setOnline(true);
+		await a.sync();
+		await a.account.converter.now();
+		await syncInTurn(a, b);
+		await b.unlock(journalId, 'other words');
+		await expectAgreed(story, ['secret edit']);
+	});
+
+	test('a real conflict found while locked shows after unlocking, and both copies stay sealed', async () => {
+		const story = await begin(encrypted('first words'));
+		const { a, b, journalId, entry, backend, email } = story;
+		await a.edit(entry, 'secret of A');
+		await b.edit(entry, 'secret of B');
+		lockJournal(b.account, journalId);
+		await syncInTurn(a, b);
+		await b.unlock(journalId, 'first words');
+		await b.resolve(entry, 'both');
+		await expectAgreed(story, ['secret of A', 'secret of B']);
+		expect(JSON.stringify(await backend.records(email))).not.toContain('secret');
+	});
+
+	test('a journal that was encrypted and deleted comes back encrypted', async () => {
+		const { a, b, journalId, backend, email } = await begin();
+		await b.write(journalId, 'secret new');
+		await a.protect(journalId, encrypted('first words'));
+		await a.sync();
+		await deleteJournal(a.account, journalId, { secret: 'first words' });
+		await syncInTurn(a, b);
+		await b.unlock(journalId, 'first words');
+		await b.sync();
+		expect(await b.texts(journalId)).toEqual(['secret new']);
+		expect(JSON.stringify(await backend.records(email))).not.toContain('secret');
+	});
+});

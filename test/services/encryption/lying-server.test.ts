@@ -1,0 +1,145 @@
+import { readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { trustEntry } from '@/services/encryption/unsealed-arrivals';
+import { deleteDamagedEntry } from '@/services/entries/save-entry';
+import { NO_PROTECTION } from '@/services/journals/protection';
+import { listNotices } from '@/services/sync/notices';
+
+import { recordCalls } from '../../support/faults';
+import { encrypted, NONE } from '../../support/protection';
+import { beginStory } from '../../support/story';
+
+async function begin() {
+	const story = await beginStory();
+	const { a, b, journalId, backend, email } = story;
+	await a.protect(journalId, encrypted('first words'));
+	const entries = [
+		await a.write(journalId, 'secret one'),
+		await a.write(journalId, 'secret two'),
+	];
+	await a.sync();
+	const stored = (id) => backend.records(email).find((record) => record.id === id);
+
+	/** Changes a record as the server's operator could. */
+	async function tamper(id, changes, from = stored(id)) {
+		const baseVersion = stored(id)?.version ?? 0;
+		const data = { ...from.data, ...changes };
+		const record = {
+			kind: from.kind,
+			id,
+			version: baseVersion + 1,
+			baseVersion,
+			changeId: crypto.randomUUID(),
+			deletedAt: null,
+			data,
+		};
+		expect((await b.account.api.sync.push({ records: [record] })).accepted).toHaveLength(1);
+	}
+	return { ...story, entries, stored, tamper };
+}
+
+test('a server that claims encryption is off gets no plaintext, and it is turned back on', async () => {
+	const { a, journalId, stored, tamper } = await begin();
+	await a.write(journalId, 'secret three');
+	await tamper(journalId, NO_PROTECTION);
+	const requests = recordCalls(a, 'sync.');
+	await a.sync();
+	expect(await a.journals()).toMatchObject([{ protection: 'encrypted', isLocked: true }]);
+
+	await a.unlock(journalId, 'first words');
+	await a.sync();
+	expect(stored(journalId).data.protection).toBe('encrypted');
+	expect(await a.texts(journalId)).toEqual(['secret one', 'secret three', 'secret two']);
+	expect(JSON.stringify(requests)).not.toContain('secret');
+	expect(await listNotices(a.account)).toHaveLength(1);
+});
+
+test('the claim fails even on a device that has lost its database', async () => {
+	const { a, journalId, tamper } = await begin();
+	await tamper(journalId, NO_PROTECTION);
+	await a.kill();
+	for (const file of readdirSync(a.folder)) rmSync(join(a.folder, file));
+	await a.launch();
+	await a.sync();
+	expect(await a.journals()).toMatchObject([{ protection: 'encrypted', isLocked: true }]);
+	await a.unlock(journalId, 'first words');
+	expect(await a.texts(journalId)).toEqual(['secret one', 'secret two']);
+});
+
+test('a real proof from an earlier time of encryption does not end this one', async () => {
+	const { a, journalId, stored, tamper } = await begin();
+	await a.protect(journalId, NONE, 'first words');
+	await a.sync();
+	const whileOff = stored(journalId);
+	await a.protect(journalId, encrypted('first words'));
+	await a.sync();
+	await tamper(journalId, whileOff.data);
+	await a.sync();
+	await a.unlock(journalId, 'first words');
+	expect(await a.journals()).toMatchObject([{ protection: 'encrypted' }]);
+});
+
+test('a retired key is never taken as current again', async () => {
+	const { a, journalId, stored, tamper } = await begin();
+	const before = stored(journalId);
+	await a.protect(journalId, encrypted('other words'), 'first words');
+	await a.sync();
+	await tamper(journalId, before.data);
+	await a.sync();
+	await expect(a.unlock(journalId, 'first words')).rejects.toThrow('Incorrect password');
+	await a.unlock(journalId, 'other words');
+	const { entryId } = await a.write(journalId, 'secret three');
+	await a.sync();
+	expect([null, before.data.keyId]).not.toContain(stored(entryId).data.keyId);
+});
+
+test('swapped ciphertexts show as damaged, stop nothing else, and can be deleted', async () => {
+	const { a, journalId, entries, stored, tamper } = await begin();
+	const [one, two] = entries.map(({ entryId }) => stored(entryId));
+	await tamper(one.id, { body: two.data.body });
+	await tamper(two.id, { body: one.data.body });
+	await a.write(journalId, 'secret three');
+	await a.sync();
+	expect(
+		(await a.entries(journalId)).map((entry) => entry.unreadable ?? entry.excerpt).sort(),
+	).toEqual(['damaged', 'damaged', 'secret three']);
+	await expect(a.open(entries[0])).rejects.toMatchObject({ reason: 'damaged' });
+	for (const entry of entries) await deleteDamagedEntry(a.account, entry);
+	expect(await a.texts(journalId)).toEqual(['secret three']);
+});
+
+test('autosave never overwrites an entry that was damaged under an open editor', async () => {
+	const { a, entries, stored, tamper } = await begin();
+	const draft = await a.open(entries[0]);
+	await tamper(draft.entryId, { body: '* not base64 *' });
+	await a.sync();
+	draft.edit({ body: 'secret typing' });
+	await draft.close();
+	await a.sync();
+	expect(stored(draft.entryId).data.body).toBe('* not base64 *');
+	expect(await a.conflict(draft)).toMatchObject({
+		mine: { fields: { body: 'secret typing' } },
+		other: { unreadable: 'damaged' },
+	});
+});
+
+test('an unsealed entry that appears later is flagged until the writer vouches for it', async () => {
+	const { a, journalId, entries, stored, tamper } = await begin();
+	const journal = stored(journalId);
+	const id = crypto.randomUUID();
+	await tamper(journalId, NO_PROTECTION);
+	await tamper(
+		id,
+		{ keyId: null, body: 'forged', utcOffsetMinutes: 0 },
+		stored(entries[0].entryId),
+	);
+	await tamper(journalId, journal.data);
+	await a.sync();
+	const suspects = async () => (await a.entries(journalId)).filter((entry) => entry.isSuspect);
+	expect(await suspects()).toMatchObject([{ excerpt: 'forged' }]);
+	await trustEntry(a.account, id);
+	expect(await suspects()).toEqual([]);
+});

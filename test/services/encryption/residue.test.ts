@@ -1,0 +1,68 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { range } from 'es-toolkit';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { getConversionStatus } from '@/services/encryption/conversion-status';
+
+import { loseNextReply, recordCalls } from '../../support/faults';
+import { fillJournal } from '../../support/fill-journal';
+import { encrypted } from '../../support/protection';
+import { startRealServer } from '../../support/real-server';
+import { beginStory, syncInTurn } from '../../support/story';
+
+const MARKER = 'quixoticzebra';
+
+const filesOf = ({ folder }) =>
+	Buffer.concat(readdirSync(folder).map((file) => readFileSync(join(folder, file))));
+
+test('encrypting a journal leaves its plaintext nowhere', async () => {
+	const log = [];
+	const server = await startRealServer({
+		logger: { level: 'trace', stream: { write: (line) => log.push(line) } },
+	});
+	onTestFinished(server.close);
+	const { a, b, journalId } = await beginStory(server);
+	const requests = [recordCalls(a, 'sync.'), recordCalls(b, 'sync.')];
+
+	async function placesWithMarker() {
+		const places = {
+			server: await server.dump(),
+			log: log.join(),
+			requests: JSON.stringify(requests.map((calls) => calls.splice(0))),
+			'files of A': filesOf(a),
+			'files of B': filesOf(b),
+			secrets: JSON.stringify([...a.hardware.secrets, ...b.hardware.secrets]),
+		};
+		return Object.keys(places).filter((name) => places[name].includes(MARKER));
+	}
+
+	await fillJournal(
+		a,
+		journalId,
+		range(3000).map((index) => ({
+			title: `${MARKER} ${index}`,
+			body: `${MARKER}${index} `.repeat(1 + (index % 400)),
+			tags: [`${MARKER}${index % 50}`],
+		})),
+	);
+	const [edited, deleted] = [await a.write(journalId, MARKER), await a.write(journalId, MARKER)];
+	await syncInTurn(a, b);
+	await a.remove(deleted);
+	await a.edit(edited, `${MARKER} sent`);
+	loseNextReply(a);
+	await a.sync();
+	await a.edit(edited, `${MARKER} unsent`);
+	expect(await placesWithMarker()).toEqual(['server', 'requests', 'files of A', 'files of B']);
+	expect(log).not.toEqual([]);
+
+	await a.protect(journalId, encrypted('first words'));
+	await syncInTurn(a, b);
+	expect(await getConversionStatus(a.account, journalId)).toBeNull();
+	expect(await placesWithMarker()).toEqual([]);
+
+	await b.unlock(journalId, 'first words');
+	expect(await b.read(edited)).toMatchObject({ body: `${MARKER} unsent` });
+	expect(await b.journals()).toMatchObject([{ entryCount: 3001 }]);
+});
