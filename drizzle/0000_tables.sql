@@ -1,3 +1,33 @@
+CREATE TABLE `blob_uses` (
+	`record_id` text NOT NULL,
+	`key` text NOT NULL,
+	`journal_id` text NOT NULL,
+	`photo_id` text NOT NULL,
+	`size` text NOT NULL,
+	`key_id` text NOT NULL,
+	`bytes` integer NOT NULL,
+	PRIMARY KEY(`record_id`, `key`)
+);
+--> statement-breakpoint
+CREATE INDEX `uses_by_blob` ON `blob_uses` (`key`);--> statement-breakpoint
+CREATE INDEX `uses_by_photo` ON `blob_uses` (`photo_id`);--> statement-breakpoint
+CREATE INDEX `uses_by_key` ON `blob_uses` (`journal_id`,`key_id`);--> statement-breakpoint
+CREATE TABLE `blobs` (
+	`key` text PRIMARY KEY NOT NULL,
+	`journal_id` text NOT NULL,
+	`photo_id` text NOT NULL,
+	`size` text NOT NULL,
+	`key_id` text NOT NULL,
+	`bytes` integer NOT NULL,
+	`state` text NOT NULL,
+	`tries` integer DEFAULT 0 NOT NULL,
+	`used_at` integer NOT NULL,
+	`unshown_since` integer
+);
+--> statement-breakpoint
+CREATE INDEX `blobs_by_photo` ON `blobs` (`photo_id`);--> statement-breakpoint
+CREATE INDEX `blobs_by_key` ON `blobs` (`journal_id`,`key_id`);--> statement-breakpoint
+CREATE INDEX `blobs_by_state` ON `blobs` (`state`,`size`,`bytes`);--> statement-breakpoint
 CREATE TABLE `entry_counts` (
 	`journal_id` text NOT NULL,
 	`key_id` text NOT NULL,
@@ -10,6 +40,7 @@ CREATE TABLE `journal_guards` (
 	`held_key` text,
 	`sealed_key_id` text,
 	`is_scrub_due` integer DEFAULT false NOT NULL,
+	`has_unsynced_photo_keys` integer DEFAULT false NOT NULL,
 	`tries` text
 );
 --> statement-breakpoint
@@ -44,6 +75,7 @@ CREATE TABLE `records` (
 	`entry_time` integer,
 	`key_id` text NOT NULL,
 	`tags` text NOT NULL,
+	`named_blobs` text,
 	`data` text
 );
 --> statement-breakpoint

@@ -30,3 +30,25 @@ BEGIN
 	INSERT INTO journal_guards (journal_id, is_scrub_due) VALUES (old.journal_id, true)
 		ON CONFLICT DO UPDATE SET is_scrub_due = true;
 END;
+--> statement-breakpoint
+-- `blob_uses` follows the records that have photos. What is known of a blob outlasts sealing its entry.
+CREATE TRIGGER `name_blobs_of_updated_record` AFTER UPDATE OF named_blobs ON `records`
+WHEN old.named_blobs IS NOT NULL OR new.named_blobs IS NOT NULL
+BEGIN
+	DELETE FROM blob_uses WHERE record_id = new.id
+		AND blob_uses.key NOT IN (SELECT value ->> 'key' FROM json_each(new.named_blobs));
+	INSERT INTO blob_uses (record_id, key, journal_id, photo_id, size, key_id, bytes)
+		SELECT new.id, value ->> 'key', value ->> 'journalId', value ->> 'photoId', value ->> 'size',
+			value ->> 'keyId', value ->> 'bytes'
+		FROM json_each(new.named_blobs) WHERE true
+		ON CONFLICT DO UPDATE SET
+			photo_id = excluded.photo_id, size = excluded.size, key_id = excluded.key_id, bytes = excluded.bytes
+			WHERE excluded.key_id <> '?';
+END;
+--> statement-breakpoint
+-- Sets off the trigger above.
+CREATE TRIGGER `name_blobs_of_inserted_record` AFTER INSERT ON `records`
+WHEN new.named_blobs IS NOT NULL
+BEGIN
+	UPDATE records SET named_blobs = new.named_blobs WHERE id = new.id;
+END;

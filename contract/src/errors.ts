@@ -7,6 +7,8 @@ export const ERROR_STATUS = {
 	code_expired: 400,
 	unauthorized: 401,
 	not_found: 404,
+	key_mismatch: 409,
+	journal_missing: 409,
 	cursor_expired: 410,
 	cursor_unknown: 410,
 	too_large: 413,

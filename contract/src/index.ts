@@ -4,4 +4,5 @@ export * from './errors';
 export * from './fields';
 export * from './journal';
 export * from './limits';
+export * from './media';
 export * from './sync';

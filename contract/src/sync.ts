@@ -7,6 +7,8 @@ import { LIMITS } from './limits';
 
 const cursorSchema = z.string().min(1).max(512);
 const changeIdsSchema = z.array(idSchema).max(LIMITS.changeIds);
+/** Blobs that live records name and the server lacks. Any device that holds one uploads it. */
+const missingMediaSchema = z.array(z.string()).optional();
 const TOMBSTONE_MESSAGE = 'A record has either data or deletedAt';
 
 const pulledFields = {
@@ -81,6 +83,7 @@ export const pullReplySchema = z.object({
 	records: z.array(z.unknown()),
 	cursor: cursorSchema,
 	remaining: z.int().nonnegative(),
+	missingMedia: missingMediaSchema,
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
 
@@ -97,5 +100,6 @@ export const pushReplySchema = z.object({
 		z.object({ id: z.string().nullable(), code: z.string(), message: z.string() }),
 	),
 	cursor: cursorSchema.optional(),
+	missingMedia: missingMediaSchema,
 });
 export type PushReply = z.infer<typeof pushReplySchema>;

@@ -1,3 +1,14 @@
+CREATE TABLE "blobs" (
+	"user_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"journal_id" uuid,
+	"is_stored" boolean DEFAULT false NOT NULL,
+	"is_sealed" boolean DEFAULT false NOT NULL,
+	"uses" integer DEFAULT 0 NOT NULL,
+	"touched_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blobs_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "commits" (
 	"user_id" uuid NOT NULL,
 	"seq" bigint NOT NULL,
@@ -43,6 +54,7 @@ CREATE TABLE "records" (
 	"journal_id" uuid,
 	"key_id" uuid,
 	"protection" json,
+	"media_keys" json,
 	"buried_at" timestamp with time zone,
 	"bytes" integer NOT NULL,
 	"json" text NOT NULL,
@@ -73,10 +85,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "blobs" ADD CONSTRAINT "blobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commits" ADD CONSTRAINT "commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_user_id_session_id_sessions_user_id_id_fk" FOREIGN KEY ("user_id","session_id") REFERENCES "public"."sessions"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "heads" ADD CONSTRAINT "heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "missing_blobs" ON "blobs" USING btree ("user_id","touched_at") WHERE uses > 0 and not is_stored;--> statement-breakpoint
+CREATE INDEX "unnamed_blobs" ON "blobs" USING btree ("user_id") WHERE uses = 0;--> statement-breakpoint
 CREATE INDEX "journals_by_seq" ON "records" USING btree ("user_id","seq") WHERE kind = 'journal';--> statement-breakpoint
 CREATE INDEX "entries_by_seq" ON "records" USING btree ("user_id","seq") WHERE kind = 'entry';--> statement-breakpoint
 CREATE INDEX "live_entries" ON "records" USING btree ("user_id","journal_id") WHERE journal_id is not null;--> statement-breakpoint

@@ -3,14 +3,16 @@ import type { FastifyBaseLogger } from 'fastify';
 import { purgeSignIns } from './auth/purge';
 import type { Context } from './context';
 import { HOUR_MS } from './durations';
+import { collectBlobs, takeStock } from './media/collect';
 import { purgeTombstones } from './sync/purge';
 
-type CleanUpContext = Pick<Context, 'db' | 'now'>;
+type CleanUpContext = Pick<Context, 'db' | 'media' | 'now'>;
 
 /** Safe to run on several instances at once. */
-export async function cleanUp({ db, now }: CleanUpContext): Promise<void> {
+export async function cleanUp({ db, media, now }: CleanUpContext): Promise<void> {
 	await purgeTombstones(db, now());
 	await purgeSignIns(db, now());
+	await collectBlobs({ db, media, now });
 }
 
 /** Cleans up now and every hour. The function it returns stops that, after any run under way. */
@@ -18,7 +20,10 @@ export function scheduleCleanUp(
 	context: CleanUpContext,
 	log: FastifyBaseLogger,
 ): () => Promise<void> {
-	let lastRun = Promise.resolve();
+	const stopping = new AbortController();
+	let lastRun = takeStock(context, stopping.signal).catch((err: unknown) =>
+		log.error({ err }, 'taking stock of photos failed'),
+	);
 
 	function run(): void {
 		lastRun = lastRun
@@ -30,6 +35,7 @@ export function scheduleCleanUp(
 	const timer = setInterval(run, HOUR_MS);
 	return () => {
 		clearInterval(timer);
+		stopping.abort();
 		return lastRun;
 	};
 }

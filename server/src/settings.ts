@@ -31,6 +31,9 @@ const settingsSchema = z.object({
 		protocol: /^https?$/,
 		error: 'must be the address that people open, such as https://clasp.example.com',
 	}),
+	MEDIA_DIR: z
+		.string('must be the folder that keeps photos, such as /var/lib/clasp/media')
+		.trim(),
 	HOST: z.string().trim().default('127.0.0.1'),
 	PORT: z.coerce
 		.number(PORT_MESSAGE)

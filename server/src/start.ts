@@ -3,6 +3,7 @@ import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { type AppOptions, buildApp } from './http/app';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
+import { openFolderStore } from './media/folder-store';
 import type { Settings } from './settings';
 
 export interface ServerOptions extends AppOptions {
@@ -22,12 +23,13 @@ export async function startServer(
 	settings: Settings,
 	options: ServerOptions = {},
 ): Promise<RunningServer> {
+	const media = await openFolderStore(settings.MEDIA_DIR);
 	await migrateDatabase(settings.DATABASE_URL);
 
 	const db = openDatabase(settings.DATABASE_URL);
 	const { now = (): Date => new Date(), mailer = createSmtpMailer(settings) } = options;
-	const app = await buildApp({ db, mailer, now, settings }, options);
-	const stopCleanUp = scheduleCleanUp({ db, now }, app.log);
+	const app = await buildApp({ db, mailer, media, now, settings }, options);
+	const stopCleanUp = scheduleCleanUp({ db, media, now }, app.log);
 
 	async function close(): Promise<void> {
 		await app.close();

@@ -7,6 +7,9 @@ import type { DataOf, Unsynced } from './record-types';
 /** The `keyId` column's value for an entry that isn't sealed. */
 export const UNSEALED = '';
 
+/** The `keyId` of a blob in a sealed entry that this device hasn't opened yet. */
+export const UNKNOWN_KEY = '?';
+
 /** Journals and entries. Writing is stored as JSON, which carries NUL and lone surrogates safely. */
 export const records = sqliteTable(
 	'records',
@@ -26,6 +29,8 @@ export const records = sqliteTable(
 		entryTime: integer('entry_time'),
 		keyId: text('key_id').notNull(),
 		tags: text('tags', { mode: 'json' }).$type<readonly string[]>().notNull(),
+		/** JSON for the triggers that keep `blobUses`, or null if the record has no photos. */
+		namedBlobs: text('named_blobs'),
 		data: text('data', { mode: 'json' }).$type<DataOf[RecordKind]>(),
 	},
 	(table) => [
@@ -121,8 +126,53 @@ export const journalGuards = sqliteTable('journal_guards', {
 	sealedKeyId: text('sealed_key_id'),
 	/** Entries have left a key, or plaintext, and may have left traces in the file. */
 	isScrubDue: integer('is_scrub_due', { mode: 'boolean' }).notNull().default(false),
+	/** Photos have been converted, and the server may not have heard that their old blobs can go. */
+	hasUnsyncedPhotoKeys: integer('has_unsynced_photo_keys', { mode: 'boolean' })
+		.notNull()
+		.default(false),
 	tries: text('tries', { mode: 'json' }).$type<TryCount>(),
 });
 
 /** Entries that arrived unsealed in an encrypted journal, until the writer vouches for them. */
 export const unsealedArrivals = sqliteTable('unsealed_arrivals', { id: text('id').primaryKey() });
+
+const blobColumns = {
+	key: text('key').notNull(),
+	journalId: text('journal_id').notNull(),
+	photoId: text('photo_id').notNull(),
+	size: text('size', { enum: ['full', 'thumbnail'] }).notNull(),
+	keyId: text('key_id').notNull(),
+	bytes: integer('bytes').notNull(),
+};
+
+/** The blobs that each record names. Kept by triggers on `records`. */
+export const blobUses = sqliteTable(
+	'blob_uses',
+	{ recordId: text('record_id').notNull(), ...blobColumns },
+	(table) => [
+		primaryKey({ columns: [table.recordId, table.key] }),
+		index('uses_by_blob').on(table.key),
+		index('uses_by_photo').on(table.photoId),
+		index('uses_by_key').on(table.journalId, table.keyId),
+	],
+);
+
+/** The blobs that this device holds, each as a file named by its key. */
+export const blobs = sqliteTable(
+	'blobs',
+	{
+		...blobColumns,
+		/** `doubted`: the photo has been uploaded before, but the server may lack this blob of it. */
+		state: text('state', { enum: ['pending', 'failed', 'doubted', 'uploaded'] }).notNull(),
+		tries: integer('tries').notNull().default(0),
+		usedAt: integer('used_at').notNull(),
+		/** When a launch first found that no record shows its photo. */
+		unshownSince: integer('unshown_since'),
+	},
+	(table) => [
+		primaryKey({ columns: [table.key] }),
+		index('blobs_by_photo').on(table.photoId),
+		index('blobs_by_key').on(table.journalId, table.keyId),
+		index('blobs_by_state').on(table.state, table.size, table.bytes),
+	],
+);

@@ -2,6 +2,7 @@ import { getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Queries } from './database';
+import { blobsNamedBy } from './named-blobs';
 import { type AnyRecord, isWaiting, shownData, syncStateOf } from './record-types';
 import { outbox, records, UNSEALED } from './schema';
 import { isAmong, newValues, placeholders } from './statements';
@@ -11,6 +12,7 @@ const OUTBOX_COLUMNS = omit(getTableColumns(outbox), ['position']);
 
 function recordRow(record: AnyRecord): Record<keyof typeof RECORD_COLUMNS, unknown> {
 	const shown = record.kind === 'entry' ? shownData(record) : null;
+	const named = blobsNamedBy(record);
 	return {
 		...record,
 		sequence: null,
@@ -19,6 +21,7 @@ function recordRow(record: AnyRecord): Record<keyof typeof RECORD_COLUMNS, unkno
 		journalId: shown?.journalId ?? null,
 		entryTime: shown && Date.parse(shown.entryDate),
 		tags: shown?.tags ?? [],
+		namedBlobs: named.length > 0 ? JSON.stringify(named) : null,
 	};
 }
 

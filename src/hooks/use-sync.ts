@@ -24,8 +24,9 @@ export function useSyncSummary(): SyncSummary | undefined {
 	return useAccountQuery(['sync-summary'], summarizeSync).data;
 }
 
-/** A sync that the writer asked for. Only these show a spinner. */
+/** A sync that the writer asked for, which retries failed photos too. It shows a spinner. */
 export function useSyncNow(): { readonly start: () => void; readonly isRunning: boolean } {
-	const { mutate, isPending } = useMutation({ mutationFn: useAccount().sync.now });
+	const { photos } = useAccount();
+	const { mutate, isPending } = useMutation({ mutationFn: () => photos.retry() });
 	return { start: () => mutate(), isRunning: isPending };
 }

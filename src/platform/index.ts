@@ -5,6 +5,7 @@ import { createSingleTab } from './common/single-tab';
 import { createHttpServer } from './http';
 import { cryptography } from './phone/cryptography';
 import { databases } from './phone/databases';
+import { files } from './phone/files';
 import { lifecycle } from './phone/lifecycle';
 import { network } from './phone/network';
 import { random } from './phone/random';
@@ -16,6 +17,7 @@ export function createPorts(serverUrl: string): Ports {
 		clock: systemClock,
 		cryptography,
 		databases,
+		files,
 		lifecycle,
 		network,
 		random,

@@ -4,6 +4,7 @@ import type { Ports } from '@/ports';
 
 import { cryptography } from './browser/cryptography';
 import { createDatabases } from './browser/databases';
+import { files } from './browser/files';
 import { createLifecycle } from './browser/lifecycle';
 import { network } from './browser/network';
 import { enableOfflineStart } from './browser/offline-start';
@@ -19,6 +20,7 @@ export function createPorts(serverUrl: string): Ports {
 		clock: systemClock,
 		cryptography,
 		databases: createDatabases(tabs),
+		files,
 		lifecycle: createLifecycle(),
 		network,
 		random,

@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
+import type { Files } from './files';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { Random } from './random';
@@ -13,6 +14,7 @@ export interface Ports {
 	readonly clock: Clock;
 	readonly cryptography: Cryptography;
 	readonly databases: Databases;
+	readonly files: Files;
 	readonly lifecycle: Lifecycle;
 	readonly network: Network;
 	readonly random: Random;

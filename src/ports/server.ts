@@ -1,4 +1,6 @@
-import type { PullReply, PushReply, PushRequest, Session } from '@clasp/contract';
+import type { BlobFields, PullReply, PushReply, PushRequest, Session } from '@clasp/contract';
+
+import type { Bytes } from './cryptography';
 
 // Every call rejects with the contract's `ApiError` when the server refuses or its reply makes no
 // sense, and with `UnreachableError` when no reply comes.
@@ -25,9 +27,18 @@ export interface SyncApi {
 	push(request: PushRequest): Promise<PushReply>;
 }
 
+export interface MediaApi {
+	/** Resolves once the blob is durable. It can be repeated. */
+	upload(fields: BlobFields, bytes: Bytes): Promise<void>;
+	download(remoteKey: string): Promise<Bytes>;
+	/** Those of these blobs that the server lacks. */
+	missing(keys: readonly string[]): Promise<string[]>;
+}
+
 /** Calls that carry the bearer token. After a 401, each is repeated once with a renewed token. */
 export interface AccountApi {
 	readonly sync: SyncApi;
+	readonly media: MediaApi;
 }
 
 export interface Server {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import type { Ports } from '../../src/ports';
 import type { SqlConnection } from '../../src/ports/sql';
 
-export type Storage = Pick<Ports, 'databases' | 'secrets'>;
+export type Storage = Pick<Ports, 'databases' | 'files' | 'secrets'>;
 
 export const KEY = new Uint8Array(32).fill(7);
 const OTHER_KEY = new Uint8Array(32).fill(8);
@@ -106,6 +106,25 @@ export const storageCases: Record<string, (storage: Storage) => Promise<void>> =
 		await storage.databases.remove('ann');
 		assert.equal(await countOnReopening(storage, 'ann'), 0);
 		assert.equal(await countOnReopening(storage, 'anna'), 1);
+	},
+
+	async 'a file can be written, replaced by a shorter one and removed'({ files }) {
+		assert.equal(await files.read('album', 'one'), null);
+		await files.write('album', 'one', new Uint8Array([1, 2, 3, 4]));
+		await files.write('album', 'one', new Uint8Array([9, 0, 255, 9]).subarray(1, 3));
+		assert.deepEqual([...(await files.read('album', 'one'))], [0, 255]);
+		assert.deepEqual([...(await files.list('album'))], ['one']);
+		await files.remove('album', 'one');
+		await files.remove('album', 'one');
+		assert.equal(await files.read('album', 'one'), null);
+	},
+
+	async 'removing a folder, even twice, spares the others'({ files }) {
+		for (const folder of ['ann', 'anna']) await files.write(folder, 'one', new Uint8Array([1]));
+		await files.removeFolder('ann');
+		await files.removeFolder('ann');
+		assert.deepEqual([...(await files.list('ann'))], []);
+		assert.deepEqual([...(await files.list('anna'))], ['one']);
 	},
 
 	async 'a secret can be set, replaced and removed'({ secrets }) {

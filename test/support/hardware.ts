@@ -8,6 +8,7 @@ import { type Server, UnreachableError } from '@/ports/server';
 import type { Databases } from '@/ports/sql';
 
 import { createManualClock } from './manual-clock';
+import { createMemoryFiles } from './memory-files';
 import { quickCryptography } from './node-cryptography';
 
 /** A call on a port, such as `sync.push`, `sql.query` or `secrets.set`. */
@@ -80,6 +81,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 				},
 				local,
 			),
+			files: intercepted('files', hardware.files, local),
 			secrets: intercepted<Ports['secrets']>(
 				'secrets',
 				{
@@ -123,6 +125,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 
 	const hardware = {
 		clock: createManualClock(),
+		files: createMemoryFiles(),
 		secrets,
 		cryptography: quickCryptography,
 		intercept: passThrough,

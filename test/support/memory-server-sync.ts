@@ -1,4 +1,5 @@
 import type { PushRequest } from '@clasp/contract';
+import { namingsOf } from '@clasp/server/media/rules';
 import { journalsDeleted, readBatch } from '@clasp/server/sync/rules/batch';
 import { checkCursor, type Cursor, type Head } from '@clasp/server/sync/rules/cursor';
 import { decidePush, type PushOrigin } from '@clasp/server/sync/rules/decide-push';
@@ -7,11 +8,14 @@ import { REPLY_RECORD_BYTES, replyBody } from '@clasp/server/sync/rules/replies'
 import type { StoredRecord } from '@clasp/server/sync/rules/stored-record';
 import { orderBy } from 'es-toolkit';
 
+import { type MemoryBlob, missingFrom, nameBlobs } from './memory-server-media';
+
 /** One account's rows. The real server's rules make every decision about them. */
 export interface History {
 	head: Head;
 	readonly tokens: Map<number, string>;
 	readonly records: Map<string, StoredRecord>;
+	readonly blobs: Map<string, MemoryBlob>;
 }
 
 export function emptyHistory(token: string): History {
@@ -19,6 +23,7 @@ export function emptyHistory(token: string): History {
 		head: { seq: 0, token, purgedSeq: 0 },
 		tokens: new Map([[0, token]]),
 		records: new Map(),
+		blobs: new Map(),
 	};
 }
 
@@ -42,7 +47,10 @@ export function pullFrom(history: History, since: string | null, pageRecords: nu
 		hasMore: due.length > records.length,
 		left: plan.pass.left ?? due.length,
 	};
-	return replyBody('records', records, progressAfter(plan, page, history.head)).toString();
+	return replyBody('records', records, {
+		...progressAfter(plan, page, history.head),
+		missingMedia: missingFrom(history),
+	}).toString();
 }
 
 export function pushTo(history: History, request: PushRequest, origin: PushOrigin): string {
@@ -60,8 +68,11 @@ export function pushTo(history: History, request: PushRequest, origin: PushOrigi
 	for (const record of writes) history.records.set(record.id, record);
 	history.tokens.set(commit.seq, commit.token);
 	history.head = { ...history.head, ...commit };
+	const namings = namingsOf(stored, writes);
+	nameBlobs(history, namings, origin.now);
+	const missingMedia = namings.length > 0 ? missingFrom(history) : undefined;
 	const conflicts = conflictIds.flatMap((id) => history.records.get(id) ?? []);
-	return replyBody('conflicts', conflicts, reply).toString();
+	return replyBody('conflicts', conflicts, { ...reply, missingMedia }).toString();
 }
 
 export function purge(history: History, cutoff: Date) {

@@ -1,5 +1,6 @@
 import {
 	ApiError,
+	blobFieldsSchema,
 	emailSchema,
 	LIMITS,
 	type PulledRecord,
@@ -10,6 +11,7 @@ import {
 } from '@clasp/contract';
 import { signInOver } from '@clasp/server/auth/rules';
 import { ago, DAY_MS } from '@clasp/server/durations';
+import { noSuchBlob } from '@clasp/server/media/rules';
 import { TOMBSTONE_MS } from '@clasp/server/sync/rules/stored-record';
 import { sortBy } from 'es-toolkit';
 
@@ -17,6 +19,7 @@ import type { Random } from '@/ports/random';
 import type { Credentials, Server } from '@/ports/server';
 
 import { createMemoryAuth, parseRequest } from './memory-server-auth';
+import { collectBlobs, uploadTo } from './memory-server-media';
 import { emptyHistory, type History, pullFrom, purge, pushTo } from './memory-server-sync';
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
@@ -68,6 +71,21 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 			revoke: (refreshToken) => answer(() => auth.revoke(refreshToken)),
 		},
 		connect: (credentials) => ({
+			media: {
+				async upload(fields, bytes) {
+					const { user } = await admit(credentials);
+					uploadTo(historyOf(user), parseRequest(blobFieldsSchema, fields), bytes, now);
+				},
+				async download(key) {
+					const bytes = historyOf((await admit(credentials)).user).blobs.get(key)?.bytes;
+					if (!bytes) throw noSuchBlob();
+					return new Uint8Array(bytes);
+				},
+				async missing(keys) {
+					const { blobs } = historyOf((await admit(credentials)).user);
+					return keys.filter((key) => !blobs.get(key)?.bytes);
+				},
+			},
 			sync: {
 				async pull(since) {
 					const { user } = await admit(credentials);
@@ -97,7 +115,10 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 		/** Codes and tokens age too. */
 		advanceDays(days: number) {
 			now = new Date(now.getTime() + days * DAY_MS);
-			for (const history of histories.values()) purge(history, ago(TOMBSTONE_MS, now));
+			for (const history of histories.values()) {
+				purge(history, ago(TOMBSTONE_MS, now));
+				collectBlobs(history, now);
+			}
 		},
 		backup: (): MemoryBackup => structuredClone(histories),
 		/** Accounts and sessions stay as they are. */
@@ -107,6 +128,13 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 		/** Bearer tokens only: refresh tokens go on working. */
 		expireTokens: () => auth.expireTokens(),
 		revokeSessions: () => auth.revokeSessions(),
+		/** The bytes of each stored blob, by key. */
+		blobs(email: string) {
+			const all = [...(histories.get(emailSchema.parse(email))?.blobs ?? [])];
+			return new Map(
+				all.flatMap(([key, { bytes }]) => (bytes ? [[key, Buffer.from(bytes)]] : [])),
+			);
+		},
 		/** In the order that they were last written. */
 		records(email: string) {
 			const stored = histories.get(emailSchema.parse(email))?.records.values() ?? [];

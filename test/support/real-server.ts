@@ -1,9 +1,15 @@
+import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { emailSchema, type PulledRecord } from '@clasp/contract';
 import { TOKEN_MS } from '@clasp/server/auth/rules';
 import { cleanUp } from '@clasp/server/clean-up';
 import { openDatabase } from '@clasp/server/db/database';
 import { DAY_MS } from '@clasp/server/durations';
 import type { Mail } from '@clasp/server/mail/mailer';
+import { takeStock } from '@clasp/server/media/collect';
+import { openFolderStore } from '@clasp/server/media/folder-store';
 import { readSettings } from '@clasp/server/settings';
 import { type ServerOptions, startServer } from '@clasp/server/start';
 
@@ -20,6 +26,8 @@ export const TEST_ENV = {
 	AUTH_SECRET: 'a secret for tests, long enough to pass',
 	PUBLIC_URL: 'http://localhost',
 	PORT: '0',
+	// For servers that are sent no photo. `startRealServer` gives each its own.
+	MEDIA_DIR: join(tmpdir(), 'clasp-no-media'),
 	CODES_PER_ADDRESS: '1000000',
 	CODES_PER_CLIENT: '1000000',
 	GUESSES_PER_ADDRESS: '1000000',
@@ -37,7 +45,15 @@ export async function startRealServer({
 	let backups = 0;
 	const now = () => new Date(Date.now() + skewMs);
 	const mailer = { send: (mail: Mail) => Promise.resolve(void mails.push(mail)) };
-	const settings = readSettings({ ...TEST_ENV, DATABASE_URL: database.url, ...env });
+	const folder = mkdtempSync(join(tmpdir(), 'clasp-server-'));
+	const mediaFolder = join(folder, 'media');
+	const media = await openFolderStore(mediaFolder);
+	const settings = readSettings({
+		...TEST_ENV,
+		MEDIA_DIR: mediaFolder,
+		DATABASE_URL: database.url,
+		...env,
+	});
 	const running = await startServer(settings, { mailer, now, ...options }).catch(
 		async (error: unknown) => {
 			await database.drop();
@@ -52,6 +68,8 @@ export async function startRealServer({
 		databaseUrl: database.url,
 		server: createHttpServer(running.url),
 		pool,
+		mediaFolder,
+		takeStock: () => takeStock({ db, media, now }),
 		lastCode(email: string) {
 			const mail = mails.findLast(({ to }) => to === emailSchema.parse(email));
 			const code = mail?.subject.match(/\d{6}/)?.[0];
@@ -60,7 +78,7 @@ export async function startRealServer({
 		},
 		async advanceDays(days: number) {
 			skewMs += days * DAY_MS;
-			await cleanUp({ db, now });
+			await cleanUp({ db, media, now });
 		},
 		async backup() {
 			const backup = `backup_${++backups}`;
@@ -69,7 +87,9 @@ export async function startRealServer({
 				create schema ${backup};
 				create table ${backup}.heads as table heads;
 				create table ${backup}.commits as table commits;
+				create table ${backup}.blobs as table blobs;
 				create table ${backup}.records as table records`);
+			cpSync(mediaFolder, join(folder, backup), { recursive: true });
 			return backup;
 		},
 		/** Accounts and sessions stay. One that is newer than the backup is left empty. */
@@ -81,8 +101,12 @@ export async function startRealServer({
 					from ${backup}.heads as kept where kept.user_id = heads.user_id;
 				delete from commits where seq > 0;
 				insert into commits select * from ${backup}.commits where seq > 0;
+				delete from blobs;
+				insert into blobs table ${backup}.blobs;
 				delete from records;
 				insert into records table ${backup}.records`);
+			rmSync(mediaFolder, { recursive: true });
+			cpSync(join(folder, backup), mediaFolder, { recursive: true });
 		},
 		expireTokens() {
 			skewMs += TOKEN_MS;
@@ -98,6 +122,13 @@ export async function startRealServer({
 			);
 			return rows.map(({ json }) => JSON.parse(json) as PulledRecord);
 		},
+		async blobs(email: string) {
+			const { rows } = await pool.query('select id from users where email = $1', [email]);
+			const keys = await media.list(rows[0].id);
+			return new Map(
+				keys.map((key) => [key, readFileSync(join(mediaFolder, rows[0].id, key))]),
+			);
+		},
 		/** Every row of every table, as text. */
 		async dump() {
 			const tables = await pool.query(
@@ -112,6 +143,7 @@ export async function startRealServer({
 		async close() {
 			await running.close();
 			await pool.end();
+			rmSync(folder, { recursive: true, force: true });
 			await database.drop();
 		},
 	};

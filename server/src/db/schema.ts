@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
 	bigint,
+	boolean,
 	index,
 	integer,
 	json,
@@ -113,6 +114,7 @@ export const records = pgTable(
 		journalId: uuid(),
 		keyId: uuid(),
 		protection: json(),
+		mediaKeys: json(),
 		buriedAt: timestamp(INSTANT),
 		bytes: integer().notNull(),
 		json: text().notNull(),
@@ -132,5 +134,31 @@ export const records = pgTable(
 		index('tombstones')
 			.on(table.userId, table.buriedAt)
 			.where(sql`buried_at is not null`),
+	],
+);
+
+/** Each blob that has been uploaded, or that a record has named. */
+export const blobs = pgTable(
+	'blobs',
+	{
+		...owned,
+		key: uuid().notNull(),
+		/** Null for a blob that was found in the store, until a record names it. */
+		journalId: uuid(),
+		isStored: boolean().notNull().default(false),
+		isSealed: boolean().notNull().default(false),
+		/** How many live records name it. */
+		uses: integer().notNull().default(0),
+		/** When it was last uploaded, named or let go of. */
+		touchedAt: timestamp(INSTANT).notNull(),
+	},
+	(table) => [
+		primaryKey({ columns: [table.userId, table.key] }),
+		index('missing_blobs')
+			.on(table.userId, table.touchedAt)
+			.where(sql`uses > 0 and not is_stored`),
+		index('unnamed_blobs')
+			.on(table.userId)
+			.where(sql`uses = 0`),
 	],
 );

@@ -10,6 +10,7 @@ import { requireCaller } from '../auth/caller';
 import { addAuthRoutes } from '../auth/routes';
 import type { Context } from '../context';
 import { MINUTE_MS } from '../durations';
+import { addMediaRoutes } from '../media/routes';
 import { addSyncRoutes } from '../sync/routes';
 import { notFound, sendError } from './errors';
 import { type LoggerOption, loggerOptions } from './logging';
@@ -61,6 +62,7 @@ async function addAccountRoutes(scope: FastifyInstance, context: Context): Promi
 	});
 	requireCaller(scope, context);
 	addSyncRoutes(scope, context);
+	await scope.register((inner) => addMediaRoutes(inner, context));
 }
 
 export async function buildApp(context: Context, options: AppOptions): Promise<FastifyInstance> {

@@ -2,6 +2,7 @@ import type { RecordKind } from '@clasp/contract';
 
 import { signInOver } from '../auth/rules';
 import { type Database, withConnection } from '../db/database';
+import { readMissing } from '../media/naming-queries';
 import type { Head } from './rules/cursor';
 import type { Page, PagePlan } from './rules/paging';
 import { REPLY_RECORD_BYTES } from './rules/replies';
@@ -46,6 +47,7 @@ interface PageReading {
 	readonly page: Page;
 	readonly head: Head;
 	readonly knownToken: string | null;
+	readonly missingMedia?: string[];
 }
 
 type Standing = Head & Pick<PageReading, 'knownToken'> & Pick<Page, 'left'>;
@@ -60,7 +62,7 @@ export async function readPage(
 	userId: string,
 	{ cursor, pass, after, limit }: PagePlan,
 ): Promise<PageReading> {
-	const [{ rows }, standings] = await withConnection(db, (client) =>
+	const [{ rows }, standings, missingMedia] = await withConnection(db, (client) =>
 		Promise.all([
 			client.query<Row>(READ_PAGE, [userId, after, pass.journal, pass.entry, limit]),
 			client.query<Standing>(READ_STANDING, [
@@ -70,6 +72,7 @@ export async function readPage(
 				after,
 				pass.top,
 			]),
+			readMissing(client, userId),
 		]),
 	);
 
@@ -77,5 +80,10 @@ export async function readPage(
 	if (!standing) throw signInOver();
 	const { knownToken, left, ...head } = standing;
 	const records = rows.filter(hasText);
-	return { page: { records, hasMore: rows.length > records.length, left }, head, knownToken };
+	return {
+		page: { records, hasMore: rows.length > records.length, left },
+		head,
+		knownToken,
+		missingMedia,
+	};
 }

@@ -12,7 +12,7 @@ export async function pull({ db }: Context, caller: Caller, since?: string): Pro
 		return replyBody('records', [], { cursor: since, remaining: 0 });
 	}
 
-	const { page, head, knownToken } = await readPage(db, caller.userId, plan);
+	const { page, head, knownToken, missingMedia } = await readPage(db, caller.userId, plan);
 	checkCursor(plan.cursor, head, knownToken);
-	return replyBody('records', page.records, progressAfter(plan, page, head));
+	return replyBody('records', page.records, { ...progressAfter(plan, page, head), missingMedia });
 }

@@ -12,7 +12,7 @@ const WANTED_RECORDS = `
 
 const READ_FACTS = `
 	select id, kind, seq, version, change_ids as "changeIds", writers, journal_id as "journalId",
-		key_id as "keyId", protection, buried_at as "buriedAt", bytes
+		key_id as "keyId", protection, media_keys as "mediaKeys", buried_at as "buriedAt", bytes
 	from ${WANTED_RECORDS}`;
 
 const READ_TEXTS = `select record.json, bytes from ${WANTED_RECORDS}`;
@@ -28,11 +28,11 @@ const WRITE_COMMIT = `
 	with moved as (update heads set seq = $2, token = $3 where user_id = $1),
 	logged as (insert into commits (user_id, seq, token) values ($1, $2, $3))
 	insert into records (user_id, id, kind, seq, version, change_ids, writers, journal_id, key_id,
-		protection, buried_at, bytes, "json")
+		protection, media_keys, buried_at, bytes, "json")
 	select $1, * from rows from (
 		json_to_recordset($4) as (id uuid, kind text, seq bigint, version bigint, "changeIds" json,
-			writers json, "journalId" uuid, "keyId" uuid, protection json, "buriedAt" timestamptz,
-			bytes integer),
+			writers json, "journalId" uuid, "keyId" uuid, protection json, "mediaKeys" json,
+			"buriedAt" timestamptz, bytes integer),
 		string_to_table($5, chr(10))
 	)`;
 
@@ -42,7 +42,7 @@ const OR_REPLACE = `
 		seq = excluded.seq, version = excluded.version, change_ids = excluded.change_ids,
 		writers = excluded.writers, journal_id = excluded.journal_id, key_id = excluded.key_id,
 		protection = excluded.protection, buried_at = excluded.buried_at, bytes = excluded.bytes,
-		"json" = excluded.json`;
+		media_keys = excluded.media_keys, "json" = excluded.json`;
 
 export async function readPushState(
 	client: PoolClient,

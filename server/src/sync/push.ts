@@ -4,6 +4,9 @@ import type { PushRequest } from '@clasp/contract';
 
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
+import { collectBlobsOf } from '../media/collect';
+import { writeNamings } from '../media/naming-queries';
+import { namingsOf } from '../media/rules';
 import { takeTurn } from './heads';
 import { readPushState, readTexts, writeCommit } from './push-queries';
 import { readBatch } from './rules/batch';
@@ -12,21 +15,32 @@ import { replyBody } from './rules/replies';
 
 /** Gives the reply's JSON, once what it accepts is committed. */
 export async function push(
-	{ db, now }: Context,
+	context: Context,
 	{ userId, sessionId }: Caller,
 	request: PushRequest,
 ): Promise<Buffer> {
+	const { db, now } = context;
 	const batch = readBatch(request);
-	return takeTurn(db, userId, {
+	const { body, mayFreePlaintext } = await takeTurn(db, userId, {
 		read: (client) => readPushState(client, userId, batch),
-		async write(client, head, state): Promise<Buffer> {
+		async write(client, head, state): Promise<{ body: Buffer; mayFreePlaintext: boolean }> {
 			const origin = { sessionId, now: now(), token: randomUUID() };
 			const decision = decidePush(batch, { ...state, head }, origin);
-			const [conflicts] = await Promise.all([
+			const namings = namingsOf(state.stored, decision.writes);
+			const [conflicts, missingMedia] = await Promise.all([
 				readTexts(client, userId, decision.conflictIds),
+				writeNamings(client, userId, namings, origin.now),
 				writeCommit(client, userId, decision),
 			]);
-			return replyBody('conflicts', conflicts, decision.reply);
+			return {
+				body: replyBody('conflicts', conflicts, { ...decision.reply, missingMedia }),
+				mayFreePlaintext:
+					namings.some(({ change }) => change < 0) ||
+					decision.writes.some(({ kind, keyId }) => kind === 'journal' && keyId !== null),
+			};
 		},
 	});
+	// The device takes this reply to mean that the plaintext it has replaced is gone.
+	if (mayFreePlaintext) await collectBlobsOf(context, userId);
+	return body;
 }

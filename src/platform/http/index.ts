@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { AuthApi, Credentials, Server, SyncApi } from '@/ports/server';
 
+import { createMediaApi } from './media';
 import { createSend, type Send } from './send';
 
 /** An empty body or JSON, which a captive portal's page with a 200 is not. */
@@ -57,6 +58,9 @@ export function createHttpServer(baseUrl: string): Server {
 	const send = createSend(baseUrl);
 	return {
 		auth: createAuthApi(send),
-		connect: (credentials) => ({ sync: createSyncApi(withBearer(send, credentials)) }),
+		connect: (credentials) => ({
+			sync: createSyncApi(withBearer(send, credentials)),
+			media: createMediaApi(withBearer(send, credentials)),
+		}),
 	};
 }

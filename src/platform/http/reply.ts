@@ -1,4 +1,11 @@
-import { ApiError, ERROR_STATUS, type ErrorCode, errorReplySchema } from '@clasp/contract';
+import {
+	ApiError,
+	BLOB_TYPE,
+	ERROR_STATUS,
+	type ErrorCode,
+	errorReplySchema,
+} from '@clasp/contract';
+import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
 
 export interface Reply {
@@ -17,6 +24,15 @@ function toRefusal({ status, data }: Reply): ApiError {
 		return new ApiError(refusal.code, refusal.message);
 	}
 	return new ApiError('unavailable', `The server gave an unexpected reply (HTTP ${status})`);
+}
+
+/** Only a body of the blob's type is a blob. Any other is a refusal, or a captive portal's page. */
+export function readBinary(body: unknown, contentType: unknown): unknown {
+	// Axios gives an ArrayBuffer, or in Node a Buffer.
+	const bytes = new Uint8Array(body as ArrayBuffer);
+	if (contentType === BLOB_TYPE) return bytes;
+	const [, json] = attempt((): unknown => JSON.parse(new TextDecoder().decode(bytes)));
+	return json;
 }
 
 export function readReply<Result>(reply: Reply, schema: z.ZodType<Result>): Result {

@@ -3,11 +3,12 @@ import { sql } from 'drizzle-orm';
 import { createDatabase, type Database } from '@/db/database';
 import { migrate } from '@/db/migrate';
 import type { Ports } from '@/ports';
-import { KEY_BYTES } from '@/ports/cryptography';
+import { type Bytes, KEY_BYTES } from '@/ports/cryptography';
 import { type SqlConnection, UnreadableDatabaseError } from '@/ports/sql';
 
 import { fromBase64, toBase64 } from '../crypto/base64';
 import { forgetKeys } from '../encryption/remembered-keys';
+import { type AccountFiles, createAccountFiles, removeAccountFiles } from './account-files';
 
 function databaseName(userId: string): string {
 	return `clasp-${userId}`;
@@ -17,17 +18,21 @@ function keyName(userId: string): string {
 	return `device-key.${userId}`;
 }
 
-async function deviceKey({ secrets, random }: Ports, userId: string): Promise<Uint8Array> {
-	const stored = await secrets.get(keyName(userId));
+function fileKeyName(userId: string): string {
+	return `file-key.${userId}`;
+}
+
+async function deviceKey({ secrets, random }: Ports, name: string): Promise<Bytes> {
+	const stored = await secrets.get(name);
 	if (stored !== null) return fromBase64(stored);
 	const key = random.bytes(KEY_BYTES);
-	await secrets.set(keyName(userId), toBase64(key));
+	await secrets.set(name, toBase64(key));
 	return key;
 }
 
 async function connect(ports: Ports, userId: string): Promise<SqlConnection> {
 	const name = databaseName(userId);
-	const key = await deviceKey(ports, userId);
+	const key = await deviceKey(ports, keyName(userId));
 	try {
 		return await ports.databases.open(name, key);
 	} catch (error) {
@@ -53,8 +58,16 @@ export async function openAccountDatabase(ports: Ports, userId: string): Promise
 	}
 }
 
+export async function openAccountFiles(ports: Ports, userId: string): Promise<AccountFiles> {
+	const name = fileKeyName(userId);
+	const key = await ports.tabs.exclusively(name, () => deviceKey(ports, name));
+	return createAccountFiles(ports, userId, key);
+}
+
 export async function removeAccountStorage(ports: Ports, userId: string): Promise<void> {
 	await ports.secrets.remove(keyName(userId));
+	await ports.secrets.remove(fileKeyName(userId));
 	await forgetKeys({ ports, user: { id: userId } });
 	await ports.databases.remove(databaseName(userId));
+	await removeAccountFiles(ports, userId);
 }

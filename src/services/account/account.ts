@@ -8,8 +8,9 @@ import { createDrafts, type Drafts } from '../entries/drafts';
 import { createGate } from '../locks/gate';
 import { createJournalTries } from '../locks/journal-tries';
 import { startRelocking } from '../locks/relock';
+import { type PhotoMover, startPhotoMover } from '../photos/photo-mover';
 import { startSync, type Sync } from '../sync/sync';
-import { openAccountDatabase } from './account-storage';
+import { openAccountDatabase, openAccountFiles } from './account-storage';
 import { createChanges } from './changes';
 import type { Context } from './context';
 
@@ -18,16 +19,19 @@ export interface Account extends Context {
 	readonly sync: Sync;
 	readonly drafts: Drafts;
 	readonly converter: Converter;
+	readonly photos: PhotoMover;
 	close(): Promise<void>;
 }
 
 export async function openAccount(ports: Ports, user: User, api: AccountApi): Promise<Account> {
+	const files = await openAccountFiles(ports, user.id);
 	const database = await openAccountDatabase(ports, user.id);
 	const context = {
 		user,
 		ports,
 		api,
 		database,
+		files,
 		changes: createChanges(ports.tabs, user.id),
 		gate: createGate(),
 		tries: createJournalTries(ports, database),
@@ -35,15 +39,18 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 	const sync = await startSync(context);
 	const drafts = createDrafts(context, sync);
 	const converter = startConverter(context, sync);
+	const photos = startPhotoMover(context, sync);
 	const stopRelocking = startRelocking(context);
 	return {
 		...context,
 		sync,
 		drafts,
 		converter,
+		photos,
 		async close() {
 			sync.stop();
 			converter.stop();
+			photos.stop();
 			stopRelocking();
 			context.tries.stop();
 			context.gate.close();

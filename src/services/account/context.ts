@@ -7,6 +7,7 @@ import type { AccountApi } from '@/ports/server';
 import { ClaspError, StorageError } from '../errors';
 import type { Gate } from '../locks/gate';
 import type { JournalTries } from '../locks/journal-tries';
+import type { AccountFiles } from './account-files';
 import type { Changes } from './changes';
 
 /** What a service is handed to do its work for the signed-in writer. */
@@ -15,6 +16,7 @@ export interface Context {
 	readonly ports: Ports;
 	readonly api: AccountApi;
 	readonly database: Database;
+	readonly files: AccountFiles;
 	readonly changes: Changes;
 	readonly gate: Gate;
 	readonly tries: JournalTries;

@@ -8,6 +8,7 @@ import { copyOf, reviseEntry } from '../entries/revise-entry';
 import { ClaspError } from '../errors';
 import type { Pass } from '../locks/gate';
 import { requireLock } from '../locks/journal-lock';
+import { withBlobsOf } from '../photos/replace-photos';
 import type { Conflict } from './conflicts';
 import { withoutFirstRival } from './rivals';
 
@@ -36,11 +37,12 @@ export function resolveConflict(
 ): Promise<void> {
 	return commitEdit(context, async (queries) => {
 		const pass = context.gate.admit(await requireLock(queries, shown.journalId));
-		const mine = await loadEntryAt(queries, shown);
-		const other = mine && rivalsOf(mine)[0];
-		if (mine?.changeId !== shown.mine.changeId || other?.changeId !== shown.other.changeId) {
+		const stored = await loadEntryAt(queries, shown);
+		const other = stored && rivalsOf(stored)[0];
+		if (stored?.changeId !== shown.mine.changeId || other?.changeId !== shown.other.changeId) {
 			throw new ConflictChangedError();
 		}
+		const mine = { ...stored, data: await withBlobsOf(other.data, stored, pass.keys) };
 		// The other side keeps the entry's id, so that a device still typing in it sees no conflict.
 		const kept = { mine, other, both: other.data ? other : mine }[resolution];
 		const results = [

@@ -9,7 +9,8 @@ import { type JournalLock, loadLocks, writeGuard } from '../locks/journal-lock';
 async function hasJustFinished(queries: Queries, lock: JournalLock): Promise<boolean> {
 	const { journal, guard, protection, isDisputed } = lock;
 	if (protection.keyId === null || isDisputed || journal.unsynced) return false;
-	if (guard.sealedKeyId === protection.keyId && !guard.isScrubDue) return false;
+	const isDue = guard.isScrubDue || guard.hasUnsyncedPhotoKeys;
+	if (guard.sealedKeyId === protection.keyId && !isDue) return false;
 	const counts = await countByKey(queries, journal.id);
 	return (
 		counts.every((row) => row.keyId === protection.keyId) &&
@@ -38,6 +39,7 @@ export async function completeConversions({ database, changes }: Context): Promi
 			await writeGuard(queries, journal.id, {
 				sealedKeyId: protection.keyId,
 				isScrubDue: false,
+				hasUnsyncedPhotoKeys: false,
 			});
 		}
 		return locks;

@@ -45,7 +45,7 @@ export async function idsToConvert(
 }
 
 async function convert(context: Context, pass: Pass, found: LocalEntry): Promise<LocalEntry> {
-	const entry = await settleAgain(found, pass.keys);
+	const entry = await settleAgain(found, pass.keys, context.ports.random);
 	const { id, data } = entry;
 	if (!data || data.keyId === (pass.sealingKey?.keyId ?? null)) return entry;
 	const unsealed = await unsealEntry(id, data, pass.keys);

@@ -2,14 +2,19 @@ import type { RetiredKey } from '@clasp/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
-import { entryCounts, outbox } from '@/db/schema';
+import { blobs, blobUses, entryCounts, outbox } from '@/db/schema';
 
 import type { Keyring } from '../crypto/journal-key';
 import type { JournalLock } from '../locks/journal-lock';
+import { IS_SHOWN, IS_UNSENT } from '../photos/held-blobs';
 
 async function isInUse(queries: Queries, journalId: string, keyId: string): Promise<boolean> {
 	const sealsEntries = and(eq(entryCounts.journalId, journalId), eq(entryCounts.keyId, keyId));
 	if ((await queries.$count(entryCounts, sealsEntries)) > 0) return true;
+	const sealsPhotos = and(eq(blobUses.journalId, journalId), eq(blobUses.keyId, keyId));
+	if ((await queries.$count(blobUses, sealsPhotos)) > 0) return true;
+	if ((await queries.$count(blobs, and(IS_UNSENT, eq(blobs.keyId, keyId), IS_SHOWN))) > 0)
+		return true;
 	const unsettled = await queries
 		.select({ id: outbox.id })
 		.from(outbox)

@@ -4,6 +4,7 @@ import { type LocalEntry, shownData, type SyncState, syncStateOf } from '@/db/re
 import type { Unreadable } from '../encryption/entry-seal';
 import { flaggedAmong } from '../encryption/unsealed-arrivals';
 import type { Pass } from '../locks/gate';
+import { unsentPhotoIds, withPhotos } from '../photos/upload-state';
 import { type EntryFields, type ReadFields, readFields } from './entry-fields';
 
 export interface EntrySummary extends Omit<EntryFields, 'body'> {
@@ -52,6 +53,7 @@ export async function summarize(
 		queries,
 		entries.map((entry) => entry.id),
 	);
+	const unsentIds = await unsentPhotoIds(queries);
 	const summaries = entries.map(async (entry): Promise<EntrySummary[]> => {
 		const { id } = entry;
 		const data = shownData(entry);
@@ -63,7 +65,7 @@ export async function summarize(
 				...preview,
 				id,
 				journalId: pass.journalId,
-				syncState: syncStateOf(entry),
+				syncState: withPhotos(syncStateOf(entry), preview.photos, unsentIds),
 				isSuspect: flagged.has(id),
 			},
 		];

@@ -9,6 +9,7 @@ import type { Unreadable } from '../encryption/entry-seal';
 import { ClaspError, NotFoundError } from '../errors';
 import type { Pass } from '../locks/gate';
 import { readJournal } from '../locks/gated-reads';
+import { unsentPhotoIds, withPhotos } from '../photos/upload-state';
 import { type EntryFields, readFields } from './entry-fields';
 
 export interface EntryAddress {
@@ -67,6 +68,12 @@ export function readEntry(context: Context, address: EntryAddress): Promise<Entr
 		const entry = await loadEntryAt(queries, address);
 		const fields = await readFields(address.entryId, entry?.data ?? null, pass.keys);
 		if (typeof fields === 'string') throw new UnreadableEntryError(fields);
-		return snapshotOf(entry, fields, pass);
+		if (!entry || !fields?.photos.length) return snapshotOf(entry, fields, pass);
+		const syncState = withPhotos(
+			syncStateOf(entry),
+			fields.photos,
+			await unsentPhotoIds(queries),
+		);
+		return { fields, pass, syncState };
 	});
 }

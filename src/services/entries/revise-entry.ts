@@ -1,3 +1,4 @@
+import { mediaKeysOf } from '@/db/named-blobs';
 import { type Copy, type LocalEntry, shownData } from '@/db/record-types';
 
 import { type Context, timestamp } from '../account/context';
@@ -29,7 +30,7 @@ export async function copyOf(
 	const unsealed = {
 		journalId: pass.journalId,
 		keyId: null,
-		mediaKeys: fields.photos.flatMap((photo) => [photo.remoteKey, photo.thumbnailKey]),
+		mediaKeys: mediaKeysOf(fields.photos),
 		createdAt: stored?.data?.createdAt ?? now,
 		updatedAt: now,
 		...fields,

@@ -5,6 +5,7 @@ import { storeRecords } from '@/db/store-records';
 import { commitEdit, type Context } from '../account/context';
 import { editJournal } from '../journals/edit-journal';
 import { requireLock } from '../locks/journal-lock';
+import { asIn } from '../photos/replace-photos';
 import { revisionOf, unsyncedOf } from '../records/revise';
 import { type EntryFields, entryFieldsSchema, readFields, sameFields } from './entry-fields';
 import { type EntryAddress, type EntrySnapshot, snapshotOf } from './read-entry';
@@ -49,10 +50,11 @@ export async function saveEntry(context: Context, save: EntrySave): Promise<Entr
 					: undefined;
 			stored = keepingAsRival(stored, origin);
 		}
+		const written = fields && { ...fields, photos: fields.photos.map(asIn(current)) };
 		const entry = reviseEntry(
 			context,
 			{ id, stored },
-			await copyOf(context, { id, pass, stored, fields }),
+			await copyOf(context, { id, pass, stored, fields: written }),
 		);
 		const isReviving = fields !== null && lock.journal.deletedAt !== null;
 		await storeRecords(

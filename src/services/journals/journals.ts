@@ -1,4 +1,5 @@
-import { sortBy } from 'es-toolkit';
+import type { Photo } from '@clasp/contract';
+import { compact, sortBy } from 'es-toolkit';
 
 import { type SyncState, syncStateOf } from '@/db/record-types';
 import { storeRecords } from '@/db/store-records';
@@ -7,6 +8,8 @@ import { commitEdit, type Context, timestamp } from '../account/context';
 import { storeUnlocked } from '../locks/change-protection';
 import { loadLocks, requireLock, writeGuard } from '../locks/journal-lock';
 import { prepareProtection, type ProtectionChoice } from '../locks/protection-choice';
+import { shownCover } from '../photos/cover-photo';
+import { unsentPhotoIds, withPhotos } from '../photos/upload-state';
 import { newRecord } from '../records/revise';
 import { editJournal } from './edit-journal';
 import { countEntries } from './entry-counts';
@@ -17,6 +20,8 @@ export interface Journal {
 	readonly id: string;
 	readonly title: string;
 	readonly coverPreset: number;
+	/** Null with a preset cover, and while an encrypted journal is locked. Its shape isn't recorded. */
+	readonly coverPhoto: Photo | null;
 	readonly protection: ProtectionKind;
 	readonly isLocked: boolean;
 	readonly entryCount: number;
@@ -27,15 +32,21 @@ export interface Journal {
 export function listJournals({ database, gate }: Context): Promise<Journal[]> {
 	return database.read(async (queries) => {
 		const counts = await countEntries(queries);
+		const unsentIds = await unsentPhotoIds(queries);
 		const live = (await loadLocks(queries)).filter(({ journal }) => journal.deletedAt === null);
 		return sortBy(live, [({ journal }) => journal.data.createdAt + journal.id]).map((lock) => ({
 			id: lock.journal.id,
 			title: lock.journal.data.title,
 			coverPreset: lock.journal.data.coverPreset ?? 0,
+			coverPhoto: shownCover(gate, lock),
 			protection: lock.protection.protection,
 			isLocked: gate.passFor(lock) === null,
 			entryCount: counts.get(lock.journal.id) ?? 0,
-			syncState: syncStateOf(lock.journal),
+			syncState: withPhotos(
+				syncStateOf(lock.journal),
+				compact([lock.journal.data.coverPhoto]),
+				unsentIds,
+			),
 		}));
 	});
 }

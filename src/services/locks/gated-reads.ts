@@ -18,6 +18,10 @@ export function readJournal<Result>(
 	});
 }
 
+export function requirePass(context: Context, journalId: string): Promise<Pass> {
+	return readJournal(context, journalId, (_queries, pass) => Promise.resolve(pass));
+}
+
 /** Reads across the journals that aren't locked, and starts again if one locks meanwhile. */
 export async function readOpenJournals<Result>(
 	context: Context,

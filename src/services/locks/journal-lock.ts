@@ -20,7 +20,13 @@ export interface JournalLock {
 	readonly isDisputed: boolean;
 }
 
-const NO_GUARD: Guard = { heldKey: null, sealedKeyId: null, isScrubDue: false, tries: null };
+const NO_GUARD: Guard = {
+	heldKey: null,
+	sealedKeyId: null,
+	isScrubDue: false,
+	hasUnsyncedPhotoKeys: false,
+	tries: null,
+};
 
 export function lockOf(journal: LocalJournal, guard: Guard = NO_GUARD): JournalLock {
 	const { data } = journal;

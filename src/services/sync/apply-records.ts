@@ -32,7 +32,11 @@ async function meet(
 	if (found?.kind !== 'entry') return { ...server, unsynced: null };
 	const { context, isServerRestored } = applying;
 	const pass = context.gate.unlocked.getState().get(shownData(found)?.journalId ?? '');
-	return settleWithKeys({ local: found, server, isServerRestored }, pass?.keys ?? NO_KEYS);
+	return settleWithKeys(
+		{ local: found, server, isServerRestored },
+		pass?.keys ?? NO_KEYS,
+		context.ports.random,
+	);
 }
 
 /** Settles server copies against this device's, whether a pull or a push's reply brought them. */

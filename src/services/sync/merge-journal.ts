@@ -11,6 +11,8 @@ import { revise } from '../records/revise';
 interface Part {
 	readonly name: 'title' | 'cover' | 'protection';
 	readonly of: (data: JournalData) => Partial<JournalData>;
+	/** What the writer would call a change, where that is less than `of`. */
+	readonly meaning?: (data: JournalData) => unknown;
 	/** Whose value stands when both sides changed it. */
 	readonly winner: (mine: JournalData, theirs: JournalData) => JournalData;
 }
@@ -20,6 +22,7 @@ const PARTS: readonly Part[] = [
 	{
 		name: 'cover',
 		of: (data) => pick(data, ['coverType', 'coverPreset', 'coverPhoto', 'mediaKeys']),
+		meaning: (data) => [data.coverType, data.coverPreset, data.coverPhoto?.id],
 		winner: (_mine, theirs) => theirs,
 	},
 	// Retired keys aren't merged but gathered, from both sides: see `keysToKeep`.
@@ -45,7 +48,8 @@ interface Sides {
 }
 
 function differIn(part: Part, one: JournalCopy, other: JournalCopy | null): boolean {
-	return !other || !isEqual(part.of(one.data), part.of(other.data));
+	const { meaning = part.of } = part;
+	return !other || !isEqual(meaning(one.data), meaning(other.data));
 }
 
 function differ(one: JournalCopy, other: JournalCopy | null): boolean {

@@ -2,6 +2,7 @@ import type { PullReply } from '@clasp/contract';
 import { noop } from 'es-toolkit';
 
 import type { Context } from '../account/context';
+import { doubtUploads } from '../photos/upload-state';
 import type { OnProgress } from '../progress';
 import { applyRecords } from './apply-records';
 import { readCursor, type Recovery, writeCursor } from './cursor';
@@ -17,6 +18,7 @@ async function commitPage(context: Context, page: PullReply, begins?: Recovery):
 		const applying = { context, queries, isServerRestored: recovery === 'cursor_unknown' };
 		const { valid, ids } = await screenRecords(queries, page.records);
 		await applyRecords(applying, valid);
+		await doubtUploads(queries, page.missingMedia);
 		await writeCursor(queries, { cursor: page.cursor });
 		if (recovery) await markSeen(queries, ids);
 		if (page.remaining > 0) return;

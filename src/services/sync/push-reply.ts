@@ -6,6 +6,7 @@ import { outbox } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
+import { doubtUploads } from '../photos/upload-state';
 import { applyRecords } from './apply-records';
 import { writeCursor } from './cursor';
 import { screenRecords } from './screen-records';
@@ -59,6 +60,7 @@ export async function commitPushReply(
 				.where(and(eq(outbox.id, sql.placeholder('id')), eq(outbox.isSent, true))),
 			reply.rejected,
 		);
+		await doubtUploads(queries, reply.missingMedia);
 		if (reply.cursor !== undefined) await writeCursor(queries, { cursor: reply.cursor });
 	});
 	context.changes.emit('sync');

@@ -1,10 +1,13 @@
-import { compact } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 
 import { type Copy, isWaiting, type LocalEntry } from '@/db/record-types';
+import type { Random } from '@/ports/random';
 
 import type { Keyring } from '../crypto/journal-key';
 import { readFields, sameFields } from '../entries/entry-fields';
+import { withBlobsOf } from '../photos/replace-photos';
 import { type Meeting, relate } from '../records/lineage';
+import { revise, unsyncedOf } from '../records/revise';
 import { type SaySame, settleEntry } from './settle-entry';
 
 /** Compares these copies of an entry by what they say once decrypted, as far as the keys allow. */
@@ -27,14 +30,44 @@ async function comparing(
 	};
 }
 
+/** Whether each copy names a blob that the other doesn't, as when a photo has been converted. */
+function differInBlobs(one: Copy<'entry'>, other: Copy<'entry'>): boolean {
+	const [first = [], second = []] = [one.data?.mediaKeys, other.data?.mediaKeys];
+	return difference(first, second).length > 0 && difference(second, first).length > 0;
+}
+
+/** This device's text has won. Its photos take the server's blobs, the only ones sure to be there. */
+async function keepingServerBlobs(
+	meeting: Meeting<'entry'>,
+	won: LocalEntry,
+	keys: Keyring,
+	random: Random,
+): Promise<LocalEntry> {
+	const { local, server, isServerRestored } = meeting;
+	if (isServerRestored && (await readFields(won.id, won.data, keys)) === 'sealed') {
+		const { displaced } = unsyncedOf(won);
+		return {
+			...local,
+			unsynced: { ...unsyncedOf(local), displaced, theirs: server, isUndecided: true },
+		};
+	}
+	const data = await withBlobsOf(server.data, won, keys);
+	return data === won.data
+		? won
+		: revise(won, { changeId: random.uuid(), data, deletedAt: null });
+}
+
 export async function settleWithKeys(
 	meeting: Meeting<'entry'>,
 	keys: Keyring,
+	random: Random,
 ): Promise<LocalEntry> {
 	const { local, server } = meeting;
 	const relation = relate(meeting);
 	const copies = relation.is === 'diverged' ? compact([local, server, relation.base]) : [];
-	return settleEntry(meeting, await comparing(local.id, copies, keys));
+	const settled = settleEntry(meeting, await comparing(local.id, copies, keys));
+	if (settled.unsynced?.theirs || !differInBlobs(settled, server)) return settled;
+	return keepingServerBlobs(meeting, settled, keys, random);
 }
 
 /** Drops each displaced copy that turns out to be just what the editor had loaded, sealed anew. */
@@ -54,12 +87,16 @@ async function settleDisplaced(entry: LocalEntry, keys: Keyring): Promise<LocalE
 }
 
 /** Settles an entry that has been waiting for a key. It stays as it is if it still must. */
-export async function settleAgain(entry: LocalEntry, keys: Keyring): Promise<LocalEntry> {
+export async function settleAgain(
+	entry: LocalEntry,
+	keys: Keyring,
+	random: Random,
+): Promise<LocalEntry> {
 	if (!isWaiting(entry)) return entry;
 	const local = await settleDisplaced(entry, keys);
 	const server = local.unsynced?.theirs;
 	const settled = server
-		? await settleWithKeys({ local, server, isServerRestored: false }, keys)
+		? await settleWithKeys({ local, server, isServerRestored: false }, keys, random)
 		: local;
 	return isWaiting(settled) ? entry : settled;
 }

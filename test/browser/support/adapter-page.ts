@@ -68,6 +68,13 @@ export async function openAdapterTab(context: BrowserContext, url: string) {
 
 	const storage = {
 		databases: { open, ...forward(databases, ['setAside', 'remove']) },
+		files: forward(await ports.getProperty('files'), [
+			'read',
+			'write',
+			'remove',
+			'list',
+			'removeFolder',
+		]),
 		secrets: forward(await ports.getProperty('secrets'), ['get', 'set', 'remove']),
 	} as unknown as Storage;
 	return { page, ports, ...storage };

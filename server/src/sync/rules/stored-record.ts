@@ -27,6 +27,8 @@ export interface RecordFacts {
 	readonly keyId: string | null;
 	/** A journal's, kept for its tombstone. */
 	readonly protection: Protection | null;
+	/** The blobs that it names, if any. */
+	readonly mediaKeys?: readonly string[] | null;
 	/** When its tombstone arrived, by the server's clock. */
 	readonly buriedAt: Date | null;
 	readonly bytes: number;
@@ -95,6 +97,7 @@ export function nextRecord(
 		journalId: kind === 'entry' && data ? data.journalId : null,
 		keyId: data?.keyId ?? null,
 		protection,
+		mediaKeys: data?.mediaKeys.length ? data.mediaKeys : undefined,
 		buriedAt: data ? null : now,
 		bytes: Buffer.byteLength(json),
 		json,

@@ -1,4 +1,13 @@
-import { existsSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import {
+	existsSync,
+	mkdirSync,
+	mkdtempSync,
+	readdirSync,
+	readFileSync,
+	renameSync,
+	rmSync,
+	writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -22,6 +31,18 @@ class FileSystemFile {
 
 	validatePath() {}
 
+	create() {
+		writeFileSync(this.path, '');
+	}
+
+	write(bytes: Uint8Array) {
+		writeFileSync(this.path, bytes);
+	}
+
+	async bytes() {
+		return new Uint8Array(readFileSync(this.path));
+	}
+
 	rename(name: string) {
 		renameSync(this.path, join(dirname(this.path), name));
 	}
@@ -32,6 +53,10 @@ class FileSystemFile {
 }
 
 class FileSystemDirectory extends FileSystemFile {
+	override create() {
+		mkdirSync(this.path, { recursive: true });
+	}
+
 	listAsRecords() {
 		return readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
 			isDirectory: entry.isDirectory(),

@@ -1,0 +1,42 @@
+import { type JournalData, type Photo, photoSchema } from '@clasp/contract';
+
+import { mediaKeysOf } from '@/db/named-blobs';
+import { storeRecords } from '@/db/store-records';
+
+import { commitEdit, type Context } from '../account/context';
+import { editJournal } from '../journals/edit-journal';
+import type { Gate } from '../locks/gate';
+import { type JournalLock, requireLock } from '../locks/journal-lock';
+import { PADDING_BYTES } from './blob-seal';
+
+/** The server reads a journal's record, so that of a sealed cover gives no true shape or size. */
+function discreet(photo: Photo): Photo {
+	if (photo.keyId === null) return photo;
+	const bytes = Math.ceil(photo.bytes / PADDING_BYTES) * PADDING_BYTES;
+	return { ...photo, width: 1, height: 1, bytes };
+}
+
+export function coverFields(photo: Photo | null): Pick<JournalData, 'coverPhoto' | 'mediaKeys'> {
+	return { coverPhoto: photo && discreet(photo), mediaKeys: mediaKeysOf(photo ? [photo] : []) };
+}
+
+export function shownCover(gate: Gate, lock: JournalLock): Photo | null {
+	const { coverType, coverPhoto } = lock.journal.data;
+	const isHidden = lock.protection.protection === 'encrypted' && !gate.passFor(lock);
+	return coverType === 'photo' && !isHidden ? coverPhoto : null;
+}
+
+/** Takes a photo from `storePhoto`, or null to go back to the journal's preset cover. */
+export async function setCoverPhoto(
+	context: Context,
+	journalId: string,
+	photo: Photo | null,
+): Promise<void> {
+	const fields = coverFields(photoSchema.nullable().parse(photo));
+	const coverType = photo ? 'photo' : 'preset';
+	await commitEdit(context, async (queries) => {
+		const lock = await requireLock(queries, journalId);
+		context.gate.admit(lock);
+		await storeRecords(queries, [editJournal(context, lock.journal, { ...fields, coverType })]);
+	});
+}

@@ -1,0 +1,67 @@
+import type { Photo } from '@clasp/contract';
+import { and, eq, or, type SQL } from 'drizzle-orm';
+
+import type { Queries } from '@/db/database';
+import type { SyncState } from '@/db/record-types';
+import { blobs } from '@/db/schema';
+import { isAmong } from '@/db/statements';
+
+import type { Account } from '../account/account';
+import type { JournalLock } from '../locks/journal-lock';
+import { type HeldBlob, IS_SHOWN, IS_UNSENT } from './held-blobs';
+import { isStale } from './stale';
+
+export type UploadState = 'pending' | 'uploading' | 'uploaded' | 'failed';
+
+export type Unsent = Pick<HeldBlob, 'photoId' | 'journalId' | 'keyId' | 'state'>;
+
+function findUnsent(queries: Queries, where: SQL | undefined): Promise<Unsent[]> {
+	const { photoId, journalId, keyId, state } = blobs;
+	return queries
+		.selectDistinct({ photoId, journalId, keyId, state })
+		.from(blobs)
+		.where(and(IS_UNSENT, where));
+}
+
+/** What signing out would lose. A locked journal can't tell which stale ones it shows, so all count. */
+export function unsentPhotos(queries: Queries, locks: readonly JournalLock[]): Promise<Unsent[]> {
+	return findUnsent(queries, or(IS_SHOWN, isStale(blobs, locks)));
+}
+
+export async function unsentPhotoIds(queries: Queries): Promise<ReadonlySet<string>> {
+	return new Set((await findUnsent(queries, undefined)).map(({ photoId }) => photoId));
+}
+
+/** A record isn't synced until its photos are. */
+export function withPhotos(
+	state: SyncState,
+	photos: readonly Photo[],
+	unsentIds: ReadonlySet<string>,
+): SyncState {
+	return state === 'synced' && photos.some(({ id }) => unsentIds.has(id)) ? 'pending' : state;
+}
+
+/** A photo that another device added counts as uploaded: `readPhoto` says if it isn't. */
+export async function getUploadState(
+	{ database, photos }: Account,
+	photoId: string,
+): Promise<UploadState> {
+	const unsent = await database.read((queries) =>
+		findUnsent(queries, eq(blobs.photoId, photoId)),
+	);
+	if (unsent.length === 0) return 'uploaded';
+	if (photos.status.getState().uploadingId === photoId) return 'uploading';
+	return unsent.some(({ state }) => state === 'failed') ? 'failed' : 'pending';
+}
+
+/** A reply's word may be older than an upload that crossed it, so the queue asks again first. */
+export async function doubtUploads(
+	queries: Queries,
+	missing: readonly string[] = [],
+): Promise<void> {
+	if (missing.length === 0) return;
+	await queries
+		.update(blobs)
+		.set({ state: 'doubted' })
+		.where(and(isAmong(blobs.key, missing), eq(blobs.state, 'uploaded')));
+}
