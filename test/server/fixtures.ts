@@ -129,7 +129,7 @@ export async function signIn(target: Pick<Target, 'server' | 'lastCode'>, email 
 		token: () => session.token,
 		renew: async () => (session = await auth.refresh(session.refreshToken)).token,
 	};
-	const { sync } = target.server.connect(credentials);
+	const { sync, media } = target.server.connect(credentials);
 
 	async function pull(since: string | null = null) {
 		const reply = await sync.pull(since);
@@ -147,7 +147,7 @@ export async function signIn(target: Pick<Target, 'server' | 'lastCode'>, email 
 	}
 
 	const push = (records: unknown[], since?: string) => sync.push({ since, records });
-	return { email, session, credentials, pull, pullAll, push };
+	return { email, session, credentials, media, pull, pullAll, push };
 }
 
 /** A new account that holds one journal, and a cursor that has seen it. */
