@@ -3,6 +3,8 @@ import { isEqual, xor } from 'es-toolkit';
 import { listNotices } from '@/services/sync/notices';
 
 import type { Machine } from './machine';
+import { checkPhotos } from './photo-checks';
+import { checkPrivacy } from './privacy-checks';
 import type { World } from './world';
 
 type View = Awaited<ReturnType<typeof viewOf>>;
@@ -62,4 +64,13 @@ export async function check(world: World) {
 	const view = await checkAgreement(world);
 	await checkNothingLost(world, view);
 	if (world.history.hasOneWriter) checkOneWriter(world, view);
+	await checkPrivacy(world);
+	for (const { id, coverPhoto, entries } of view) {
+		if (entries.some(({ unreadable }) => unreadable)) throw new Error('An entry can’t be read');
+		await checkPhotos(
+			world,
+			id,
+			[coverPhoto ?? [], ...entries.map(({ photos }) => photos)].flat(),
+		);
+	}
 }

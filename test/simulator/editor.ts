@@ -16,6 +16,10 @@ export class Editor {
 		return this.draft.state.getState().fields.body;
 	}
 
+	get photos() {
+		return this.draft.state.getState().fields.photos;
+	}
+
 	get hasTyping() {
 		return this.unsaved !== null;
 	}

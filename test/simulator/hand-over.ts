@@ -1,4 +1,5 @@
 import { type Exchange, pushReplyOf } from './network';
+import { unlockAll } from './operations/encryption';
 import type { Tab } from './tab';
 
 function isAcceptedWhole(exchange: Exchange) {
@@ -7,7 +8,8 @@ function isAcceptedWhole(exchange: Exchange) {
 }
 
 /** Gets a device's writing to the server. The device need never hear that it got there. */
-async function upload({ machine, world }: Tab, losesReply: boolean) {
+async function upload(tab: Tab, losesReply: boolean) {
+	const { machine, world } = tab;
 	const { link } = machine;
 	while (link.open.length > 0) {
 		link.timeOut(link.open[0]);
@@ -15,6 +17,9 @@ async function upload({ machine, world }: Tab, losesReply: boolean) {
 	}
 	const push = await world.sync(machine, (exchange) => losesReply && isAcceptedWhole(exchange));
 	if (push) link.drop(push);
+	await world.rest(machine);
+	if (!machine.hasUnsentWriting()) return;
+	if ((await unlockAll(machine.tabs[0])) || push) await upload(tab, false);
 }
 
 /** The least that "one writer at a time" asks: the next one has received all that the last wrote. */

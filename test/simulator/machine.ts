@@ -6,7 +6,9 @@ import type { Databases } from '@/ports/sql';
 import { Device } from '../support/device';
 import { createHardware, type Hardware } from '../support/hardware';
 import { connectionTo } from '../support/node-databases';
+import { instantCryptography } from './instant-cryptography';
 import { Link } from './network';
+import { journalsExposedBy } from './privacy-checks';
 import { createSeededRandom } from './seeded-random';
 import { Tab } from './tab';
 import type { World } from './world';
@@ -40,7 +42,10 @@ export class Machine {
 			lastingDatabases(this.sqlite),
 			createSeededRandom(`${world.history.salt}/${name}`),
 		);
+		this.hardware.cryptography = instantCryptography;
 		this.hardware.intercept = (call, proceed) => {
+			if (journalsExposedBy(call).some((id) => this.knowsEncrypted(id)))
+				world.leaks.push(name);
 			if (this.callsLeft-- === 0) {
 				if (this.sqlite.inTransaction) world.chronicle.count('is killed in a transaction');
 				const statement = call.name.startsWith('sql.') ? String(call.args[0]) : '';
@@ -75,9 +80,23 @@ export class Machine {
 	}
 
 	/** Reads beneath the app, so that looking uses up none of its port calls. */
-	unsynced(state: 'pending' | 'conflict') {
+	unsynced(state: 'pending' | 'waiting' | 'conflict') {
 		this.outbox ??= this.sqlite.prepare('select id from outbox where state = ?').pluck();
 		return this.outbox.all(state) as string[];
+	}
+
+	hasUnsentWriting() {
+		return this.sqlite
+			.prepare(
+				"select 1 from outbox where not is_sent or state = 'waiting' or rejection is not null",
+			)
+			.get();
+	}
+
+	private knowsEncrypted(journalId: string) {
+		const query = `select 1 from records left join journal_guards as guard on guard.journal_id = id
+			where id = ? and coalesce(data ->> 'keyId', held_key ->> 'keyId') is not null`;
+		return this.world.passphrases.has(journalId) && this.sqlite.prepare(query).get(journalId);
 	}
 
 	newConflicts() {

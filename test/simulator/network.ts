@@ -86,7 +86,8 @@ export class Link {
 	}
 
 	timeOut(exchange: Exchange) {
-		if (exchange.outcome || exchange.name === 'pull') return this.drop(exchange);
+		if (exchange.outcome || !['push', 'upload'].includes(exchange.name))
+			return this.drop(exchange);
 		this.strays.push(exchange);
 		this.drop(exchange, 'request times out on its way');
 	}

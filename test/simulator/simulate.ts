@@ -2,9 +2,12 @@ import { inspect } from 'node:util';
 
 import fc from 'fast-check';
 
+import { checkCryptography } from '@/services/crypto/self-check';
+
 import { createMemoryServer } from '../support/memory-server';
 import { type Counts, createChronicle } from './chronicle';
 import { histories, type History } from './histories';
+import { instantCryptography } from './instant-cryptography';
 import { runHistory } from './run-history';
 import { createSeededRandom } from './seeded-random';
 import { type Backend, World } from './world';
@@ -23,6 +26,8 @@ function memoryServerFor({ salt, pageRecords }: History) {
 
 /** Gives how often each event came up, or throws with the seed and the shrunk history. */
 export async function simulate({ runs, seed, backend, onPass }: Simulation) {
+	// Its first run compiles WebAssembly, which takes a time that no seed decides.
+	await checkCryptography({ cryptography: instantCryptography, random: createSeededRandom('') });
 	const counts: Counts = new Map();
 	let passed = 0;
 	let story: string[] = [];

@@ -12,6 +12,10 @@ const HARD_CASES = [
 	'request arrives late and writes',
 	'is killed in a transaction',
 	'takes over the writing',
+	'changes the passphrase',
+	'turns encryption off',
+	'enters an earlier passphrase',
+	'photo is checked',
 ];
 
 test('random histories keep the promise, and reach the hard cases', async () => {

@@ -1,3 +1,5 @@
+import { xorBy } from 'es-toolkit';
+
 import type { Conflict } from '@/services/conflicts/conflicts';
 import {
 	ConflictChangedError,
@@ -5,6 +7,7 @@ import {
 	resolveConflict,
 } from '@/services/conflicts/resolve-conflict';
 import type { OpenDraft } from '@/services/entries/drafts';
+import { getJournal } from '@/services/journals/journals';
 
 import type { Device } from '../support/device';
 import { Editor } from './editor';
@@ -51,6 +54,13 @@ export class Tab {
 		this.editor = null;
 	}
 
+	/** A journal that locks takes its editor off the screen. */
+	async followLock() {
+		const journalId = this.editor?.draft.journalId;
+		if (!this.world.passphrases.has(journalId)) return;
+		if ((await getJournal(this.device.account, journalId))?.isLocked) await this.leaveEditor();
+	}
+
 	async enterEditor(open: () => Promise<OpenDraft>) {
 		await this.leaveEditor();
 		if (this.editor) return;
@@ -68,6 +78,10 @@ export class Tab {
 			`keeps ${resolution}`,
 			`(mine ${mine ?? 'deleted'}, other ${other ?? 'deleted'})`,
 		);
+		const [ours, theirs] = [conflict.mine, conflict.other].map(
+			(side) => side.fields?.photos ?? [],
+		);
+		if (resolution !== 'both') this.world.giveUp(xorBy(ours, theirs, ({ id }) => id));
 		try {
 			await resolveConflict(this.device.account, conflict, resolution);
 		} catch (error) {

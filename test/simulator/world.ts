@@ -20,7 +20,14 @@ export class World {
 	readonly machines: Machine[] = [];
 	/** Each puts the server back to one of its backups. */
 	readonly restores: (() => unknown)[] = [];
+	/** All that the writer has chosen for each journal. */
+	readonly passphrases = new Map<string, string[]>();
+	readonly photoNames = new Map<string, string>();
+	/** The devices that sent plaintext of a journal which they knew to be encrypted. */
+	readonly leaks: string[] = [];
+	hasPurged = false;
 	conflictsRaised = 0;
+	private readonly photosGivenUp = new Set<string>();
 	private readonly names = new Map<string, string>();
 	private texts = 0;
 
@@ -30,8 +37,19 @@ export class World {
 		readonly chronicle: Chronicle,
 	) {}
 
-	freshText(kind: 'text' | 'title') {
+	freshText(kind: 'text' | 'title' | 'photo' | 'passphrase') {
 		return `${kind}${++this.texts}`;
+	}
+
+	giveUp(photos: readonly { id: string }[]) {
+		for (const { id } of photos) this.photosGivenUp.add(id);
+	}
+
+	/** A photo that a writer deleted is erased by encrypting its journal, or after a month. */
+	mayHaveErased(journalId: string, photoId: string) {
+		return (
+			this.photosGivenUp.has(photoId) && (this.hasPurged || this.passphrases.has(journalId))
+		);
 	}
 
 	nameOf(id: string) {

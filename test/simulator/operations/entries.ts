@@ -16,7 +16,7 @@ async function openAny(tab: Tab, choice: number) {
 	await tab.enterEditor(() => device.open({ journalId: entry.journalId, entryId: entry.id }));
 }
 
-async function type(tab: Tab, choice: number) {
+export async function type(tab: Tab, choice: number) {
 	if (!tab.editor) await openAny(tab, choice);
 	if (!tab.editor) return;
 	tab.editor.type(tab.world.freshText('text'));
@@ -43,6 +43,7 @@ async function deleteEntry(tab: Tab, choice: number) {
 	if (!tab.editor) await openAny(tab, choice);
 	if (!tab.editor?.canRemove) return;
 	tab.tell('deletes the entry', `showing ${tab.editor.text}`);
+	tab.world.giveUp(tab.editor.photos);
 	tab.undo = await tab.editor.remove();
 	await tab.leaveEditor();
 }

@@ -1,8 +1,10 @@
 import { DEVICE_OPERATIONS } from './devices';
+import { ENCRYPTION_OPERATIONS } from './encryption';
 import { ENTRY_OPERATIONS } from './entries';
 import { JOURNAL_OPERATIONS } from './journals';
 import { NETWORK_OPERATIONS } from './network';
 import type { Operations } from './operation';
+import { PHOTO_OPERATIONS } from './photos';
 import { SERVER_OPERATIONS } from './server';
 
 export const OPERATIONS: Operations = {
@@ -11,4 +13,6 @@ export const OPERATIONS: Operations = {
 	...NETWORK_OPERATIONS,
 	...DEVICE_OPERATIONS,
 	...SERVER_OPERATIONS,
+	...ENCRYPTION_OPERATIONS,
+	...PHOTO_OPERATIONS,
 };

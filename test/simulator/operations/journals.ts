@@ -3,10 +3,13 @@ import { eq } from 'drizzle-orm';
 import { loadEntries } from '@/db/load-records';
 import { rivalsOf } from '@/db/record-types';
 import { records } from '@/db/schema';
+import { readFields } from '@/services/entries/entry-fields';
 import { deleteJournal } from '@/services/journals/delete-journal';
 import { updateJournal } from '@/services/journals/journals';
+import { requirePass } from '@/services/locks/gated-reads';
 
 import type { Tab } from '../tab';
+import { passphraseOf, unlockAll } from './encryption';
 import { choose, type Operations } from './operation';
 
 export async function addJournal(tab: Tab) {
@@ -26,13 +29,15 @@ async function rename(tab: Tab, choice: number) {
 }
 
 /** A writer who deletes a journal gives up all that it holds here, each side of a conflict too. */
-async function textsIn({ device }: Tab, journalId: string) {
+async function copiesIn({ device }: Tab, journalId: string) {
 	const entries = await device.account.database.read((queries) =>
 		loadEntries(queries, { where: eq(records.journalId, journalId) }),
 	);
-	return entries
-		.flatMap((entry) => [entry, ...rivalsOf(entry)])
-		.flatMap(({ data }) => data?.body ?? []);
+	const { keys } = await requirePass(device.account, journalId);
+	const copies = entries.flatMap((entry) =>
+		[entry, ...rivalsOf(entry)].map(({ data }) => readFields(entry.id, data, keys)),
+	);
+	return (await Promise.all(copies)).filter((copy) => copy?.body);
 }
 
 async function remove(tab: Tab, choice: number) {
@@ -40,9 +45,14 @@ async function remove(tab: Tab, choice: number) {
 	if (tab.world.history.hasOneWriter) await tab.save();
 	const journal = choose(await tab.device.journals(), choice);
 	if (!journal) return;
-	const texts = [journal.title, ...(await textsIn(tab, journal.id))];
+	await unlockAll(tab);
+	const copies = await copiesIn(tab, journal.id);
+	const texts = [journal.title, ...copies.map(({ body }) => body)];
+	tab.world.giveUp([journal.coverPhoto ?? [], ...copies.map(({ photos }) => photos)].flat());
 	tab.tell('deletes a journal', `${tab.world.nameOf(journal.id)}, with ${texts.join(', ')}`);
-	await deleteJournal(tab.device.account, journal.id);
+	await deleteJournal(tab.device.account, journal.id, {
+		secret: await passphraseOf(tab, journal.id),
+	});
 	for (const text of texts) tab.world.oracle.replace(text, null);
 }
 

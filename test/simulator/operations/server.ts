@@ -15,6 +15,7 @@ export async function backUp({ world: { backend, chronicle, restores } }: Tab) {
 
 function purge({ world }: Tab) {
 	world.chronicle.tell('server', 'purges tombstones, a month on');
+	world.hasPurged = true;
 	return world.backend.advanceDays(LIMITS.tombstoneDays + 1);
 }
 
