@@ -1,10 +1,6 @@
-import {
-	keepPreviousData,
-	type QueryKey,
-	useQuery,
-	type UseQueryResult,
-} from '@tanstack/react-query';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useStore } from 'zustand';
 
 import type { Account } from '@/services/account/account';
 
@@ -13,19 +9,25 @@ import { useAccount } from './use-account';
 interface Options {
 	/** Goes on showing the last key's result while a new key is read. */
 	readonly keepsPrevious?: boolean;
+	/** Keeps its result when a journal locks: it holds no writing, or unmounts with its own journal. */
+	readonly outlastsLocks?: boolean;
 }
 
 /** Reads from the device and follows its changes. A hidden screen catches up when it is shown. */
 export function useAccountQuery<Value>(
-	queryKey: QueryKey,
+	key: QueryKey,
 	read: (account: Account, previous: Value | undefined) => Promise<Value>,
-	{ keepsPrevious = false }: Options = {},
+	{ keepsPrevious = false, outlastsLocks = false }: Options = {},
 ): UseQueryResult<Value> {
 	const account = useAccount();
+	// As part of the key, it takes a result off every screen, hidden ones too, as a journal locks.
+	const lockings = useStore(account.gate.locked, (state) => (outlastsLocks ? 0 : state.lockings));
+	const queryKey = [...key, lockings];
 	return useQuery({
 		queryKey,
 		queryFn: ({ client }) => read(account, client.getQueryData(queryKey)),
 		enabled: useIsFocused(),
-		placeholderData: keepsPrevious ? keepPreviousData : undefined,
+		placeholderData: (previous, query) =>
+			keepsPrevious && query?.queryKey.at(-1) === lockings ? previous : undefined,
 	});
 }

@@ -1,10 +1,9 @@
 import { LIMITS } from '@clasp/contract';
-import { noop } from 'es-toolkit';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 
 import { describeError } from '@/services/errors';
 
+import { feelRefusal } from './haptics';
 import { useClient } from './use-client';
 
 interface CodeState {
@@ -24,7 +23,7 @@ export function useCodeEntry(email: string): CodeEntry {
 	const [state, setState] = useState<CodeState>({ phase: 'typing', digits: '' });
 
 	function fail(error: unknown): void {
-		notificationAsync(NotificationFeedbackType.Error).catch(noop);
+		feelRefusal();
 		setState({ phase: 'typing', digits: '', error: describeError(error) });
 	}
 

@@ -56,6 +56,7 @@ export function useEntryList(journalId: string): EntryList {
 	const { data, error, isFetching, refetch } = useAccountQuery<Listing>(
 		['entries', journalId],
 		(account, previous) => readAround(account, journalId, previous?.entries ?? [], place),
+		{ outlastsLocks: true },
 	);
 
 	const isReadDue = data !== undefined && !isFetching && !error && isNearEdge(data, place);

@@ -8,6 +8,7 @@ export function useJournal(journalId: string): Loadable<Journal> {
 	const { data, error, refetch } = useAccountQuery<Journal | null>(
 		['journal', journalId],
 		(account) => getJournal(account, journalId),
+		{ outlastsLocks: true },
 	);
 	return {
 		data: data ?? undefined,

@@ -21,7 +21,7 @@ export function useSyncOutcome(): SyncStatus {
 }
 
 export function useSyncSummary(): SyncSummary | undefined {
-	return useAccountQuery(['sync-summary'], summarizeSync).data;
+	return useAccountQuery(['sync-summary'], summarizeSync, { outlastsLocks: true }).data;
 }
 
 /** A sync that the writer asked for, which retries failed photos too. It shows a spinner. */

@@ -3,6 +3,7 @@ import type { Ports } from '@/ports';
 import { systemClock } from './common/clock';
 import { createSingleTab } from './common/single-tab';
 import { createHttpServer } from './http';
+import { biometrics } from './phone/biometrics';
 import { cryptography } from './phone/cryptography';
 import { databases } from './phone/databases';
 import { files } from './phone/files';
@@ -14,6 +15,7 @@ import { parseServerUrl } from './phone/server-url';
 
 export function createPorts(serverUrl: string): Ports {
 	return {
+		biometrics,
 		clock: systemClock,
 		cryptography,
 		databases,

@@ -1,3 +1,4 @@
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
 import type { Files } from './files';
@@ -11,6 +12,8 @@ import type { Tabs } from './tabs';
 
 /** All that the app needs from where it runs. An entry point hands one set in. */
 export interface Ports {
+	/** Phones only. */
+	readonly biometrics?: Biometrics;
 	readonly clock: Clock;
 	readonly cryptography: Cryptography;
 	readonly databases: Databases;

@@ -4,6 +4,7 @@ import type { Ports } from '@/ports';
 
 import { type Account, openAccount } from './account/account';
 import { describeError } from './errors';
+import { forgetPin } from './pin/forget-pin';
 import { loadPreferences, type Preferences } from './preferences';
 import { createCredentials } from './session/credentials';
 import { requestCode, signInWithCode } from './session/sign-in';
@@ -26,6 +27,8 @@ export interface Client {
 	signIn(email: string, code: string): Promise<void>;
 	/** Removes the account from this device, unsynced changes included. */
 	signOut(): Promise<void>;
+	/** Ends the sign-in and removes the PIN. The journals stay, for when the writer signs in again. */
+	forgetPin(): Promise<void>;
 	/** Tries again to leave the `failed` state. */
 	retry(): Promise<void>;
 	close(): Promise<void>;
@@ -89,6 +92,7 @@ export async function createClient(ports: Ports): Promise<Client> {
 			await followSession();
 			await finishSignOut(ports);
 		},
+		forgetPin: () => forgetPin(ports, followSession),
 		retry: followSession,
 		async close() {
 			stopFollowing();

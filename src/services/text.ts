@@ -5,3 +5,8 @@ export function tidyLine(typed: string): string {
 		.replace(/[\s\u200B]+/g, ' ')
 		.trim();
 }
+
+/** The first digits in typed or pasted text, full-width ones included. */
+export function digitsIn(typed: string, most: number): string {
+	return typed.normalize('NFKC').replace(/\D/g, '').slice(0, most);
+}

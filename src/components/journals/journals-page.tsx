@@ -17,7 +17,7 @@ import { Shelf } from './shelf';
 
 export function JournalsPage(): ReactNode {
 	const router = useRouter();
-	const journals = useAccountQuery(['journals'], listJournals);
+	const journals = useAccountQuery(['journals'], listJournals, { outlastsLocks: true });
 	const sync = useSyncNow();
 	const onPress = (): void => router.navigate('/journals/new');
 	return (

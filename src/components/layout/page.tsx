@@ -14,6 +14,8 @@ const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } })
 interface Props extends PropsWithChildren {
 	/** Gives the page a top bar whose Back leads here if no screen lies behind it. */
 	readonly parent?: Href;
+	/** Back passes over the other screens of this page's stack. */
+	readonly leavesStack?: boolean;
 	readonly tools?: ReactNode;
 	/** The round floating button. */
 	readonly add?: Action;
@@ -21,7 +23,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** The shell of every screen. */
-export function Page({ parent, tools, add, isBroad, children }: Props): ReactNode {
+export function Page({ parent, leavesStack, tools, add, isBroad, children }: Props): ReactNode {
 	const isFocused = useIsFocused();
 	return (
 		<View
@@ -30,7 +32,7 @@ export function Page({ parent, tools, add, isBroad, children }: Props): ReactNod
 			className={cn('flex-1 bg-background pt-safe', !isFocused && 'web:invisible')}
 		>
 			{parent !== undefined && (
-				<TopBar parent={parent} isBroad={isBroad}>
+				<TopBar parent={parent} leavesStack={leavesStack} isBroad={isBroad}>
 					{tools}
 				</TopBar>
 			)}

@@ -10,11 +10,12 @@ import { Column } from './column';
 
 interface Props extends PropsWithChildren {
 	readonly parent: Href;
+	readonly leavesStack?: boolean;
 	readonly isBroad?: boolean;
 }
 
-export function TopBar({ parent, isBroad = false, children }: Props): ReactNode {
-	const goBack = useGoBack(parent);
+export function TopBar({ parent, leavesStack, isBroad = false, children }: Props): ReactNode {
+	const goBack = useGoBack(parent, leavesStack);
 	return (
 		<Column isBroad={isBroad} className="py-2 md:pt-6">
 			<View className="-mx-3 flex-row items-center">

@@ -5,15 +5,12 @@ import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 
 import { Text } from '@/components/ui/text';
+import { digitsIn } from '@/services/text';
 
 interface Props {
 	readonly digits: string;
 	readonly isInvalid: boolean;
 	readonly onChange: (digits: string) => void;
-}
-
-function digitsIn(typed: string): string {
-	return typed.normalize('NFKC').replace(/\D/g, '').slice(0, LIMITS.codeDigits);
 }
 
 export function CodeCells({ digits, isInvalid, onChange }: Props): ReactNode {
@@ -28,7 +25,7 @@ export function CodeCells({ digits, isInvalid, onChange }: Props): ReactNode {
 			// The default would cut a pasted "123 456" short.
 			maxLength={undefined}
 			value={digits}
-			onChangeText={(typed) => onChange(digitsIn(typed))}
+			onChangeText={(typed) => onChange(digitsIn(typed, LIMITS.codeDigits))}
 			rootStyle={{ gap: 8 }}
 			// Safari zooms in on a field with smaller type.
 			textInputStyle={{ fontSize: 16, color: 'transparent' }}

@@ -9,10 +9,12 @@ import { Text } from './text';
 export interface FieldProps extends Readonly<InputProps> {
 	readonly label: string;
 	readonly error?: string;
+	/** A button inside the field's far end. */
+	readonly accessory?: ReactNode;
 	readonly ref?: Ref<TextInput>;
 }
 
-export function Field({ label, error, className, ...props }: FieldProps): ReactNode {
+export function Field({ label, error, accessory, className, ...props }: FieldProps): ReactNode {
 	const errorId = useId();
 	const isInvalid = error !== undefined;
 	return (
@@ -20,20 +22,24 @@ export function Field({ label, error, className, ...props }: FieldProps): ReactN
 			<Text aria-hidden variant="label" className="text-sm">
 				{label}
 			</Text>
-			<Input
-				aria-label={label}
-				aria-invalid={isInvalid}
-				aria-describedby={isInvalid ? errorId : undefined}
-				autoComplete="off"
-				isInvalid={isInvalid}
-				className={cn(
-					'min-h-13 border px-4 text-[16px] web:-outline-offset-1',
-					isInvalid
-						? 'border-danger web:outline-danger'
-						: 'border-field-border android:border-field-border',
-				)}
-				{...props}
-			/>
+			<View className="justify-center">
+				<Input
+					aria-label={label}
+					aria-invalid={isInvalid}
+					aria-describedby={isInvalid ? errorId : undefined}
+					autoComplete="off"
+					isInvalid={isInvalid}
+					className={cn(
+						'min-h-13 border px-4 text-[16px] web:-outline-offset-1',
+						accessory !== undefined && 'pr-13',
+						isInvalid
+							? 'border-danger web:outline-danger'
+							: 'border-field-border android:border-field-border',
+					)}
+					{...props}
+				/>
+				{accessory !== undefined && <View className="absolute right-1">{accessory}</View>}
+			</View>
 			<FieldMessage id={errorId} error={error} />
 		</View>
 	);

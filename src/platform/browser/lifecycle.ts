@@ -4,9 +4,11 @@ import type { AppPhase, Lifecycle } from '@/ports/lifecycle';
 
 /** No event says that the writer chose to stay. A page still running after this long has stayed. */
 const STAYED_AFTER_MS = 1000;
+/** A screen reader sends only `click`, and dictation only `input`. */
+const INPUT_EVENTS = ['keydown', 'pointerdown', 'pointermove', 'wheel', 'click', 'input'];
 
 export function createLifecycle(): Lifecycle {
-	const events = createNanoEvents<{ change: (phase: AppPhase) => void }>();
+	const events = createNanoEvents<{ change: (phase: AppPhase) => void; input: () => void }>();
 	const holds = new Set<symbol>();
 	let current: AppPhase | null = null;
 
@@ -28,9 +30,12 @@ export function createLifecycle(): Lifecycle {
 		if (holds.size > 0) event.preventDefault();
 		setTimeout(followVisibility, STAYED_AFTER_MS);
 	});
+	for (const type of INPUT_EVENTS)
+		window.addEventListener(type, () => events.emit('input'), { capture: true, passive: true });
 
 	return {
 		onChange: (listener) => events.on('change', listener),
+		onInput: (listener) => events.on('input', listener),
 		holdExit() {
 			const hold = Symbol();
 			holds.add(hold);

@@ -8,6 +8,7 @@ import { type SqlConnection, UnreadableDatabaseError } from '@/ports/sql';
 
 import { fromBase64, toBase64 } from '../crypto/base64';
 import { forgetKeys } from '../encryption/remembered-keys';
+import { erasePin } from '../pin/stored-pin';
 import { type AccountFiles, createAccountFiles, removeAccountFiles } from './account-files';
 
 function databaseName(userId: string): string {
@@ -67,6 +68,7 @@ export async function openAccountFiles(ports: Ports, userId: string): Promise<Ac
 export async function removeAccountStorage(ports: Ports, userId: string): Promise<void> {
 	await ports.secrets.remove(keyName(userId));
 	await ports.secrets.remove(fileKeyName(userId));
+	await erasePin(ports, userId);
 	await forgetKeys({ ports, user: { id: userId } });
 	await ports.databases.remove(databaseName(userId));
 	await removeAccountFiles(ports, userId);

@@ -7,8 +7,10 @@ import { type Converter, startConverter } from '../encryption/converter';
 import { createDrafts, type Drafts } from '../entries/drafts';
 import { createGate } from '../locks/gate';
 import { createJournalTries } from '../locks/journal-tries';
-import { startRelocking } from '../locks/relock';
+import { reviewLocks, startRelocking } from '../locks/relock';
 import { type PhotoMover, startPhotoMover } from '../photos/photo-mover';
+import { type AppLock, startAppLock } from '../pin/app-lock';
+import { startPresence } from '../presence/presence';
 import { startSync, type Sync } from '../sync/sync';
 import { openAccountDatabase, openAccountFiles } from './account-storage';
 import { createChanges } from './changes';
@@ -16,6 +18,7 @@ import type { Context } from './context';
 
 /** A signed-in writer's journals on this device, with the work that runs beside them. */
 export interface Account extends Context {
+	readonly appLock: AppLock;
 	readonly sync: Sync;
 	readonly drafts: Drafts;
 	readonly converter: Converter;
@@ -34,15 +37,19 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 		files,
 		changes: createChanges(ports.tabs, user.id),
 		gate: createGate(),
+		presence: startPresence(ports),
 		tries: createJournalTries(ports, database),
 	};
+	const appLock = await startAppLock(context);
+	await reviewLocks(context);
+	const stopRelocking = startRelocking(context);
 	const sync = await startSync(context);
 	const drafts = createDrafts(context, sync);
 	const converter = startConverter(context, sync);
 	const photos = startPhotoMover(context, sync);
-	const stopRelocking = startRelocking(context);
 	return {
 		...context,
+		appLock,
 		sync,
 		drafts,
 		converter,
@@ -52,6 +59,8 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 			converter.stop();
 			photos.stop();
 			stopRelocking();
+			appLock.stop();
+			context.presence.stop();
 			context.tries.stop();
 			context.gate.close();
 			await drafts.stop();

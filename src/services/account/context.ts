@@ -7,6 +7,7 @@ import type { AccountApi } from '@/ports/server';
 import { ClaspError, StorageError } from '../errors';
 import type { Gate } from '../locks/gate';
 import type { JournalTries } from '../locks/journal-tries';
+import type { Presence } from '../presence/presence';
 import type { AccountFiles } from './account-files';
 import type { Changes } from './changes';
 
@@ -19,6 +20,7 @@ export interface Context {
 	readonly files: AccountFiles;
 	readonly changes: Changes;
 	readonly gate: Gate;
+	readonly presence: Presence;
 	readonly tries: JournalTries;
 }
 
