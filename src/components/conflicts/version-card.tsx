@@ -60,7 +60,12 @@ export function VersionCard({
 							},
 						]}
 					/>
-					<MarkedText selectable variant="heading" runs={title} />
+					<MarkedText
+						selectable
+						variant="heading"
+						runs={title}
+						className="text-lg leading-snug md:text-xl"
+					/>
 					<MarkedText
 						selectable
 						variant="excerpt"

@@ -45,7 +45,7 @@ export function TagBar({ draft, field, onHeight }: Props): ReactNode {
 						<TagSuggestions typed={field.text} except={tags} onPick={pick} />
 					)}
 					{field.error !== null && (
-						<View className="pt-2">
+						<View className="py-2">
 							<FieldMessage error={field.error} />
 						</View>
 					)}
@@ -56,7 +56,7 @@ export function TagBar({ draft, field, onHeight }: Props): ReactNode {
 						onContentSizeChange={() =>
 							scroller.current?.scrollToEnd({ animated: false })
 						}
-						className="max-h-28"
+						className="max-h-33"
 						contentContainerClassName="flex-row flex-wrap items-center gap-x-2"
 					>
 						<Icon as={Tag} size={18} tone="muted" />

@@ -26,7 +26,7 @@ export const EntryPreview = memo(function EntryPreview({
 		<Pressable
 			role="button"
 			onPress={() => router.navigate(pathOf({ journalId, entryId }))}
-			className="gap-3 rounded-card bg-surface px-4.5 py-4 shadow-surface hover:opacity-85 active:opacity-70"
+			className="gap-3 rounded-card bg-surface px-4.5 py-4 shadow-surface hover:ring-1 hover:ring-separator active:opacity-70"
 		>
 			<View className="gap-1">
 				{title !== '' && (

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { DangerDialog } from './danger-dialog';
 import { Text } from './text';
 
-/** Asks before a form with unsaved changes is left, by any kind of Back. */
+/** Asks before a form with unsaved changes is left. The router can't hold a browser's own Back. */
 export function LeaveGuard({ hasChanges }: { readonly hasChanges: boolean }): ReactNode {
 	const navigation = useNavigation();
 	const [leaving, setLeaving] = useState<NavigationAction | null>(null);

@@ -6,7 +6,8 @@ import { useCurrentToast, useShowToast } from '@/hooks/use-toast';
 import { Text } from './text';
 import { TextButton } from './text-button';
 
-const SHOWN_MS = 10_000;
+const TIME_TO_READ_MS = 4000;
+const TIME_TO_ACT_MS = 10_000;
 
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
@@ -18,7 +19,7 @@ export function ToastHost(): ReactNode {
 		if (!toast) return undefined;
 		// iOS has no live regions.
 		if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-		const timer = setTimeout(() => show(null), SHOWN_MS);
+		const timer = setTimeout(() => show(null), toast.action ? TIME_TO_ACT_MS : TIME_TO_READ_MS);
 		return (): void => clearTimeout(timer);
 	}, [toast, show]);
 
