@@ -3,6 +3,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Queries } from './database';
 import type { AnyRecord, LocalEntry, LocalJournal } from './record-types';
 import { outbox, records } from './schema';
+import { builtOnce } from './statements';
 
 export interface Selection {
 	readonly where: SQL | undefined;
@@ -15,13 +16,12 @@ export const IS_JOURNAL = sql`${records.kind} = 'journal'`;
 
 const NO_LIMIT = -1;
 
-export async function loadRecords(
-	queries: Queries,
-	{ where, orderBy = [], limit = NO_LIMIT }: Selection,
-): Promise<AnyRecord[]> {
+type Loader = (values?: Record<string, unknown>) => Promise<AnyRecord[]>;
+
+function loaderFor(queries: Queries, { where, orderBy = [], limit = NO_LIMIT }: Selection): Loader {
 	const { id, kind, version, changeId, history, deletedAt, data } = records;
 	const { copies, isSent, rejection } = outbox;
-	const rows = await queries
+	const statement = queries
 		.select({
 			id,
 			kind,
@@ -38,12 +38,23 @@ export async function loadRecords(
 		.leftJoin(outbox, eq(outbox.id, records.id))
 		.where(where)
 		.orderBy(...orderBy)
-		.limit(limit);
+		.limit(limit)
+		.prepare();
 	// The columns' types can't say that `data` and `copies` follow `kind`; `storeRecords` sees to it.
-	return rows.map(({ copies, isSent, rejection, ...record }) => ({
-		...record,
-		unsynced: copies && { ...copies, isSent, rejection },
-	})) as AnyRecord[];
+	return async (values) =>
+		(await statement.all(values)).map(({ copies, isSent, rejection, ...record }) => ({
+			...record,
+			unsynced: copies && { ...copies, isSent, rejection },
+		})) as AnyRecord[];
+}
+
+const byId = builtOnce((queries) =>
+	loaderFor(queries, { where: eq(records.id, sql.placeholder('id')) }),
+);
+const allJournals = builtOnce((queries) => loaderFor(queries, { where: IS_JOURNAL }));
+
+export function loadRecords(queries: Queries, selection: Selection): Promise<AnyRecord[]> {
+	return loaderFor(queries, selection)();
 }
 
 export async function loadEntries(queries: Queries, selection: Selection): Promise<LocalEntry[]> {
@@ -51,14 +62,15 @@ export async function loadEntries(queries: Queries, selection: Selection): Promi
 }
 
 export async function loadEntry(queries: Queries, id: string): Promise<LocalEntry | undefined> {
-	return (await loadEntries(queries, { where: eq(records.id, id) }))[0];
+	return (await byId(queries)({ id })).find((record) => record.kind === 'entry');
 }
 
 /** Deleted ones included. */
-export async function loadJournals(queries: Queries, where = IS_JOURNAL): Promise<LocalJournal[]> {
-	return (await loadRecords(queries, { where })).filter((record) => record.kind === 'journal');
+export async function loadJournals(queries: Queries, where?: SQL): Promise<LocalJournal[]> {
+	const found = await (where ? loadRecords(queries, { where }) : allJournals(queries)());
+	return found.filter((record) => record.kind === 'journal');
 }
 
 export async function loadJournal(queries: Queries, id: string): Promise<LocalJournal | undefined> {
-	return (await loadJournals(queries, eq(records.id, id)))[0];
+	return (await byId(queries)({ id })).find((record) => record.kind === 'journal');
 }

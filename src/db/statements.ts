@@ -1,5 +1,24 @@
-import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
-import { mapValues } from 'es-toolkit';
+import { type Column, type Placeholder, type Query, type SQL, sql } from 'drizzle-orm';
+import { mapValues, once } from 'es-toolkit';
+
+import type { Queries } from './database';
+
+/** Builds a statement once for each connection. Building costs more than running a small one. */
+export function builtOnce<Statement>(
+	build: (queries: Queries) => Statement,
+): (queries: Queries) => Statement {
+	const built = new WeakMap<Queries, Statement>();
+	return (queries) => {
+		const statement = built.get(queries) ?? build(queries);
+		built.set(queries, statement);
+		return statement;
+	};
+}
+
+/** For `runEach`: the same statement, with its SQL written out just once. */
+export function asText(statement: { toSQL(): Query }): { toSQL(): Query } {
+	return { toSQL: once(() => statement.toSQL()) };
+}
 
 /** `column IN (…)` with one parameter, however many values there are. */
 export function isAmong(column: Column | SQL, values: readonly string[]): SQL {

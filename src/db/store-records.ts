@@ -5,10 +5,33 @@ import type { Queries } from './database';
 import { blobsNamedBy } from './named-blobs';
 import { type AnyRecord, isWaiting, shownData, syncStateOf } from './record-types';
 import { outbox, records, UNSEALED } from './schema';
-import { isAmong, newValues, placeholders } from './statements';
+import { asText, builtOnce, isAmong, newValues, placeholders } from './statements';
 
 const RECORD_COLUMNS = getTableColumns(records);
 const OUTBOX_COLUMNS = omit(getTableColumns(outbox), ['position']);
+
+const upsertRecord = builtOnce((queries) =>
+	asText(
+		queries
+			.insert(records)
+			.values(placeholders(RECORD_COLUMNS))
+			.onConflictDoUpdate({
+				target: records.id,
+				set: newValues(omit(RECORD_COLUMNS, ['id'])),
+			}),
+	),
+);
+const upsertOutboxRow = builtOnce((queries) =>
+	asText(
+		queries
+			.insert(outbox)
+			.values(placeholders(OUTBOX_COLUMNS))
+			.onConflictDoUpdate({
+				target: outbox.id,
+				set: newValues(omit(OUTBOX_COLUMNS, ['id'])),
+			}),
+	),
+);
 
 function recordRow(record: AnyRecord): Record<keyof typeof RECORD_COLUMNS, unknown> {
 	const shown = record.kind === 'entry' ? shownData(record) : null;
@@ -39,26 +62,8 @@ function outboxRows(record: AnyRecord): (typeof outbox.$inferInsert)[] {
 
 /** Writes each record whole, in a few statements however many there are. */
 export async function storeRecords(queries: Queries, list: readonly AnyRecord[]): Promise<void> {
-	await queries.runEach(
-		queries
-			.insert(records)
-			.values(placeholders(RECORD_COLUMNS))
-			.onConflictDoUpdate({
-				target: records.id,
-				set: newValues(omit(RECORD_COLUMNS, ['id'])),
-			}),
-		list.map(recordRow),
-	);
-	await queries.runEach(
-		queries
-			.insert(outbox)
-			.values(placeholders(OUTBOX_COLUMNS))
-			.onConflictDoUpdate({
-				target: outbox.id,
-				set: newValues(omit(OUTBOX_COLUMNS, ['id'])),
-			}),
-		list.flatMap(outboxRows),
-	);
+	await queries.runEach(upsertRecord(queries), list.map(recordRow));
+	await queries.runEach(upsertOutboxRow(queries), list.flatMap(outboxRows));
 	const syncedIds = list.filter((record) => !record.unsynced).map((record) => record.id);
 	if (syncedIds.length > 0) await queries.delete(outbox).where(isAmong(outbox.id, syncedIds));
 }

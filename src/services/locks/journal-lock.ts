@@ -1,10 +1,11 @@
 import type { Protection } from '@clasp/contract';
-import { eq, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
-import { loadJournals } from '@/db/load-records';
+import { loadJournal, loadJournals } from '@/db/load-records';
 import type { LocalJournal } from '@/db/record-types';
-import { journalGuards, records } from '@/db/schema';
+import { journalGuards } from '@/db/schema';
+import { builtOnce } from '@/db/statements';
 
 import { NotFoundError } from '../errors';
 import { encryptedWith, isKeyRetired, protectionOf } from '../journals/protection';
@@ -40,11 +41,15 @@ export function lockOf(journal: LocalJournal, guard: Guard = NO_GUARD): JournalL
 	};
 }
 
+const allGuards = builtOnce((queries) => queries.select().from(journalGuards).prepare());
+
+async function loadGuards(queries: Queries): Promise<ReadonlyMap<string, Guard>> {
+	return new Map((await allGuards(queries).all()).map((row) => [row.journalId, row]));
+}
+
 /** Of deleted journals too. */
 export async function loadLocks(queries: Queries, where?: SQL): Promise<JournalLock[]> {
-	const guards = new Map(
-		(await queries.select().from(journalGuards)).map((row) => [row.journalId, row]),
-	);
+	const guards = await loadGuards(queries);
 	return (await loadJournals(queries, where)).map((journal) =>
 		lockOf(journal, guards.get(journal.id)),
 	);
@@ -52,9 +57,9 @@ export async function loadLocks(queries: Queries, where?: SQL): Promise<JournalL
 
 /** Finds a deleted journal too, because writing in one brings it back. */
 export async function requireLock(queries: Queries, journalId: string): Promise<JournalLock> {
-	const [lock] = await loadLocks(queries, eq(records.id, journalId));
-	if (!lock) throw new NotFoundError('journal');
-	return lock;
+	const journal = await loadJournal(queries, journalId);
+	if (!journal) throw new NotFoundError('journal');
+	return lockOf(journal, (await loadGuards(queries)).get(journalId));
 }
 
 export async function writeGuard(
