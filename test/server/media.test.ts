@@ -5,8 +5,8 @@ import { join } from 'node:path';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { entry, withJournal } from './fixtures';
 import { type RealServer, startRealServer } from '../support/real-server';
+import { entry, withJournal } from './fixtures';
 
 let server: RealServer;
 beforeAll(async () => void (server = await startRealServer()));

@@ -1,7 +1,7 @@
 import type { Photo } from '@clasp/contract';
 
-import type { World } from './world';
 import { look } from '../support/photos';
+import type { World } from './world';
 
 /** Opens each of a journal's photos, in both sizes, on every device. */
 export async function checkPhotos(world: World, journalId: string, photos: readonly Photo[]) {

@@ -1,8 +1,8 @@
 import { getConversionStatus } from '@/services/encryption/conversion-status';
 
-import type { World } from './world';
 import type { Call } from '../support/hardware';
 import { countJpegs, openedFiles } from '../support/photos';
+import type { World } from './world';
 
 /** The journals whose plaintext a call carries. */
 export function journalsExposedBy({ name, args }: Call): string[] {

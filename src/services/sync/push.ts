@@ -24,10 +24,11 @@ export async function pushAll(context: Context, onProgress: OnProgress): Promise
 	let done = 0;
 	let hasServerMovedOn = false;
 	while (done < total) {
+		const { cursor } = await database.read(readCursor);
+		// Nothing waits between taking and sending, or encryption could be turned on in between.
 		const batch = await database.write((queries) => takeBatch(queries, place));
 		if (!batch) break;
 		if (batch.records.length < total) onProgress({ done, total });
-		const { cursor } = await database.read(readCursor);
 		const reply = await api.sync.push({ since: cursor ?? undefined, records: batch.records });
 		await commitPushReply(context, batch.records, reply);
 		hasServerMovedOn ||= showsUnseenChanges(reply);

@@ -36,6 +36,11 @@ function differInBlobs(one: Copy<'entry'>, other: Copy<'entry'>): boolean {
 	return difference(first, second).length > 0 && difference(second, first).length > 0;
 }
 
+/** The server's copy may be older than ours, from a restore, and yet have the only blobs left. */
+function mayBeRestored({ local, isServerRestored }: Meeting<'entry'>): boolean {
+	return isServerRestored || isWaiting(local);
+}
+
 /** This device's text has won. Its photos take the server's blobs, the only ones sure to be there. */
 async function keepingServerBlobs(
 	meeting: Meeting<'entry'>,
@@ -43,8 +48,8 @@ async function keepingServerBlobs(
 	keys: Keyring,
 	random: Random,
 ): Promise<LocalEntry> {
-	const { local, server, isServerRestored } = meeting;
-	if (isServerRestored && (await readFields(won.id, won.data, keys)) === 'sealed') {
+	const { local, server } = meeting;
+	if (mayBeRestored(meeting) && (await readFields(won.id, won.data, keys)) === 'sealed') {
 		const { displaced } = unsyncedOf(won);
 		return {
 			...local,
@@ -67,6 +72,7 @@ export async function settleWithKeys(
 	const copies = relation.is === 'diverged' ? compact([local, server, relation.base]) : [];
 	const settled = settleEntry(meeting, await comparing(local.id, copies, keys));
 	if (settled.unsynced?.theirs || !differInBlobs(settled, server)) return settled;
+	if (relation.is === 'ahead' && !mayBeRestored(meeting)) return settled;
 	return keepingServerBlobs(meeting, settled, keys, random);
 }
 

@@ -6,12 +6,12 @@ import { enterEarlierPassphrase } from '@/services/locks/unlock';
 import { measureConversionDownload } from '@/services/photos/conversion-download';
 import { setCoverPhoto } from '@/services/photos/cover-photo';
 
-import { beginAlbum, WORDS } from './album';
 import { onNext, recordCalls } from '../../support/faults';
 import { passThrough } from '../../support/hardware';
 import { addPhoto, look, photosIn, syncPhotos, writeWithPhoto } from '../../support/photos';
 import { encrypted, NONE } from '../../support/protection';
 import { onBothServers } from '../../support/story';
+import { beginAlbum, WORDS } from './album';
 
 onBothServers('Converting photos', (begin) => {
 	test('begun offline, it takes in a cover and photos that the device never downloaded', async () => {

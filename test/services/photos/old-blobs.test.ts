@@ -7,11 +7,11 @@ import { trimCache } from '@/services/photos/cache';
 import { setCoverPhoto } from '@/services/photos/cover-photo';
 import { listNotices } from '@/services/sync/notices';
 
-import { beginAlbum, WORDS } from './album';
 import { recordCalls } from '../../support/faults';
 import { passThrough } from '../../support/hardware';
 import { addPhoto, look, syncPhotos, writeWithPhoto } from '../../support/photos';
 import { encrypted, NONE } from '../../support/protection';
+import { beginAlbum, WORDS } from './album';
 
 test('an editor left open through a conversion still shows its photos, and saves the new blobs', async () => {
 	const { b, entry, journalId, expectAllSealed } = await beginAlbum();
