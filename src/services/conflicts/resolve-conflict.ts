@@ -2,6 +2,7 @@ import { type LocalEntry, rivalsOf } from '@/db/record-types';
 import { storeRecords } from '@/db/store-records';
 
 import { commitEdit, type Context } from '../account/context';
+import { resealEntry } from '../encryption/entry-seal';
 import { readFields } from '../entries/entry-fields';
 import { loadEntryAt, UnreadableEntryError } from '../entries/read-entry';
 import { copyOf, reviseEntry } from '../entries/revise-entry';
@@ -45,8 +46,13 @@ export function resolveConflict(
 		const mine = { ...stored, data: await withBlobsOf(other.data, stored, pass.keys) };
 		// The other side keeps the entry's id, so that a device still typing in it sees no conflict.
 		const kept = { mine, other, both: other.data ? other : mine }[resolution];
+		const data = await resealEntry(mine.id, kept.data, pass);
 		const results = [
-			reviseEntry(context, { id: mine.id, stored: withoutFirstRival(mine) }, kept),
+			reviseEntry(
+				context,
+				{ id: mine.id, stored: withoutFirstRival(mine) },
+				{ ...kept, data },
+			),
 		];
 		if (resolution === 'both' && mine.data && other.data)
 			results.push(await duplicate(context, mine, pass));

@@ -13,7 +13,7 @@ import type { Pass } from '../locks/gate';
 import { requireLock } from '../locks/journal-lock';
 import { revise } from '../records/revise';
 import { settleAgain } from '../sync/settle-sealed';
-import { sealEntry, unsealEntry } from './entry-seal';
+import { resealEntry } from './entry-seal';
 
 /** The entries under another key than their journal's, newest first, and those that await a key. */
 export async function idsToConvert(
@@ -46,15 +46,9 @@ export async function idsToConvert(
 
 async function convert(context: Context, pass: Pass, found: LocalEntry): Promise<LocalEntry> {
 	const entry = await settleAgain(found, pass.keys, context.ports.random);
-	const { id, data } = entry;
-	if (!data || data.keyId === (pass.sealingKey?.keyId ?? null)) return entry;
-	const unsealed = await unsealEntry(id, data, pass.keys);
-	if (typeof unsealed === 'string') return entry;
-	return revise(entry, {
-		changeId: context.ports.random.uuid(),
-		data: await sealEntry(id, unsealed, pass.sealingKey),
-		deletedAt: null,
-	});
+	const data = await resealEntry(entry.id, entry.data, pass);
+	if (data === entry.data) return entry;
+	return revise(entry, { changeId: context.ports.random.uuid(), data, deletedAt: null });
 }
 
 /**

@@ -4,6 +4,7 @@ import { attempt } from 'es-toolkit';
 import { fromBase64, toBase64 } from '../crypto/base64';
 import type { JournalKey, Keyring } from '../crypto/journal-key';
 import { type Label, padded } from '../crypto/sealed';
+import type { Pass } from '../locks/gate';
 
 /** Why an entry can't be read: its key isn't open, or its bytes aren't what was sealed. */
 export type Unreadable = 'sealed' | 'damaged';
@@ -58,4 +59,15 @@ export async function unsealEntry(
 		() => json && entryContentSchema.parse(JSON.parse(new TextDecoder().decode(json))),
 	);
 	return content ? { ...data, ...content, keyId: null } : 'damaged';
+}
+
+/** An entry's data under its journal's key. It is the same object if it is already, or can't be opened. */
+export async function resealEntry(
+	id: string,
+	data: EntryData | null,
+	{ keys, sealingKey }: Pass,
+): Promise<EntryData | null> {
+	if (!data || data.keyId === (sealingKey?.keyId ?? null)) return data;
+	const unsealed = await unsealEntry(id, data, keys);
+	return typeof unsealed === 'string' ? data : sealEntry(id, unsealed, sealingKey);
 }

@@ -41,11 +41,15 @@ function heldOnlyHere({ local, isServerRestored }: Meeting<'entry'>): readonly R
 	return theirs && isServerRestored ? [revisionOf(theirs), ...displaced] : displaced;
 }
 
+function withoutBase(entry: LocalEntry): LocalEntry {
+	return { ...entry, unsynced: { ...unsyncedOf(entry), base: null } };
+}
+
 /** A base that a restore has lost mustn't count when the conflict meets a later server copy. */
 function withoutLostBase({ local, server, isServerRestored }: Meeting<'entry'>): LocalEntry {
 	const unsynced = unsyncedOf(local);
 	if (!isServerRestored || !unsynced.base || includes(server, unsynced.base)) return local;
-	return { ...local, unsynced: { ...unsynced, base: null } };
+	return withoutBase(local);
 }
 
 function withRivals(
@@ -63,14 +67,21 @@ export function settleEntry(meeting: Meeting<'entry'>, saySame: SaySame): LocalE
 	const { local, server } = meeting;
 	const displaced = heldOnlyHere(meeting);
 	const notOnServer = displaced.filter((revision) => !includes(server, revision));
-	const winner = decide(meeting, saySame);
-	switch (winner) {
+	switch (decide(meeting, saySame)) {
 		case 'server':
 			return withRivals({ ...server, unsynced: null }, null, notOnServer);
 		case 'device':
 			return withRivals(rebase(local, server), null, displaced);
-		case 'neither':
+		case 'neither': {
+			// Ours didn't start from a copy that it displaced, so that one mustn't live on as its base.
+			const ours =
+				notOnServer.length < displaced.length
+					? withoutBase(local)
+					: withoutLostBase(meeting);
+			return withRivals(ours, server, notOnServer);
+		}
 		case 'unknown':
-			return withRivals(withoutLostBase(meeting), server, notOnServer, winner === 'unknown');
+			// The server's copy may yet prove to be no rival, so it can't stand in for a displaced one.
+			return withRivals(withoutLostBase(meeting), server, displaced, true);
 	}
 }

@@ -20,6 +20,35 @@ onBothServers('encryption between devices', (beginEmpty) => {
 		return { ...story, entry };
 	}
 
+	test('a conflict from a stale editor outlasts a conversion that arrives while locked', async () => {
+		const { a, b, journalId, entry } = await begin();
+		const draft = await b.open(entry);
+		draft.edit({ body: 'from B' });
+		await a.edit(entry, 'from A');
+		await syncInTurn(a, b);
+		await draft.close();
+		await a.protect(journalId, encrypted('first words'));
+		await syncInTurn(a, b);
+		await b.unlock(journalId, 'first words');
+		expect(await b.conflict(entry)).toMatchObject({
+			mine: { fields: { body: 'from B' } },
+			other: { fields: { body: 'from A' } },
+		});
+	});
+
+	test('the unsealed side of a conflict is sealed and sent once it is chosen', async () => {
+		const { a, b, journalId, entry } = await begin();
+		await a.edit(entry, 'from A');
+		await b.edit(entry, 'from B');
+		await syncInTurn(a, b);
+		await b.protect(journalId, encrypted('first words'));
+		await b.sync();
+		await b.account.converter.now();
+		await b.resolve(entry, 'other');
+		await b.sync();
+		expect(await b.summary()).toMatchObject({ unsynced: 0 });
+	});
+
 	async function expectAgreed({ a, b, journalId }, texts) {
 		await syncInTurn(b, a);
 		for (const device of [a, b]) {
