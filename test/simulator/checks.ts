@@ -1,4 +1,4 @@
-import { isEqual, xor } from 'es-toolkit';
+import { isEqual, omit, xor } from 'es-toolkit';
 
 import { listNotices } from '@/services/sync/notices';
 
@@ -15,7 +15,8 @@ async function viewOf({ tabs: [{ device }] }: Machine) {
 	return Promise.all(
 		journals.map(async (journal) => ({
 			...journal,
-			entries: await device.entries(journal.id),
+			// Each device judges for itself which entries are suspect.
+			entries: (await device.entries(journal.id)).map((entry) => omit(entry, ['isSuspect'])),
 		})),
 	);
 }

@@ -7,7 +7,7 @@ import {
 	resolveConflict,
 } from '@/services/conflicts/resolve-conflict';
 import type { OpenDraft } from '@/services/entries/drafts';
-import { getJournal } from '@/services/journals/journals';
+import { requireLock } from '@/services/locks/journal-lock';
 
 import type { Device } from '../support/device';
 import { Editor } from './editor';
@@ -19,6 +19,7 @@ export class Tab {
 	undo: (() => Promise<void>) | null = null;
 	/** What the Conflict Resolver showed when it was opened. */
 	resolver: Conflict | null = null;
+	private stopWatchingGate?: () => void;
 
 	constructor(
 		readonly name: string,
@@ -58,13 +59,18 @@ export class Tab {
 	async followLock() {
 		const journalId = this.editor?.draft.journalId;
 		if (!this.world.passphrases.has(journalId)) return;
-		if ((await getJournal(this.device.account, journalId))?.isLocked) await this.leaveEditor();
+		const { database, gate } = this.device.account;
+		const lock = await database.read((queries) => requireLock(queries, journalId));
+		if (!gate.passFor(lock)) await this.leaveEditor();
 	}
 
 	async enterEditor(open: () => Promise<OpenDraft>) {
 		await this.leaveEditor();
 		if (this.editor) return;
 		this.editor = new Editor(await open(), this.world.oracle);
+		// Locking or unlocking saves unasked.
+		this.stopWatchingGate?.();
+		this.stopWatchingGate = this.device.account.gate.unlocked.subscribe(() => this.save());
 		const { entryId, journalId } = this.editor.draft;
 		const place = `${this.world.nameOf(entryId)} in ${this.world.nameOf(journalId)}`;
 		this.tell('opens an entry', `${place}, showing “${this.editor.text}”`);
