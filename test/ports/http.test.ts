@@ -52,10 +52,13 @@ test.each([
 	[401, '{"code":"gateway_auth","message":"No"}'],
 	[502, UNAUTHORIZED],
 ])('a %i that is not ours (%s) means unavailable', async (status, body) => {
-	const { auth, sync, renew } = await connectTo((_, response) =>
+	const { auth, sync, media, renew } = await connectTo((_, response) =>
 		response.writeHead(status).end(body),
 	);
 	await expect(sync.pull(null)).rejects.toMatchObject({ code: 'unavailable' });
+	await expect(media.download(crypto.randomUUID())).rejects.toMatchObject({
+		code: 'unavailable',
+	});
 	await expect(auth.sendCode('writer@example.com')).rejects.toMatchObject({
 		code: 'unavailable',
 	});

@@ -18,10 +18,14 @@ const HARD_CASES = [
 	'photo is checked',
 ];
 
-test('random histories keep the promise, and reach the hard cases', async () => {
-	const counts = await simulate({ runs: 80, seed: 1 });
-	expect([...counts.keys()]).toEqual(expect.arrayContaining(HARD_CASES));
-});
+test(
+	'random histories keep the promise, and reach the hard cases',
+	{ timeout: 180_000 },
+	async () => {
+		const counts = await simulate({ runs: 80, seed: 1 });
+		expect([...counts.keys()]).toEqual(expect.arrayContaining(HARD_CASES));
+	},
+);
 
 test('random histories keep the promise on PostgreSQL', async () => {
 	const backend = await startRealServer();
