@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import type { ProviderSettings } from '@clasp/server/auth/social/provider-settings';
 import { readSettings } from '@clasp/server/settings';
 import { type ServerOptions, startServer } from '@clasp/server/start';
 
@@ -17,6 +18,8 @@ interface BackendOptions extends ServerOptions {
 	readonly host: string;
 	readonly port: number;
 	readonly inboxPort?: number;
+	/** Offered for social sign-in, unless OPENID_PROVIDERS names others. */
+	readonly providers?: readonly ProviderSettings[];
 }
 
 export interface Backend {
@@ -48,6 +51,7 @@ export async function startBackend({
 	host,
 	port,
 	inboxPort,
+	providers = [],
 	...options
 }: BackendOptions): Promise<Backend> {
 	const url = `http://${host}:${port}`;
@@ -57,6 +61,7 @@ export async function startBackend({
 		AUTH_SECRET: await readAuthSecret(),
 		MAIL_FROM: 'Clasp <hello@clasp.test>',
 		MEDIA_DIR: join(DATA_FOLDER, 'media'),
+		OPENID_PROVIDERS: JSON.stringify(providers),
 		...process.env,
 		DATABASE_URL: databaseUrl,
 		SMTP_URL: mail.smtpUrl,

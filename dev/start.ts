@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { runExpo } from '../scripts/expo';
 import { choosePort, findLanAddress } from './addresses';
 import { startBackend } from './backend';
+import { startLocalProvider } from './local-provider';
 
 const { lan: isOnLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 const host = isOnLan ? findLanAddress() : '127.0.0.1';
@@ -11,7 +12,9 @@ const appPort = await choosePort('APP_PORT', 8081);
 const inboxPort = await choosePort('INBOX_PORT', 1080);
 
 const webOrigins = [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`];
-const backend = await startBackend({ host, port, inboxPort, webOrigins });
+const provider = await startLocalProvider(await choosePort('PROVIDER_PORT', 9400));
+const providers = [provider.settings];
+const backend = await startBackend({ host, port, inboxPort, webOrigins, providers });
 backend.mail.onMail(({ to, subject, text }) => {
 	console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  │ ')}\n`);
 });
@@ -40,4 +43,5 @@ const metro = await runExpo(
 );
 
 await backend.close();
+await provider.close();
 process.exitCode = stopping.signal.aborted ? 0 : (metro.exitCode ?? 1);

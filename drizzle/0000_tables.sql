@@ -1,3 +1,9 @@
+CREATE TABLE `account_news` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`news` text NOT NULL,
+	`server_lead` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `blob_uses` (
 	`record_id` text NOT NULL,
 	`key` text NOT NULL,
@@ -99,6 +105,13 @@ CREATE TABLE `tags` (
 	`name` text NOT NULL,
 	`uses` integer NOT NULL,
 	PRIMARY KEY(`journal_id`, `name`)
+);
+--> statement-breakpoint
+CREATE TABLE `unlocks` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`journal_id` text NOT NULL,
+	`entered_at` integer NOT NULL,
+	`reset_id` text
 );
 --> statement-breakpoint
 CREATE TABLE `unreadable_records` (

@@ -23,8 +23,21 @@ export const codeSchema = z
 	.transform((typed) => tidy(typed).replaceAll('-', ''))
 	.pipe(z.string().length(LIMITS.codeDigits, CODE_MESSAGE).regex(/^\d+$/, CODE_MESSAGE));
 
+/** Only a label, so an odd one is tidied rather than allowed to stop a sign-in. */
+export const deviceNameSchema = z
+	.string()
+	.default('')
+	.transform((name) => {
+		const characters = [...name.replace(/[\s\p{C}]+/gu, ' ').trim()];
+		return characters.slice(0, LIMITS.deviceNameCharacters).join('') || 'Unknown device';
+	});
+
 export const emailStartSchema = z.object({ email: emailSchema });
-export const emailVerifySchema = z.object({ email: emailSchema, code: codeSchema });
+export const emailVerifySchema = z.object({
+	email: emailSchema,
+	code: codeSchema,
+	deviceName: deviceNameSchema,
+});
 export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(256) });
 
 export const userSchema = z.object({

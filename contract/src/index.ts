@@ -1,3 +1,4 @@
+export * from './account';
 export * from './auth';
 export * from './entry';
 export * from './errors';
@@ -5,4 +6,5 @@ export * from './fields';
 export * from './journal';
 export * from './limits';
 export * from './media';
+export * from './social';
 export * from './sync';

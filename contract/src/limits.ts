@@ -19,4 +19,6 @@ export const LIMITS = {
 	changeIds: 16,
 	tombstoneDays: 30,
 	codeDigits: 6,
+	deviceNameCharacters: 60,
+	resetDays: 7,
 } as const;

@@ -84,6 +84,8 @@ export const pullReplySchema = z.object({
 	cursor: cursorSchema,
 	remaining: z.int().nonnegative(),
 	missingMedia: missingMediaSchema,
+	/** Changes when there is account news to fetch. */
+	news: z.string().max(64).optional(),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
 

@@ -16,6 +16,20 @@ CREATE TABLE "commits" (
 	CONSTRAINT "commits_user_id_seq_pk" PRIMARY KEY("user_id","seq")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"deleted_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email_hash" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "email_codes_email_hash_purpose_pk" PRIMARY KEY("email_hash","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"user_id" uuid NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -34,7 +48,26 @@ CREATE TABLE "heads" (
 	"seq" bigint NOT NULL,
 	"token" uuid NOT NULL,
 	"purged_seq" bigint DEFAULT 0 NOT NULL,
+	"news" uuid DEFAULT gen_random_uuid() NOT NULL,
 	CONSTRAINT "heads_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"user_id" uuid NOT NULL,
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	CONSTRAINT "identities_user_id_issuer_subject_pk" PRIMARY KEY("user_id","issuer","subject"),
+	CONSTRAINT "identities_subject" UNIQUE("issuer","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "photo_removals" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_visits" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"request" json NOT NULL,
+	"started_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -61,19 +94,29 @@ CREATE TABLE "records" (
 	CONSTRAINT "records_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "resets" (
+	"user_id" uuid NOT NULL,
+	"journal_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kdf_salt" text NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "resets_user_id_journal_id_pk" PRIMARY KEY("user_id","journal_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"device_name" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"refreshed_at" timestamp with time zone NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone,
 	CONSTRAINT "sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
-CREATE TABLE "sign_in_codes" (
-	"email_hash" text PRIMARY KEY NOT NULL,
-	"code_hash" text NOT NULL,
-	"tries" integer NOT NULL,
-	"sent_at" timestamp with time zone NOT NULL
+CREATE TABLE "social_codes" (
+	"user_id" uuid NOT NULL,
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -89,7 +132,10 @@ ALTER TABLE "blobs" ADD CONSTRAINT "blobs_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "commits" ADD CONSTRAINT "commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_user_id_session_id_sessions_user_id_id_fk" FOREIGN KEY ("user_id","session_id") REFERENCES "public"."sessions"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "heads" ADD CONSTRAINT "heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resets" ADD CONSTRAINT "resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "social_codes" ADD CONSTRAINT "social_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "missing_blobs" ON "blobs" USING btree ("user_id","touched_at") WHERE uses > 0 and not is_stored;--> statement-breakpoint
 CREATE INDEX "unnamed_blobs" ON "blobs" USING btree ("user_id") WHERE uses = 0;--> statement-breakpoint
 CREATE INDEX "journals_by_seq" ON "records" USING btree ("user_id","seq") WHERE kind = 'journal';--> statement-breakpoint

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import { finishPhotoRemovals } from './account/remove-photos';
 import { purgeSignIns } from './auth/purge';
 import type { Context } from './context';
 import { HOUR_MS } from './durations';
@@ -12,6 +13,7 @@ type CleanUpContext = Pick<Context, 'db' | 'media' | 'now'>;
 export async function cleanUp({ db, media, now }: CleanUpContext): Promise<void> {
 	await purgeTombstones(db, now());
 	await purgeSignIns(db, now());
+	await finishPhotoRemovals({ db, media });
 	await collectBlobs({ db, media, now });
 }
 

@@ -1,6 +1,8 @@
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { providerListSchema } from './auth/social/provider-settings';
+
 const PORT_MESSAGE = 'must be a port number, from 0 to 65535';
 const SECRET_MESSAGE = 'must be at least 32 random characters: try `openssl rand -hex 32`';
 const COUNT_MESSAGE = 'must be a whole number above 0';
@@ -46,6 +48,7 @@ const settingsSchema = z.object({
 		.transform((list) => list.split(/[\s,]+/).filter(Boolean))
 		.pipe(z.array(proxySchema))
 		.default([]),
+	OPENID_PROVIDERS: providerListSchema.default([]),
 	CODES_PER_ADDRESS: countSchema.default(5),
 	CODES_PER_CLIENT: countSchema.default(100),
 	GUESSES_PER_ADDRESS: countSchema.default(15),

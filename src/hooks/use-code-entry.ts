@@ -4,7 +4,11 @@ import { useState } from 'react';
 import { describeError } from '@/services/errors';
 
 import { feelRefusal } from './haptics';
-import { useClient } from './use-client';
+
+export interface CodeCalls {
+	readonly onSubmit: (code: string) => Promise<void>;
+	readonly onResend: () => Promise<void>;
+}
 
 interface CodeState {
 	readonly phase: 'typing' | 'checking' | 'resending' | 'resent';
@@ -13,13 +17,12 @@ interface CodeState {
 }
 
 interface CodeEntry extends CodeState {
-	/** Signs in at the last digit. */
+	/** Submits at the last digit. */
 	readonly type: (digits: string) => void;
 	readonly resend: () => void;
 }
 
-export function useCodeEntry(email: string): CodeEntry {
-	const client = useClient();
+export function useCodeEntry({ onSubmit, onResend }: CodeCalls): CodeEntry {
 	const [state, setState] = useState<CodeState>({ phase: 'typing', digits: '' });
 
 	function fail(error: unknown): void {
@@ -31,12 +34,12 @@ export function useCodeEntry(email: string): CodeEntry {
 		if (state.phase === 'checking') return;
 		const isWhole = digits.length === LIMITS.codeDigits;
 		setState({ phase: isWhole ? 'checking' : 'typing', digits });
-		if (isWhole) client.signIn(email, digits).catch(fail);
+		if (isWhole) onSubmit(digits).catch(fail);
 	}
 
 	function resend(): void {
 		setState({ phase: 'resending', digits: '' });
-		client.sendCode(email).then(() => setState({ phase: 'resent', digits: '' }), fail);
+		onResend().then(() => setState({ phase: 'resent', digits: '' }), fail);
 	}
 
 	return { ...state, type, resend };

@@ -6,12 +6,15 @@ import { createHttpServer } from './http';
 import { biometrics } from './phone/biometrics';
 import { cryptography } from './phone/cryptography';
 import { databases } from './phone/databases';
+import { deviceName } from './phone/device-name';
 import { files } from './phone/files';
 import { lifecycle } from './phone/lifecycle';
 import { network } from './phone/network';
+import { openProviderPage } from './phone/provider-page';
 import { random } from './phone/random';
 import { secrets } from './phone/secrets';
 import { parseServerUrl } from './phone/server-url';
+import { createProviderPages } from './provider-pages';
 
 export function createPorts(serverUrl: string): Ports {
 	return {
@@ -19,9 +22,11 @@ export function createPorts(serverUrl: string): Ports {
 		clock: systemClock,
 		cryptography,
 		databases,
+		deviceName: deviceName(),
 		files,
 		lifecycle,
 		network,
+		providerPages: createProviderPages(serverUrl, openProviderPage),
 		random,
 		secrets,
 		server: createHttpServer(serverUrl),

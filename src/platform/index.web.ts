@@ -4,15 +4,18 @@ import type { Ports } from '@/ports';
 
 import { cryptography } from './browser/cryptography';
 import { createDatabases } from './browser/databases';
+import { deviceName } from './browser/device-name';
 import { files } from './browser/files';
 import { createLifecycle } from './browser/lifecycle';
 import { network } from './browser/network';
 import { enableOfflineStart } from './browser/offline-start';
+import { openProviderPage } from './browser/provider-page';
 import { random } from './browser/random';
 import { secrets } from './browser/secrets';
 import { createTabs } from './browser/tabs';
 import { systemClock } from './common/clock';
 import { createHttpServer } from './http';
+import { createProviderPages } from './provider-pages';
 
 export function createPorts(serverUrl: string): Ports {
 	const tabs = createTabs();
@@ -20,9 +23,11 @@ export function createPorts(serverUrl: string): Ports {
 		clock: systemClock,
 		cryptography,
 		databases: createDatabases(tabs),
+		deviceName: deviceName(),
 		files,
 		lifecycle: createLifecycle(),
 		network,
+		providerPages: createProviderPages(serverUrl, openProviderPage),
 		random,
 		secrets,
 		server: createHttpServer(serverUrl),

@@ -4,6 +4,7 @@ import type { Cryptography } from './cryptography';
 import type { Files } from './files';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
+import type { ProviderPages } from './provider-pages';
 import type { Random } from './random';
 import type { Secrets } from './secrets';
 import type { Server } from './server';
@@ -17,9 +18,12 @@ export interface Ports {
 	readonly clock: Clock;
 	readonly cryptography: Cryptography;
 	readonly databases: Databases;
+	/** What the account's other devices call this one, such as "Chrome on Linux". */
+	readonly deviceName: string;
 	readonly files: Files;
 	readonly lifecycle: Lifecycle;
 	readonly network: Network;
+	readonly providerPages: ProviderPages;
 	readonly random: Random;
 	readonly secrets: Secrets;
 	readonly server: Server;

@@ -1,4 +1,13 @@
-import type { BlobFields, PullReply, PushReply, PushRequest, Session } from '@clasp/contract';
+import type {
+	AccountNews,
+	BlobFields,
+	LockName,
+	PullReply,
+	PushReply,
+	PushRequest,
+	Session,
+	SocialSignIn,
+} from '@clasp/contract';
 
 import type { Bytes } from './cryptography';
 
@@ -11,7 +20,10 @@ export class UnreachableError extends Error {
 
 export interface AuthApi {
 	sendCode(email: string): Promise<void>;
-	verifyCode(email: string, code: string): Promise<Session>;
+	verifyCode(email: string, code: string, deviceName?: string): Promise<Session>;
+	/** The names of the OpenID providers that the server is set up for. */
+	listProviders(): Promise<string[]>;
+	redeemSocialCode(request: SocialSignIn): Promise<Session>;
 	refresh(refreshToken: string): Promise<Session>;
 	revoke(refreshToken: string): Promise<void>;
 }
@@ -35,10 +47,27 @@ export interface MediaApi {
 	missing(keys: readonly string[]): Promise<string[]>;
 }
 
+export interface ManagementApi {
+	news(): Promise<AccountNews>;
+	signOutOthers(): Promise<void>;
+	deleteAccount(confirm: string): Promise<void>;
+}
+
+/** "Forgot password", for a journal. */
+export interface ResetApi {
+	sendCode(lock: LockName): Promise<void>;
+	start(lock: LockName, code: string): Promise<void>;
+	cancel(id: string): Promise<void>;
+	/** Resolves only if the reset still stands and its wait is over. */
+	confirm(id: string): Promise<void>;
+}
+
 /** Calls that carry the bearer token. After a 401, each is repeated once with a renewed token. */
 export interface AccountApi {
 	readonly sync: SyncApi;
 	readonly media: MediaApi;
+	readonly management: ManagementApi;
+	readonly resets: ResetApi;
 }
 
 export interface Server {

@@ -19,7 +19,7 @@ test('a failed write changes nothing, and logs no writing, address or token', as
 	const records = [entry(days.id), entry(days.id, { body: '\n    at my secret place' })];
 	await expect(push(records, cursor)).rejects.toMatchObject({ code: 'internal' });
 	await expect(signIn(real, `refused${newEmail()}`)).rejects.toMatchObject({ code: 'internal' });
-	expect(await pull(cursor)).toEqual({ records: [], cursor, remaining: 0 });
+	expect(await pull(cursor)).toMatchObject({ records: [], cursor, remaining: 0 });
 
 	expect(log).toContain('"route":"/sync/push"');
 	expect(log).toContain('"message":"23514"');

@@ -121,15 +121,19 @@ export function deleted<T extends { id: string; version: number; data: object | 
 }
 
 /** A signed-in device that speaks the protocol and keeps no records. */
-export async function signIn(target: Pick<Target, 'server' | 'lastCode'>, email = newEmail()) {
+export async function signIn(
+	target: Pick<Target, 'server' | 'lastCode'>,
+	email = newEmail(),
+	deviceName?: string,
+) {
 	const { auth } = target.server;
 	await auth.sendCode(email);
-	let session = await auth.verifyCode(email, target.lastCode(email));
+	let session = await auth.verifyCode(email, target.lastCode(email), deviceName);
 	const credentials = {
 		token: () => session.token,
 		renew: async () => (session = await auth.refresh(session.refreshToken)).token,
 	};
-	const { sync, media } = target.server.connect(credentials);
+	const { sync, ...apis } = target.server.connect(credentials);
 
 	async function pull(since: string | null = null) {
 		const reply = await sync.pull(since);
@@ -147,7 +151,7 @@ export async function signIn(target: Pick<Target, 'server' | 'lastCode'>, email 
 	}
 
 	const push = (records: unknown[], since?: string) => sync.push({ since, records });
-	return { email, session, credentials, media, pull, pullAll, push };
+	return { email, session, credentials, pull, pullAll, push, ...apis };
 }
 
 /** A new account that holds one journal, and a cursor that has seen it. */

@@ -13,7 +13,7 @@ test('codes and tokens are stored only as hashes', async () => {
 	const real = await startWith();
 	const { session, email } = await signIn(real);
 	await real.server.auth.sendCode(email);
-	const { rows } = await real.pool.query('select * from grants, sign_in_codes, rate_limits');
+	const { rows } = await real.pool.query('select * from grants, email_codes, rate_limits');
 	expect(rows).not.toEqual([]);
 	for (const secret of [
 		session.token,

@@ -66,6 +66,8 @@ export function createHardware(server: Server, databases: Databases, random = sy
 
 		const ports: Ports = {
 			random,
+			deviceName: hardware.name,
+			providerPages: { prepare: (provider) => hardware.providerPages.prepare(provider) },
 			cryptography: hardware.cryptography,
 			clock: {
 				...hardware.clock,
@@ -124,6 +126,10 @@ export function createHardware(server: Server, databases: Databases, random = sy
 	}
 
 	const hardware = {
+		name: 'iPhone',
+		providerPages: {
+			prepare: () => Promise.reject(new Error('No browser')),
+		} as Ports['providerPages'],
 		clock: createManualClock(),
 		files: createMemoryFiles(),
 		secrets,

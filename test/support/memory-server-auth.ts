@@ -1,18 +1,23 @@
 import {
 	ApiError,
 	codeSchema,
+	deviceNameSchema,
 	emailSchema,
-	LIMITS,
 	type Session,
 	type User,
 } from '@clasp/contract';
-import { REFRESH_TOKEN_MS, refuseGuess, signInOver, TOKEN_MS } from '@clasp/server/auth/rules';
+import type { StoredDevice } from '@clasp/server/account/rules';
+import { accountDeleted, REFRESH_TOKEN_MS, signInOver, TOKEN_MS } from '@clasp/server/auth/rules';
 import { ago } from '@clasp/server/durations';
 import type { z } from 'zod';
 
 import type { Random } from '@/ports/random';
 
-interface Grant extends Session {
+import { createMemoryCodes } from './memory-server-codes';
+
+export type MemoryAuth = ReturnType<typeof createMemoryAuth>;
+
+export interface Grant extends Session {
 	sessionId: string;
 	generation: number;
 	issuedAt: Date;
@@ -28,9 +33,21 @@ export function parseRequest<T>(schema: z.ZodType<T>, input: unknown): T {
 /** Sign-in by the real server's rules, without its rate limits. */
 export function createMemoryAuth(random: Random, now: () => Date) {
 	const users = new Map<string, User>();
-	const mailed = new Map<string, string>();
-	const unusedCodes = new Map<string, { sentAt: Date; tries: number }>();
+	const codes = createMemoryCodes(random, now);
+	const devices = new Map<string, StoredDevice & { userId: string }>();
+	const newsCounts = new Map<string, number>();
+	const deletedTokens = new Set<string>();
 	let grants: Grant[] = [];
+
+	const markNews = ({ id }: User) => void newsCounts.set(id, (newsCounts.get(id) ?? 0) + 1);
+
+	function endSessions(fits: (grant: Grant) => boolean) {
+		for (const { sessionId, user } of grants.filter(fits)) {
+			Object.assign(devices.get(sessionId), { endedAt: now() });
+			markNews(user);
+		}
+		grants = grants.filter((grant) => !fits(grant));
+	}
 
 	function issue(user: User, sessionId: string, generation: number): Session {
 		const session = { token: random.uuid(), refreshToken: random.uuid(), user };
@@ -51,29 +68,32 @@ export function createMemoryAuth(random: Random, now: () => Date) {
 	}
 
 	return {
-		mailed,
-		sendCode(typed: string) {
+		codes,
+		markNews,
+		endSessions,
+		newsMarker: ({ id }: User) => `${id}.${newsCounts.get(id)}`,
+		devicesOf: ({ id }: User) => [...devices.values()].filter(({ userId }) => userId === id),
+		sendCode: (typed: string) =>
+			codes.send({ email: parseRequest(emailSchema, typed), purpose: 'sign-in' }),
+		verifyCode(typed: string, code: string, name?: string) {
 			const email = parseRequest(emailSchema, typed);
-			mailed.set(
-				email,
-				random
-					.bytes(LIMITS.codeDigits)
-					.map((byte) => byte % 10)
-					.join(''),
-			);
-			unusedCodes.set(email, { sentAt: now(), tries: 0 });
+			codes.redeem({ email, purpose: 'sign-in' }, parseRequest(codeSchema, code));
+			const user = ensureUser(email);
+			const id = random.uuid();
+			const deviceName = parseRequest(deviceNameSchema, name);
+			const times = { createdAt: now(), seenAt: now(), endedAt: null };
+			devices.set(id, { id, userId: user.id, deviceName, ...times });
+			markNews(user);
+			return issue(user, id, 0);
 		},
-		verifyCode(typed: string, code: string) {
-			const email = parseRequest(emailSchema, typed);
-			const isMatch = parseRequest(codeSchema, code) === mailed.get(email);
-			const sent = unusedCodes.get(email);
-			if (sent) sent.tries += 1;
-			const refusal = refuseGuess(sent, isMatch, now());
-			if (refusal) throw refusal;
-			unusedCodes.delete(email);
-			return issue(ensureUser(email), random.uuid(), 0);
+		deleteUser({ id, email }: User) {
+			const isOwn = ({ user }: Grant) => user.id === id;
+			for (const { refreshToken } of grants.filter(isOwn)) deletedTokens.add(refreshToken);
+			endSessions(isOwn);
+			users.delete(email);
 		},
 		refresh(refreshToken: string) {
+			if (deletedTokens.has(refreshToken)) throw accountDeleted();
 			const used = grants.find((grant) => grant.refreshToken === refreshToken);
 			if (!used || used.issuedAt <= ago(REFRESH_TOKEN_MS, now())) throw signInOver();
 			grants = grants.filter(
@@ -84,11 +104,12 @@ export function createMemoryAuth(random: Random, now: () => Date) {
 		},
 		revoke(refreshToken: string) {
 			const used = grants.find((grant) => grant.refreshToken === refreshToken);
-			grants = grants.filter(({ sessionId }) => sessionId !== used?.sessionId);
+			endSessions(({ sessionId }) => sessionId === used?.sessionId);
 		},
 		findCaller(token: string) {
 			const grant = grants.find((candidate) => candidate.token === token);
 			const isLive = grant && !grant.isTokenExpired && grant.issuedAt > ago(TOKEN_MS, now());
+			if (isLive) Object.assign(devices.get(grant.sessionId), { seenAt: now() });
 			return isLive ? grant : undefined;
 		},
 		expireTokens() {
@@ -96,6 +117,7 @@ export function createMemoryAuth(random: Random, now: () => Date) {
 		},
 		revokeSessions() {
 			grants = [];
+			devices.clear();
 		},
 	};
 }

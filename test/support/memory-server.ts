@@ -9,7 +9,7 @@ import {
 	type PushRequest,
 	pushRequestSchema,
 } from '@clasp/contract';
-import { signInOver } from '@clasp/server/auth/rules';
+import { signInOver, socialCodeExpired } from '@clasp/server/auth/rules';
 import { ago, DAY_MS } from '@clasp/server/durations';
 import { noSuchBlob } from '@clasp/server/media/rules';
 import { TOMBSTONE_MS } from '@clasp/server/sync/rules/stored-record';
@@ -18,6 +18,7 @@ import { sortBy } from 'es-toolkit';
 import type { Random } from '@/ports/random';
 import type { Credentials, Server } from '@/ports/server';
 
+import { createMemoryAccounts } from './memory-server-account';
 import { createMemoryAuth, parseRequest } from './memory-server-auth';
 import { collectBlobs, uploadTo } from './memory-server-media';
 import { emptyHistory, type History, pullFrom, purge, pushTo } from './memory-server-sync';
@@ -63,14 +64,24 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 		return history;
 	}
 
+	const accountApis = createMemoryAccounts({
+		auth,
+		now: () => now,
+		historyOf,
+		dropHistory: ({ email }) => histories.delete(email),
+	});
+
 	const server: Server = {
 		auth: {
 			sendCode: (email) => answer(() => auth.sendCode(email)),
-			verifyCode: (email, code) => answer(() => auth.verifyCode(email, code)),
+			verifyCode: (...request) => answer(() => auth.verifyCode(...request)),
+			listProviders: () => answer(() => []),
+			redeemSocialCode: () => Promise.reject(socialCodeExpired()),
 			refresh: (refreshToken) => answer(() => auth.refresh(refreshToken)),
 			revoke: (refreshToken) => answer(() => auth.revoke(refreshToken)),
 		},
 		connect: (credentials) => ({
+			...accountApis(() => admit(credentials)),
 			media: {
 				async upload(fields, bytes) {
 					const { user } = await admit(credentials);
@@ -89,9 +100,8 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 			sync: {
 				async pull(since) {
 					const { user } = await admit(credentials);
-					return pullReplySchema.parse(
-						JSON.parse(pullFrom(historyOf(user), since, pageRecords)),
-					);
+					const page = JSON.parse(pullFrom(historyOf(user), since, pageRecords));
+					return pullReplySchema.parse({ ...page, news: auth.newsMarker(user) });
 				},
 				async push(request) {
 					const received = receivePush(request);
@@ -108,7 +118,7 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 	return {
 		server,
 		lastCode(email: string) {
-			const code = auth.mailed.get(emailSchema.parse(email));
+			const code = auth.codes.mailed.get(emailSchema.parse(email));
 			if (!code) throw new Error(`No code was sent to ${email}`);
 			return code;
 		},

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 
 import { afterAll, beforeAll, describe, onTestFinished } from 'vitest';
 
+import { dismissNotice, listNotices } from '@/services/sync/notices';
+
 import { Device } from './device';
 import { createHardware, type Interceptor, passThrough } from './hardware';
 import { createMemoryServer, type MemoryServer } from './memory-server';
@@ -46,6 +48,8 @@ export async function beginStory(backend: Backend = createMemoryServer()) {
 	const b = await addDevice();
 	const journalId = await a.createJournal();
 	await syncInTurn(a, b);
+	// A has been told that B signed in.
+	for (const { id } of await listNotices(a.account)) await dismissNotice(a.account, id);
 	return { backend, email, a, b, journalId, addDevice, addTab };
 }
 

@@ -1,9 +1,10 @@
 import { ApiError } from '@clasp/contract';
-import { getTableName } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Context } from '../context';
+import type { Transaction } from '../db/database';
 import { rateLimits } from '../db/schema';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { digest } from './secrets';
@@ -12,18 +13,28 @@ const WINDOW_MS = 15 * MINUTE_MS;
 /** Without a daily cap, patient guessing would find a six-digit code within a couple of years. */
 const GUESSING_WINDOWS_A_DAY = 4;
 
-export interface Attempt {
-	readonly email: string;
+interface Client {
 	readonly ip: string;
 }
 
-export interface RateLimit {
-	/** Counts the attempt, and throws a `RateLimitError` if it is one too many. */
-	spend(attempt: Attempt): Promise<void>;
-	refund(attempt: Attempt): Promise<void>;
+export interface Attempt extends Client {
+	readonly email: string;
 }
 
-type Rule = readonly [keyOf: (attempt: Attempt) => string, points: number, windowMs: number];
+interface RateLimit<Source> {
+	/** Counts the attempt, and throws a `RateLimitError` if it is one too many. */
+	spend(attempt: Source): Promise<void>;
+	refund(attempt: Source): Promise<void>;
+}
+
+interface SignInLimits {
+	readonly codes: RateLimit<Attempt>;
+	readonly guesses: RateLimit<Attempt>;
+	/** To an OpenID provider. */
+	readonly visits: RateLimit<Client>;
+}
+
+type Rule<Source> = readonly [keyOf: (attempt: Source) => string, points: number, windowMs: number];
 
 function describeWait(waitMs: number): string {
 	const [unit, unitMs] = waitMs > HOUR_MS ? ['hour', HOUR_MS] : ['minute', MINUTE_MS];
@@ -45,17 +56,17 @@ function byAddress({ email }: Attempt): string {
 }
 
 /** An IPv6 client has a whole /64 to pick addresses from. */
-function byClient({ ip }: Attempt): string {
+function byClient({ ip }: Client): string {
 	return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip;
 }
 
-function createRateLimit(
+function createRateLimit<Source>(
 	{ db, settings }: Context,
 	name: string,
-	rules: readonly Rule[],
-): RateLimit {
+	rules: readonly Rule<Source>[],
+): RateLimit<Source> {
 	const counters = rules.map(([keyOf, points, windowMs], index) => ({
-		key: (attempt: Attempt): string => digest(settings, keyOf(attempt)),
+		key: (attempt: Source): string => digest(settings, keyOf(attempt)),
 		limiter: new RateLimiterPostgres({
 			storeClient: db.$client,
 			storeType: 'pool',
@@ -86,17 +97,25 @@ function createRateLimit(
 }
 
 /** The client is counted first, so that one who is over the limit can't use up an address's. */
-export function createSignInLimits(context: Context): Record<'codes' | 'guesses', RateLimit> {
+export function createSignInLimits(context: Context): SignInLimits {
 	const { settings } = context;
 	return {
-		codes: createRateLimit(context, 'codes', [
+		visits: createRateLimit(context, 'visits', [
+			[byClient, settings.CODES_PER_CLIENT, WINDOW_MS],
+		]),
+		codes: createRateLimit<Attempt>(context, 'codes', [
 			[byClient, settings.CODES_PER_CLIENT, WINDOW_MS],
 			[byAddress, settings.CODES_PER_ADDRESS, WINDOW_MS],
 		]),
-		guesses: createRateLimit(context, 'guesses', [
+		guesses: createRateLimit<Attempt>(context, 'guesses', [
 			[byClient, settings.GUESSES_PER_CLIENT, WINDOW_MS],
 			[byAddress, settings.GUESSES_PER_ADDRESS, WINDOW_MS],
 			[byAddress, settings.GUESSES_PER_ADDRESS * GUESSING_WINDOWS_A_DAY, DAY_MS],
 		]),
 	};
+}
+
+/** Drops every count for one address. A counter's key is its prefix, a colon and the hash. */
+export async function forgetAttempts(tx: Transaction, emailHash: string): Promise<void> {
+	await tx.delete(rateLimits).where(eq(sql`split_part(${rateLimits.key}, ':', 2)`, emailHash));
 }

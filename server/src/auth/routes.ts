@@ -2,36 +2,28 @@ import { emailStartSchema, emailVerifySchema, refreshSchema } from '@clasp/contr
 
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { sendCode, verifyCode } from './email-codes';
-import { createSignInLimits } from './rate-limits';
-import { refreshSession, revokeSession } from './sessions';
+import { signInMail } from './code-mail';
+import { redeemCode, sendCode } from './email-codes';
+import { revokeSession } from './end-sessions';
+import { openSession, refreshSession } from './sessions';
+import { ensureUser } from './users';
 
 export function addAuthRoutes(api: Api, context: Context): void {
-	const { codes, guesses } = createSignInLimits(context);
-
 	api.post(
 		'/auth/email/start',
 		{ schema: { body: emailStartSchema } },
-		async (request, reply) => {
-			const attempt = { email: request.body.email, ip: request.ip };
-			await codes.spend(attempt);
-			try {
-				await sendCode(context, attempt.email);
-			} catch (error) {
-				// Trying during a mail outage mustn't lock the writer out once it is over.
-				await codes.refund(attempt);
-				throw error;
-			}
+		async ({ body, ip }, reply) => {
+			await sendCode(context, { email: body.email, ip, purpose: 'sign-in' }, signInMail);
 			return reply.code(202).send({});
 		},
 	);
 
-	api.post('/auth/email/verify', { schema: { body: emailVerifySchema } }, async (request) => {
-		const attempt = { email: request.body.email, ip: request.ip };
-		await guesses.spend(attempt);
-		const session = await verifyCode(context, attempt.email, request.body.code);
-		await guesses.refund(attempt);
-		return session;
+	api.post('/auth/email/verify', { schema: { body: emailVerifySchema } }, ({ body, ip }) => {
+		const { email, code, deviceName } = body;
+		return redeemCode(context, { email, ip, purpose: 'sign-in', code }, async (tx) => {
+			const userId = await ensureUser(tx, email, context.now());
+			return openSession(context, tx, { userId, deviceName });
+		});
 	});
 
 	api.post('/auth/refresh', { schema: { body: refreshSchema } }, (request) =>

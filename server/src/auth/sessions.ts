@@ -1,22 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Session, User } from '@clasp/contract';
-import { and, desc, eq, exists, gt, inArray, lt, ne, or } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, ne, or } from 'drizzle-orm';
 
+import { markNews } from '../account/marker';
 import type { Context } from '../context';
 import { inTransaction, type Transaction } from '../db/database';
-import { grants, sessions, users } from '../db/schema';
+import { grants, sessions } from '../db/schema';
 import { ago } from '../durations';
-import { REFRESH_TOKEN_MS, signInOver } from './rules';
+import { refuseToken } from './refuse-token';
+import { REFRESH_TOKEN_MS } from './rules';
 import { digest, randomToken } from './secrets';
-import { ensureUser, readUser } from './users';
+import { readUser } from './users';
 
 /** Bounds what repeating one refresh can store. */
 const SPARE_GRANTS = 32;
 
 type Grant = typeof grants.$inferSelect;
 
-const grantOfSession = and(eq(grants.userId, sessions.userId), eq(grants.sessionId, sessions.id));
+export const grantOfSession = and(
+	eq(grants.userId, sessions.userId),
+	eq(grants.sessionId, sessions.id),
+);
 
 async function issueGrant(
 	{ settings, now }: Context,
@@ -53,48 +58,37 @@ async function retireGrantsBefore(tx: Transaction, used: Grant): Promise<void> {
 	await tx.delete(grants).where(and(others, isRetired));
 }
 
-/** Signs a device in, once `email` is proven. */
+/** Signs a device in, once it has proved whose it is. */
 export async function openSession(
 	context: Context,
 	tx: Transaction,
-	email: string,
+	{ userId, deviceName }: { userId: string; deviceName: string },
 ): Promise<Session> {
 	const now = context.now();
-	const user = await ensureUser(tx, email, now);
+	await markNews(tx, userId);
+	const user = await readUser(tx, userId);
 	const id = randomUUID();
-	await tx.insert(sessions).values({ userId: user.id, id, createdAt: now, refreshedAt: now });
+	await tx.insert(sessions).values({ userId, id, deviceName, createdAt: now, seenAt: now });
 	return issueGrant(context, tx, user, { sessionId: id, generation: 0 });
 }
 
 export function refreshSession(context: Context, refreshToken: string): Promise<Session> {
 	const now = context.now();
-	const isPresented = eq(grants.refreshHash, digest(context.settings, refreshToken));
+	const hash = digest(context.settings, refreshToken);
+	const isLive = and(isNull(sessions.endedAt), gt(grants.issuedAt, ago(REFRESH_TOKEN_MS, now)));
 	return inTransaction(context.db, async (tx) => {
 		// This also locks the session, so its refreshes and its sign-out take turns.
 		const [found] = await tx
 			.update(sessions)
-			.set({ refreshedAt: now })
+			.set({ seenAt: now })
 			.from(grants)
-			.where(
-				and(grantOfSession, isPresented, gt(grants.issuedAt, ago(REFRESH_TOKEN_MS, now))),
-			)
+			.where(and(grantOfSession, eq(grants.refreshHash, hash), isLive))
 			.returning({ used: grants });
-		if (!found) throw signInOver();
+		if (!found) return refuseToken(tx, hash);
 
 		const { userId, sessionId, generation } = found.used;
 		await retireGrantsBefore(tx, found.used);
-		const user = await readUser(tx, eq(users.id, userId));
+		const user = await readUser(tx, userId);
 		return issueGrant(context, tx, user, { sessionId, generation: generation + 1 });
 	});
-}
-
-export async function revokeSession(
-	{ db, settings }: Context,
-	refreshToken: string,
-): Promise<void> {
-	const presented = db
-		.select()
-		.from(grants)
-		.where(and(grantOfSession, eq(grants.refreshHash, digest(settings, refreshToken))));
-	await db.delete(sessions).where(exists(presented));
 }

@@ -1,13 +1,13 @@
 import type { User } from '@clasp/contract';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import type { Transaction } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { users } from '../db/schema';
 import { startHistory } from '../sync/heads';
 import { signInOver } from './rules';
 
-export async function readUser(tx: Transaction, where: SQL): Promise<User> {
-	const [row] = await tx.select().from(users).where(where);
+export async function readUser(db: Database | Transaction, id: string): Promise<User> {
+	const [row] = await db.select().from(users).where(eq(users.id, id));
 	if (!row) throw signInOver();
 	return {
 		id: row.id,
@@ -18,13 +18,15 @@ export async function readUser(tx: Transaction, where: SQL): Promise<User> {
 	};
 }
 
-/** The first sign-in with an address makes its account. */
-export async function ensureUser(tx: Transaction, email: string, now: Date): Promise<User> {
+/** Gives the id of the address's account, which its first sign-in makes. */
+export async function ensureUser(tx: Transaction, email: string, now: Date): Promise<string> {
 	const [created] = await tx
 		.insert(users)
 		.values({ email, createdAt: now })
 		.onConflictDoNothing()
 		.returning({ id: users.id });
 	if (created) await startHistory(tx, created.id);
-	return readUser(tx, eq(users.email, email));
+	const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
+	if (!user) throw signInOver();
+	return user.id;
 }

@@ -1,3 +1,4 @@
+import type { Protection, SocialStart } from '@clasp/contract';
 import { sql } from 'drizzle-orm';
 import {
 	bigint,
@@ -9,6 +10,7 @@ import {
 	primaryKey,
 	text,
 	timestamp,
+	unique,
 	uuid,
 	foreignKey,
 } from 'drizzle-orm/pg-core';
@@ -32,21 +34,52 @@ const owned = {
 		.references(() => users.id, { onDelete: 'cascade' }),
 };
 
-export const signInCodes = pgTable('sign_in_codes', {
-	emailHash: text().primaryKey(),
-	codeHash: text().notNull(),
-	tries: integer().notNull(),
-	sentAt: timestamp(INSTANT).notNull(),
+export const emailCodes = pgTable(
+	'email_codes',
+	{
+		emailHash: text().notNull(),
+		purpose: text({ enum: ['sign-in', 'reset'] }).notNull(),
+		codeHash: text().notNull(),
+		tries: integer().notNull(),
+		sentAt: timestamp(INSTANT).notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.emailHash, table.purpose] })],
+);
+
+/** Who a user is to each OpenID provider that they have signed in with. */
+export const identities = pgTable(
+	'identities',
+	{ ...owned, issuer: text().notNull(), subject: text().notNull() },
+	(table) => [
+		primaryKey({ columns: [table.userId, table.issuer, table.subject] }),
+		unique('identities_subject').on(table.issuer, table.subject),
+	],
+);
+
+/** A social sign-in, while the writer is at the provider. */
+export const providerVisits = pgTable('provider_visits', {
+	stateHash: text().primaryKey(),
+	request: json().$type<SocialStart>().notNull(),
+	startedAt: timestamp(INSTANT).notNull(),
 });
 
-/** One for each signed-in device. */
+/** A social sign-in that the provider has vouched for, until the app collects it. */
+export const socialCodes = pgTable('social_codes', {
+	...owned,
+	codeHash: text().primaryKey(),
+	issuedAt: timestamp(INSTANT).notNull(),
+});
+
+/** One for each sign-in. One that has ended has no grants. */
 export const sessions = pgTable(
 	'sessions',
 	{
 		...owned,
 		id: uuid().notNull(),
+		deviceName: text().notNull(),
 		createdAt: timestamp(INSTANT).notNull(),
-		refreshedAt: timestamp(INSTANT).notNull(),
+		seenAt: timestamp(INSTANT).notNull(),
+		endedAt: timestamp(INSTANT),
 	},
 	(table) => [primaryKey({ columns: [table.userId, table.id] })],
 );
@@ -73,6 +106,28 @@ export const grants = pgTable(
 	],
 );
 
+/** All that is left of deleted accounts: enough to tell their devices so. */
+export const deletedTokens = pgTable('deleted_tokens', {
+	hash: text().primaryKey(),
+	deletedAt: timestamp(INSTANT).notNull(),
+});
+
+/** Deleted accounts whose blobs are still to be removed. */
+export const photoRemovals = pgTable('photo_removals', { userId: uuid().primaryKey() });
+
+/** The latest "Forgot password" request for each journal. */
+export const resets = pgTable(
+	'resets',
+	{
+		...owned,
+		journalId: uuid().notNull(),
+		id: uuid().notNull(),
+		kdfSalt: text().notNull(),
+		requestedAt: timestamp(INSTANT).notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.userId, table.journalId] })],
+);
+
 /** The columns, in the order, that rate-limiter-flexible expects. */
 export const rateLimits = pgTable('rate_limits', {
 	key: text().primaryKey(),
@@ -88,6 +143,8 @@ export const heads = pgTable(
 		seq: bigint(NUMBER).notNull(),
 		token: uuid().notNull(),
 		purgedSeq: bigint(NUMBER).notNull().default(0),
+		/** Changes with the user's sessions and resets. */
+		news: uuid().notNull().defaultRandom(),
 	},
 	(table) => [primaryKey({ columns: [table.userId] })],
 );
@@ -113,7 +170,7 @@ export const records = pgTable(
 		writers: json().notNull(),
 		journalId: uuid(),
 		keyId: uuid(),
-		protection: json(),
+		protection: json().$type<Protection>(),
 		mediaKeys: json(),
 		buriedAt: timestamp(INSTANT),
 		bytes: integer().notNull(),

@@ -6,8 +6,10 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
+import { addAccountRoutes } from '../account/routes';
 import { requireCaller } from '../auth/caller';
 import { addAuthRoutes } from '../auth/routes';
+import { addSocialRoutes } from '../auth/social/routes';
 import type { Context } from '../context';
 import { MINUTE_MS } from '../durations';
 import { addMediaRoutes } from '../media/routes';
@@ -50,7 +52,7 @@ function createFastify({ settings }: Context, logger?: LoggerOption): FastifyIns
 	return app;
 }
 
-async function addAccountRoutes(scope: FastifyInstance, context: Context): Promise<void> {
+async function addSignedInRoutes(scope: FastifyInstance, context: Context): Promise<void> {
 	// Large chunks and the fastest levels, or compressing a page takes longer than sending it.
 	const chunkSize = 512 * 1024;
 	await scope.register(compress, {
@@ -61,6 +63,7 @@ async function addAccountRoutes(scope: FastifyInstance, context: Context): Promi
 		zlibOptions: { chunkSize, level: 1 },
 	});
 	requireCaller(scope, context);
+	addAccountRoutes(scope, context);
 	addSyncRoutes(scope, context);
 	await scope.register((inner) => addMediaRoutes(inner, context));
 }
@@ -78,7 +81,8 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
 		return { status: 'ok' };
 	});
 	addAuthRoutes(app, context);
-	await app.register((scope) => addAccountRoutes(scope, context));
+	addSocialRoutes(app, context, options.webOrigins);
+	await app.register((scope) => addSignedInRoutes(scope, context));
 
 	if (options.webRoot) await serveWebApp(app, options.webRoot);
 	else app.setNotFoundHandler(notFound);

@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
+import { ResetNotices } from '@/components/resets/reset-notices';
 import { OfflineMark } from '@/components/sync/offline-mark';
 import { SyncNotices } from '@/components/sync/sync-notices';
 import { Loaded } from '@/components/ui/loaded';
@@ -35,6 +36,7 @@ export function JournalsPage(): ReactNode {
 						<OfflineMark />
 					</View>
 					<SyncNotices />
+					<ResetNotices />
 				</View>
 				<Loaded from={journals}>
 					{(list) =>

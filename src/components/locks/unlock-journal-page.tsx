@@ -6,6 +6,7 @@ import { BookCover } from '@/components/covers/book-cover';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { secretName } from '@/components/protection/protection-wording';
+import { ForgotPassword } from '@/components/resets/forgot-password';
 import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
 import { useJournal } from '@/hooks/use-journal';
@@ -31,6 +32,7 @@ function UnlockJournal({ journal }: { readonly journal: Journal }): ReactNode {
 				>{`Enter its ${secret} to open it.`}</Text>
 			</View>
 			<SecretPrompt journalId={journal.id} label={capitalize(secret)} open={unlockJournal} />
+			<ForgotPassword journal={journal} />
 		</PageScroll>
 	);
 }

@@ -1,5 +1,8 @@
+import { useRouter } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { type ReactNode, useState } from 'react';
 
 import { Row } from '@/components/ui/row';
@@ -10,12 +13,26 @@ import { SignOutDialog } from './sign-out-dialog';
 
 export function AccountGroup(): ReactNode {
 	const { user } = useAccount();
+	const router = useRouter();
 	const [isSigningOut, setIsSigningOut] = useState(false);
 	return (
 		<>
 			<RowGroup title="Account">
 				<Row icon={UserRound} label="Signed in as" value={user.email} />
+				<Row
+					icon={MonitorSmartphone}
+					label="Signed-in devices"
+					hasChevron
+					onPress={() => router.navigate('/settings/devices')}
+				/>
 				<Row icon={LogOut} label="Sign out" onPress={() => setIsSigningOut(true)} />
+				<Row
+					icon={UserRoundX}
+					tone="danger"
+					label="Delete account"
+					hasChevron
+					onPress={() => router.navigate('/settings/delete-account')}
+				/>
 			</RowGroup>
 			{isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
 		</>

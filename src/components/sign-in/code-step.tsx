@@ -3,21 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PageTitle } from '@/components/layout/page-title';
-import { Button } from '@/components/ui/button';
-import { FieldMessage } from '@/components/ui/field-message';
 import { Mark } from '@/components/ui/mark';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import { useCodeEntry } from '@/hooks/use-code-entry';
+import { useClient } from '@/hooks/use-client';
 
-import { CodeCells } from './code-cells';
-
-const STATUS = {
-	typing: '',
-	resending: '',
-	checking: 'Signing in…',
-	resent: 'A new code is on its way.',
-};
+import { CodeForm } from './code-form';
 
 interface Props {
 	readonly email: string;
@@ -25,7 +16,7 @@ interface Props {
 }
 
 export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
-	const { phase, digits, error, type, resend } = useCodeEntry(email);
+	const client = useClient();
 	return (
 		<>
 			<View className="items-center gap-2">
@@ -36,28 +27,13 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
 					<Text variant="label">{email}</Text>
 				</Text>
 			</View>
-			<View className="gap-3">
-				<CodeCells digits={digits} isInvalid={error !== undefined} onChange={type} />
-				<View aria-live="polite" className="min-h-5 items-center">
-					{error === undefined ? (
-						<Text variant="detail" tone="muted">
-							{STATUS[phase]}
-						</Text>
-					) : (
-						<FieldMessage error={error} />
-					)}
-				</View>
-			</View>
-			<View className="gap-2">
-				<Button
-					label="Send a new code"
-					variant="tertiary"
-					isBusy={phase === 'resending'}
-					isDisabled={phase === 'checking'}
-					onPress={resend}
-				/>
+			<CodeForm
+				busyLabel="Signing in…"
+				onSubmit={(code) => client.signIn(email, code)}
+				onResend={() => client.sendCode(email)}
+			>
 				<TextButton label="Use another address" onPress={onChangeEmail} />
-			</View>
+			</CodeForm>
 		</>
 	);
 }

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { CoverFan } from '@/components/covers/cover-fan';
 import { PageTitle } from '@/components/layout/page-title';
@@ -13,6 +14,8 @@ import { Text } from '@/components/ui/text';
 import { useClient } from '@/hooks/use-client';
 import { describeError } from '@/services/errors';
 
+import { ProviderButtons } from './provider-buttons';
+
 interface Props {
 	readonly email: string;
 	readonly hasExpired: boolean;
@@ -21,6 +24,7 @@ interface Props {
 
 export function EmailStep({ email, hasExpired, onSent }: Props): ReactNode {
 	const client = useClient();
+	const wasDeleted = useStore(client.wasDeleted);
 	const { control, handleSubmit, setError, formState } = useForm({
 		resolver: zodResolver(emailStartSchema),
 		defaultValues: { email },
@@ -47,6 +51,9 @@ export function EmailStep({ email, hasExpired, onSent }: Props): ReactNode {
 					A journal for your eyes only.
 				</Text>
 			</View>
+			{wasDeleted && (
+				<Notice message="Your account has been deleted, and its journals removed from this device." />
+			)}
 			{hasExpired && (
 				<Notice message="Your sign-in has expired. Your writing is still on this device, and syncs once you sign in again." />
 			)}
@@ -64,8 +71,9 @@ export function EmailStep({ email, hasExpired, onSent }: Props): ReactNode {
 					onSubmitEditing={submit}
 				/>
 				<Button label="Send code" isBusy={formState.isSubmitting} onPress={submit} />
+				<ProviderButtons />
 				<Text variant="detail" tone="muted" className="text-center">
-					New here? The code opens a free account.
+					New here? Signing in opens a free account.
 				</Text>
 			</View>
 		</>

@@ -1,16 +1,18 @@
-import { ApiError, pullReplySchema, pushReplySchema, sessionSchema } from '@clasp/contract';
-import { z } from 'zod';
+import {
+	ApiError,
+	ERROR_STATUS,
+	providersReplySchema,
+	pullReplySchema,
+	pushReplySchema,
+	sessionSchema,
+} from '@clasp/contract';
 
 import type { AuthApi, Credentials, Server, SyncApi } from '@/ports/server';
 
 import { createMediaApi } from './media';
+import { createManagementApi, createResetApi } from './account';
+import { acknowledgementSchema } from './reply';
 import { createSend, type Send } from './send';
-
-/** An empty body or JSON, which a captive portal's page with a 200 is not. */
-const acknowledgementSchema = z
-	.union([z.literal(''), z.object({})])
-	.nullish()
-	.transform(() => undefined);
 
 function createAuthApi(send: Send): AuthApi {
 	return {
@@ -19,11 +21,16 @@ function createAuthApi(send: Send): AuthApi {
 				{ method: 'POST', url: '/auth/email/start', data: { email } },
 				acknowledgementSchema,
 			),
-		verifyCode: (email, code) =>
+		verifyCode: (email, code, deviceName) =>
 			send(
-				{ method: 'POST', url: '/auth/email/verify', data: { email, code } },
+				{ method: 'POST', url: '/auth/email/verify', data: { email, code, deviceName } },
 				sessionSchema,
 			),
+		listProviders: async () =>
+			(await send({ method: 'GET', url: '/auth/social/providers' }, providersReplySchema))
+				.providers,
+		redeemSocialCode: (data) =>
+			send({ method: 'POST', url: '/auth/social', data }, sessionSchema),
 		refresh: (refreshToken) =>
 			send({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }, sessionSchema),
 		revoke: (refreshToken) =>
@@ -48,7 +55,7 @@ function withBearer(send: Send, credentials: Credentials): Send {
 		try {
 			return await send({ ...call, token }, schema);
 		} catch (error) {
-			if (!(error instanceof ApiError && error.code === 'unauthorized')) throw error;
+			if (!(error instanceof ApiError && ERROR_STATUS[error.code] === 401)) throw error;
 			return send({ ...call, token: await credentials.renew(token) }, schema);
 		}
 	};
@@ -58,9 +65,14 @@ export function createHttpServer(baseUrl: string): Server {
 	const send = createSend(baseUrl);
 	return {
 		auth: createAuthApi(send),
-		connect: (credentials) => ({
-			sync: createSyncApi(withBearer(send, credentials)),
-			media: createMediaApi(withBearer(send, credentials)),
-		}),
+		connect(credentials) {
+			const sendAsUser = withBearer(send, credentials);
+			return {
+				sync: createSyncApi(sendAsUser),
+				media: createMediaApi(sendAsUser),
+				management: createManagementApi(sendAsUser),
+				resets: createResetApi(sendAsUser),
+			};
+		},
 	};
 }

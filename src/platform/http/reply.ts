@@ -6,12 +6,18 @@ import {
 	errorReplySchema,
 } from '@clasp/contract';
 import { attempt } from 'es-toolkit';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface Reply {
 	readonly status: number;
 	readonly data: unknown;
 }
+
+/** An empty body or JSON, which a captive portal's page with a 200 is not. */
+export const acknowledgementSchema = z
+	.union([z.literal(''), z.object({})])
+	.nullish()
+	.transform(() => undefined);
 
 function isErrorCode(code: string): code is ErrorCode {
 	return code in ERROR_STATUS;

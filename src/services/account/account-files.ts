@@ -17,17 +17,17 @@ export interface AccountFiles {
 	readonly inTurn: Queue;
 }
 
-function folderOf(userId: string): string {
-	return `photos-${userId}`;
+function folderOf(storageId: string): string {
+	return `photos-${storageId}`;
 }
 
 function labelOf(name: string): Label {
 	return { purpose: 'file', journalId: '', itemId: name };
 }
 
-export function createAccountFiles(ports: Ports, userId: string, key: Bytes): AccountFiles {
+export function createAccountFiles(ports: Ports, storageId: string, key: Bytes): AccountFiles {
 	const { files, tabs } = ports;
-	const folder = folderOf(userId);
+	const folder = folderOf(storageId);
 	const cipher = once(() => createCipher(ports, key));
 	return {
 		async read(name) {
@@ -42,7 +42,7 @@ export function createAccountFiles(ports: Ports, userId: string, key: Bytes): Ac
 	};
 }
 
-export function removeAccountFiles({ files, tabs }: Ports, userId: string): Promise<void> {
-	const folder = folderOf(userId);
+export function removeAccountFiles({ files, tabs }: Ports, storageId: string): Promise<void> {
+	const folder = folderOf(storageId);
 	return tabs.exclusively(folder, () => files.removeFolder(folder));
 }

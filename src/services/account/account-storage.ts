@@ -10,17 +10,18 @@ import { fromBase64, toBase64 } from '../crypto/base64';
 import { forgetKeys } from '../encryption/remembered-keys';
 import { erasePin } from '../pin/stored-pin';
 import { type AccountFiles, createAccountFiles, removeAccountFiles } from './account-files';
+import { inheritedStorage, storageIdOf } from './storage-id';
 
-function databaseName(userId: string): string {
-	return `clasp-${userId}`;
+function databaseName(storageId: string): string {
+	return `clasp-${storageId}`;
 }
 
-function keyName(userId: string): string {
-	return `device-key.${userId}`;
+function keyName(storageId: string): string {
+	return `device-key.${storageId}`;
 }
 
-function fileKeyName(userId: string): string {
-	return `file-key.${userId}`;
+function fileKeyName(storageId: string): string {
+	return `file-key.${storageId}`;
 }
 
 async function deviceKey({ secrets, random }: Ports, name: string): Promise<Bytes> {
@@ -31,9 +32,9 @@ async function deviceKey({ secrets, random }: Ports, name: string): Promise<Byte
 	return key;
 }
 
-async function connect(ports: Ports, userId: string): Promise<SqlConnection> {
-	const name = databaseName(userId);
-	const key = await deviceKey(ports, keyName(userId));
+async function connect(ports: Ports, storageId: string): Promise<SqlConnection> {
+	const name = databaseName(storageId);
+	const key = await deviceKey(ports, keyName(storageId));
 	try {
 		return await ports.databases.open(name, key);
 	} catch (error) {
@@ -45,9 +46,9 @@ async function connect(ports: Ports, userId: string): Promise<SqlConnection> {
 }
 
 /** Each account has a database of its own, under a key that never leaves the device. */
-export async function openAccountDatabase(ports: Ports, userId: string): Promise<Database> {
-	const lock = `database.${userId}`;
-	const connection = await ports.tabs.exclusively(lock, () => connect(ports, userId));
+export async function openAccountDatabase(ports: Ports, storageId: string): Promise<Database> {
+	const lock = `database.${storageId}`;
+	const connection = await ports.tabs.exclusively(lock, () => connect(ports, storageId));
 	const database = createDatabase(connection, (work) => ports.tabs.exclusively(lock, work));
 	try {
 		await database.read((queries) => queries.run(sql`PRAGMA secure_delete = ON`));
@@ -59,17 +60,19 @@ export async function openAccountDatabase(ports: Ports, userId: string): Promise
 	}
 }
 
-export async function openAccountFiles(ports: Ports, userId: string): Promise<AccountFiles> {
-	const name = fileKeyName(userId);
+export async function openAccountFiles(ports: Ports, storageId: string): Promise<AccountFiles> {
+	const name = fileKeyName(storageId);
 	const key = await ports.tabs.exclusively(name, () => deviceKey(ports, name));
-	return createAccountFiles(ports, userId, key);
+	return createAccountFiles(ports, storageId, key);
 }
 
 export async function removeAccountStorage(ports: Ports, userId: string): Promise<void> {
-	await ports.secrets.remove(keyName(userId));
-	await ports.secrets.remove(fileKeyName(userId));
-	await erasePin(ports, userId);
-	await forgetKeys({ ports, user: { id: userId } });
-	await ports.databases.remove(databaseName(userId));
-	await removeAccountFiles(ports, userId);
+	const storageId = await storageIdOf(ports, userId);
+	await ports.secrets.remove(keyName(storageId));
+	await ports.secrets.remove(fileKeyName(storageId));
+	await erasePin(ports, storageId);
+	await forgetKeys({ ports, storageId });
+	await ports.databases.remove(databaseName(storageId));
+	await removeAccountFiles(ports, storageId);
+	await inheritedStorage(ports, userId).clear();
 }

@@ -15,6 +15,7 @@ import { startSync, type Sync } from '../sync/sync';
 import { openAccountDatabase, openAccountFiles } from './account-storage';
 import { createChanges } from './changes';
 import type { Context } from './context';
+import { storageIdOf } from './storage-id';
 
 /** A signed-in writer's journals on this device, with the work that runs beside them. */
 export interface Account extends Context {
@@ -27,10 +28,12 @@ export interface Account extends Context {
 }
 
 export async function openAccount(ports: Ports, user: User, api: AccountApi): Promise<Account> {
-	const files = await openAccountFiles(ports, user.id);
-	const database = await openAccountDatabase(ports, user.id);
+	const storageId = await storageIdOf(ports, user.id);
+	const files = await openAccountFiles(ports, storageId);
+	const database = await openAccountDatabase(ports, storageId);
 	const context = {
 		user,
+		storageId,
 		ports,
 		api,
 		database,

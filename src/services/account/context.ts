@@ -14,6 +14,8 @@ import type { Changes } from './changes';
 /** What a service is handed to do its work for the signed-in writer. */
 export interface Context {
 	readonly user: User;
+	/** Names the account's database, files and keys on this device. */
+	readonly storageId: string;
 	readonly ports: Ports;
 	readonly api: AccountApi;
 	readonly database: Database;

@@ -14,12 +14,12 @@ type Remembered = z.infer<typeof rememberedSchema>;
 
 interface Owner {
 	readonly ports: Ports;
-	readonly user: { readonly id: string };
+	readonly storageId: string;
 }
 
 /** Numbered, because secure storage can't be listed and holds only small values. */
-function slotAt({ ports, user }: Owner, index: number): SecretSlot<Remembered> {
-	return secretSlot(ports.secrets, `wrapped-key.${user.id}.${index}`, rememberedSchema);
+function slotAt({ ports, storageId }: Owner, index: number): SecretSlot<Remembered> {
+	return secretSlot(ports.secrets, `wrapped-key.${storageId}.${index}`, rememberedSchema);
 }
 
 async function readAll(owner: Owner): Promise<Remembered[]> {

@@ -8,6 +8,7 @@ import { storeRecords } from '@/db/store-records';
 import { commitEdit, type Context, timestamp } from '../account/context';
 import { withoutRivals } from '../conflicts/rivals';
 import { checkSecret, reloadLock } from '../locks/check-secret';
+import type { JournalLock } from '../locks/journal-lock';
 import type { OnProgress } from '../progress';
 import { revise } from '../records/revise';
 import { countEntries } from './entry-counts';
@@ -29,7 +30,16 @@ export async function deleteJournal(
 	id: string,
 	{ secret = '', onProgress }: JournalDeletion = {},
 ): Promise<void> {
-	const proven = await checkSecret(context, id, secret);
+	await removeJournal(context, await checkSecret(context, id, secret), onProgress);
+}
+
+/** The deletion itself, for a caller that has made sure of the writer's right to it. */
+export async function removeJournal(
+	context: Context,
+	proven: JournalLock,
+	onProgress?: OnProgress,
+): Promise<void> {
+	const { id } = proven.journal;
 	const { random } = context.ports;
 	const deletedAt = timestamp(context);
 	const tombstone = (entry: LocalEntry): LocalEntry =>

@@ -8,6 +8,7 @@ import { withEarlierKeys } from '../crypto/retired-keys';
 import { deriveVerifier } from '../crypto/verifier';
 import { ClaspError } from '../errors';
 import { currentKeyOf } from '../journals/protection';
+import { noteUnlock } from '../resets/unlocks';
 import { lockIdOf, NO_KEYS } from './gate';
 import { type JournalLock, requireLock } from './journal-lock';
 
@@ -74,6 +75,7 @@ export async function checkSecret(
 			? null
 			: await context.tries.of(journalId).attempt(() => tryOn(context, lock, secret));
 	if (!keys) throw new IncorrectSecretError();
+	await noteUnlock(context, journalId);
 	return { ...lock, keys: new Map([...alreadyOpen, ...keys]) };
 }
 

@@ -36,13 +36,13 @@ export class IncorrectPinError extends ClaspError {
 	}
 }
 
-export async function startAppLock({ ports, user, presence }: Context): Promise<AppLock> {
+export async function startAppLock({ ports, storageId, presence }: Context): Promise<AppLock> {
 	const { tabs } = ports;
-	const name = pinName(user.id);
-	const slot = pinSlot(ports, user.id);
+	const name = pinName(storageId);
+	const slot = pinSlot(ports, storageId);
 	const first = await slot.read();
 	const state = createStore<AppLockState>(() => ({ pin: first, isLocked: first !== null }));
-	const tries = createTries(ports, { name, ...pinTriesSlot(ports, user.id) });
+	const tries = createTries(ports, { name, ...pinTriesSlot(ports, storageId) });
 	let lockings = 0;
 
 	function lock(): void {
@@ -90,7 +90,7 @@ export async function startAppLock({ ports, user, presence }: Context): Promise<
 		update: (change) =>
 			tabs.exclusively(name, async () => {
 				const pin = change(await slot.read());
-				await (pin ? slot.write(pin) : erasePin(ports, user.id));
+				await (pin ? slot.write(pin) : erasePin(ports, storageId));
 				state.setState({ pin });
 				tabs.announce(name);
 			}),

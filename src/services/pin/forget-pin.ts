@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import type { Ports } from '@/ports';
 
+import { storageIdOf } from '../account/storage-id';
 import { changeSession, readSession } from '../session/stored-session';
 import { erasePin } from './stored-pin';
 
@@ -12,5 +13,5 @@ export async function forgetPin(ports: Ports, closeAccount: () => Promise<void>)
 	await changeSession(ports, () => ({ ...session, tokens: null }));
 	if (session.tokens) ports.server.auth.revoke(session.tokens.refreshToken).catch(noop);
 	await closeAccount();
-	await erasePin(ports, session.user.id);
+	await erasePin(ports, await storageIdOf(ports, session.user.id));
 }

@@ -24,24 +24,24 @@ export type StoredPin = z.infer<typeof storedPinSchema>;
 
 const tryCountSchema = z.object({ failures: z.int(), secondsLeft: z.number() });
 
-export function pinName(userId: string): string {
-	return `pin.${userId}`;
+export function pinName(storageId: string): string {
+	return `pin.${storageId}`;
 }
 
-export function pinSlot({ secrets }: Ports, userId: string): SecretSlot<StoredPin> {
-	return secretSlot(secrets, pinName(userId), storedPinSchema);
+export function pinSlot({ secrets }: Ports, storageId: string): SecretSlot<StoredPin> {
+	return secretSlot(secrets, pinName(storageId), storedPinSchema);
 }
 
-export function pinTriesSlot({ secrets }: Ports, userId: string): SecretSlot<TryCount> {
-	return secretSlot(secrets, `pin-tries.${userId}`, tryCountSchema);
+export function pinTriesSlot({ secrets }: Ports, storageId: string): SecretSlot<TryCount> {
+	return secretSlot(secrets, `pin-tries.${storageId}`, tryCountSchema);
 }
 
-export function biometricName(userId: string): string {
-	return `pin-shortcut.${userId}`;
+export function biometricName(storageId: string): string {
+	return `pin-shortcut.${storageId}`;
 }
 
-export async function erasePin(ports: Ports, userId: string): Promise<void> {
-	await ports.biometrics?.remove(biometricName(userId));
-	await pinTriesSlot(ports, userId).clear();
-	await pinSlot(ports, userId).clear();
+export async function erasePin(ports: Ports, storageId: string): Promise<void> {
+	await ports.biometrics?.remove(biometricName(storageId));
+	await pinTriesSlot(ports, storageId).clear();
+	await pinSlot(ports, storageId).clear();
 }

@@ -9,6 +9,12 @@ interface CredentialOptions {
 	readonly userId: string;
 	readonly token: string;
 	readonly onExpired: () => void;
+	/** The server has said, in so many words, that the account is gone. */
+	readonly onDeleted: () => void;
+}
+
+export function isAccountDeleted(error: unknown): boolean {
+	return error instanceof ApiError && error.code === 'account_deleted';
 }
 
 async function refresh(ports: Ports, { user, tokens }: StoredSession): Promise<void> {
@@ -45,6 +51,13 @@ export function createCredentials(ports: Ports, options: CredentialOptions): Cre
 
 	return {
 		token: () => token,
-		renew: (refusedToken) => ports.tabs.exclusively('refresh', () => renewInTurn(refusedToken)),
+		async renew(refusedToken) {
+			try {
+				return await ports.tabs.exclusively('refresh', () => renewInTurn(refusedToken));
+			} catch (error) {
+				if (isAccountDeleted(error)) options.onDeleted();
+				throw error;
+			}
+		},
 	};
 }

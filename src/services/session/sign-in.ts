@@ -1,14 +1,22 @@
-import { codeSchema, emailSchema } from '@clasp/contract';
+import { codeSchema, emailSchema, type Session } from '@clasp/contract';
 
 import type { Ports } from '@/ports';
 import { UnreachableError } from '@/ports/server';
 
 import { ClaspError } from '../errors';
-import { changeSession, toStoredSession } from './stored-session';
+import { forgetLeftBehind, rememberLeftBehind } from './left-behind';
+import { changeSession, readSession, toStoredSession } from './stored-session';
 
-function explainOffline(error: unknown): never {
+export function explainOffline(error: unknown): never {
 	if (!(error instanceof UnreachableError)) throw error;
 	throw new ClaspError('No connection; sign-in needs internet', { cause: error });
+}
+
+export async function startSession(ports: Ports, session: Session): Promise<void> {
+	const previous = await readSession(ports);
+	if (previous) await rememberLeftBehind(ports, previous.user);
+	await changeSession(ports, () => toStoredSession(session));
+	await forgetLeftBehind(ports, session.user.id);
 }
 
 export async function requestCode({ server }: Ports, email: string): Promise<void> {
@@ -17,7 +25,7 @@ export async function requestCode({ server }: Ports, email: string): Promise<voi
 
 export async function signInWithCode(ports: Ports, email: string, code: string): Promise<void> {
 	const session = await ports.server.auth
-		.verifyCode(emailSchema.parse(email), codeSchema.parse(code))
+		.verifyCode(emailSchema.parse(email), codeSchema.parse(code), ports.deviceName)
 		.catch(explainOffline);
-	await changeSession(ports, () => toStoredSession(session));
+	await startSession(ports, session);
 }

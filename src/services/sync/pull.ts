@@ -28,15 +28,20 @@ async function commitPage(context: Context, page: PullReply, begins?: Recovery):
 	context.changes.emit('sync');
 }
 
-/** Pulls until this device has caught up with the server. */
-export async function pullAll(context: Context, onProgress: OnProgress): Promise<void> {
+/** Pulls until this device has caught up with the server. Gives its marker for account news. */
+export async function pullAll(
+	context: Context,
+	onProgress: OnProgress,
+): Promise<PullReply['news']> {
 	const { cursor, recovery } = await context.database.read(readCursor);
 	let request: Promise<PullReply> | null = context.api.sync.pull(cursor);
 	let done = 0;
+	let news: PullReply['news'];
 	while (request) {
 		const page: PullReply = await request;
+		news = page.news;
 		const isNothingNew = page.cursor === cursor && page.records.length === 0;
-		if (isNothingNew && !recovery) return;
+		if (isNothingNew && !recovery) break;
 		// The next page travels while this one is stored. If it fails, the await above says so.
 		request = page.remaining > 0 ? context.api.sync.pull(page.cursor) : null;
 		request?.catch(noop);
@@ -44,6 +49,7 @@ export async function pullAll(context: Context, onProgress: OnProgress): Promise
 		done += page.records.length;
 		if (request) onProgress({ done, total: done + page.remaining });
 	}
+	return news;
 }
 
 /** Starts the pull over after a 410. */

@@ -3,7 +3,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Context } from '../account/context';
 import { completeConversions } from '../encryption/complete-conversions';
 import { ClaspError } from '../errors';
+import { followNews } from '../news/follow-news';
 import type { Progress } from '../progress';
+import { listUnlocks } from '../resets/unlocks';
 import { readCursor, writeCursor } from './cursor';
 import { pullAll, startOver } from './pull';
 import { pushAll } from './push';
@@ -21,10 +23,15 @@ const MOST_ROUNDS = 5;
 /** Resolves to whether the device and the server have nothing more to tell each other. */
 async function runRound(context: Context, onProgress: OnSyncProgress): Promise<boolean> {
 	try {
-		await pullAll(context, (progress) => onProgress({ direction: 'download', ...progress }));
-		return !(await pushAll(context, (progress) =>
+		const entered = await context.database.read(listUnlocks);
+		const marker = await pullAll(context, (progress) =>
+			onProgress({ direction: 'download', ...progress }),
+		);
+		const hasMore = await pushAll(context, (progress) =>
 			onProgress({ direction: 'upload', ...progress }),
-		));
+		);
+		await followNews(context, marker, entered);
+		return !hasMore;
 	} catch (error) {
 		await startOver(context, recoveryCalledFor(error));
 		return false;

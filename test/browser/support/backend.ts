@@ -9,6 +9,7 @@ import { execa } from 'execa';
 import getPort from 'get-port';
 
 import { dropDatabase, ensureDatabase, localDatabaseUrl } from '../../../dev/database';
+import { startLocalProvider } from '../../../dev/local-provider';
 import { startMailCatcher } from '../../../dev/mail-catcher';
 import { REPOSITORY } from '../../../scripts/expo';
 
@@ -41,11 +42,13 @@ export async function startBuiltBackend() {
 	await ensureDatabase(databaseUrl);
 	const mediaFolder = await mkdtemp(join(tmpdir(), 'clasp-media-'));
 	const mail = await startMailCatcher();
+	const provider = await startLocalProvider();
 	const port = await getPort({ host: '127.0.0.1' });
 	const url = `http://127.0.0.1:${port}`;
 
 	async function cleanUp() {
 		await mail.close();
+		await provider.close();
 		await dropDatabase(databaseUrl);
 		await rm(mediaFolder, { recursive: true });
 	}
@@ -59,6 +62,7 @@ export async function startBuiltBackend() {
 		HOST: '127.0.0.1',
 		PORT: String(port),
 		MEDIA_DIR: mediaFolder,
+		OPENID_PROVIDERS: JSON.stringify([provider.settings]),
 		// Every test signs in from the same IP address.
 		CODES_PER_CLIENT: '10000',
 		GUESSES_PER_CLIENT: '10000',

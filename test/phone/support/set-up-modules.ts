@@ -1,4 +1,4 @@
-import { randomFillSync, randomUUID } from 'node:crypto';
+import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 
 import app from '../../../app.json';
@@ -10,7 +10,12 @@ import { ExpoSQLite } from './native/sqlite';
 /** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript halves run as they are. */
 const NATIVE_MODULES: Record<string, object> = {
 	ExponentConstants: { manifest: app.expo, executionEnvironment: 'bare' },
-	ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
+	ExpoCrypto: {
+		randomUUID,
+		getRandomValues: randomFillSync,
+		digestStringAsync: async (algorithm, text, { encoding }) =>
+			createHash(algorithm).update(text).digest(encoding),
+	},
 	ExpoNetwork,
 	ExpoSecureStore,
 	ExpoSQLite,

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { Page } from '@/components/layout/page';
+import { PageScroll } from '@/components/layout/page-scroll';
+import { PageTitle } from '@/components/layout/page-title';
+import { Loaded } from '@/components/ui/loaded';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/use-account';
+import { useAccountQuery } from '@/hooks/use-account-query';
+import { listJournals } from '@/services/journals/journals';
+
+import { DeletionForm } from './deletion-form';
+
+export function DeleteAccountPage(): ReactNode {
+	const { user } = useAccount();
+	const journals = useAccountQuery(['journals'], listJournals, { outlastsLocks: true });
+	return (
+		<Page parent="/settings">
+			<PageScroll>
+				<PageTitle>Delete account</PageTitle>
+				<Text tone="muted">
+					This deletes the account of <Text variant="label">{user.email}</Text>, with
+					every journal, entry and photo in it, from the server and from this device. Your
+					other signed-in devices are cleared when they next connect.
+				</Text>
+				<Loaded from={journals}>{(list) => <DeletionForm journals={list} />}</Loaded>
+			</PageScroll>
+		</Page>
+	);
+}

@@ -1,0 +1,41 @@
+import { createHash } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { createMemoryServer } from '../support/memory-server';
+import { createPhone, EMAIL } from './support/phone';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+
+test('a provider’s page can be closed, and its code is redeemed with the PKCE verifier', async () => {
+	const cloud = createMemoryServer();
+	const { auth } = cloud.server;
+	auth.listProviders = async () => ['Google'];
+	const redeem = jest.spyOn(auth, 'redeemSocialCode').mockImplementation(async () => {
+		await auth.sendCode(EMAIL);
+		return auth.verifyCode(EMAIL, cloud.lastCode(EMAIL));
+	});
+	let asked: Record<string, string>;
+	jest.mocked(openAuthSessionAsync)
+		.mockResolvedValueOnce({ type: 'cancel' })
+		.mockImplementationOnce(async (url, returnUrl) => {
+			asked = Object.fromEntries(new URL(url).searchParams);
+			return { type: 'success', url: `${returnUrl}?code=one-time&state=${asked.state}` };
+		});
+
+	const phone = createPhone({ cloud });
+	await phone.launch();
+	await phone.press('Continue with Google');
+	await screen.findByRole('button', { name: 'Continue with Google', disabled: false });
+	await phone.press('Continue with Google');
+	await screen.findAllByRole('button', { name: 'New journal' });
+
+	const [[{ code, codeVerifier }]] = redeem.mock.calls;
+	expect(code).toBe('one-time');
+	expect(asked).toMatchObject({
+		provider: 'Google',
+		redirect_uri: 'clasp://sign-in',
+		code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
+	});
+});
