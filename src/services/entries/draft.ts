@@ -8,7 +8,13 @@ import { describeError } from '../errors';
 import type { ReadonlyStore } from '../store';
 import { createTurns } from '../turns';
 import { createAutosave } from './autosave';
-import { blankFields, type EntryFields, isBlank, sameFields } from './entry-fields';
+import {
+	blankFields,
+	type EntryFields,
+	entryFieldsSchema,
+	isBlank,
+	sameFields,
+} from './entry-fields';
 import { type EntryAddress, type EntrySnapshot, readEntry } from './read-entry';
 import { saveEntry } from './save-entry';
 
@@ -16,7 +22,7 @@ export interface DraftState {
 	readonly fields: EntryFields;
 	/** Goes up when `fields` is replaced by a change from elsewhere, and never for typing. */
 	readonly revision: number;
-	/** Null until the entry is first saved. */
+	/** Null until the entry is first saved. Unsaved typing counts as pending. */
 	readonly syncState: SyncState | null;
 	/** The entry has been deleted. Typing brings it back. */
 	readonly isDeleted: boolean;
@@ -64,10 +70,15 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 
 	const hasTyping = (): boolean => state.getState().fields !== settled;
 
+	function showSyncState(stored: SyncState | null): void {
+		state.setState({ syncState: stored === 'synced' && hasTyping() ? 'pending' : stored });
+	}
+
 	async function store(typed: EntryFields, fields: EntryFields | null): Promise<void> {
 		if (!sameFields(fields, loaded.fields)) {
 			loaded = await saveEntry(context, { ...address, loaded, fields });
-			state.setState({ syncState: loaded.syncState, isDeleted: false });
+			showSyncState(loaded.syncState);
+			state.setState({ isDeleted: false });
 		}
 		settled = typed;
 		state.setState({ saveError: null });
@@ -91,7 +102,9 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 	async function follow(): Promise<void> {
 		isFollowDue = false;
 		const snapshot = await readEntry(context, address);
-		state.setState({ syncState: snapshot.syncState });
+		showSyncState(snapshot.syncState);
+		// A save at locking seals with this pass, so it keeps up even while the text doesn't.
+		loaded = { ...snapshot, fields: loaded.fields };
 		if (hasTyping() || sameFields(snapshot.fields, loaded.fields)) return;
 		loaded = snapshot;
 		settled = snapshot.fields ?? settled;
@@ -116,10 +129,11 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 
 	async function remove(): Promise<Undo> {
 		const typed = state.getState().fields;
+		const fields = entryFieldsSchema.safeParse(typed).data ?? loaded.fields;
 		await store(typed, null);
 		const deleted = loaded;
 		return async () => {
-			await saveEntry(context, { ...address, loaded: deleted, fields: typed });
+			await saveEntry(context, { ...address, loaded: deleted, fields });
 		};
 	}
 
@@ -130,6 +144,7 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 		state,
 		edit(changes) {
 			state.setState(({ fields }) => ({ fields: { ...fields, ...changes } }));
+			showSyncState(state.getState().syncState);
 			autosave.request();
 		},
 		flush,

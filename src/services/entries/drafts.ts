@@ -35,13 +35,17 @@ export function createDrafts(context: Context, sync: Sync): Drafts {
 		await Promise.all([...drafts.values()].map(({ draft }) => draft.flush()));
 	}
 
+	function dropIfDone(key: string): void {
+		const held = drafts.get(key);
+		if (held?.holders !== 0 || held.draft.state.getState().saveError !== null) return;
+		held.draft.stop();
+		drafts.delete(key);
+	}
+
 	async function release(key: string, held: Held): Promise<void> {
-		const isSaved = await held.draft.flush();
+		if (!(await held.draft.flush())) held.draft.state.subscribe(() => dropIfDone(key));
 		held.holders -= 1;
-		if (isSaved && held.holders === 0) {
-			held.draft.stop();
-			drafts.delete(key);
-		}
+		dropIfDone(key);
 		void sync.now();
 	}
 

@@ -2,7 +2,13 @@ import { idSchema } from '@clasp/contract';
 
 import type { Queries } from '@/db/database';
 import { loadEntry, loadJournal } from '@/db/load-records';
-import { type LocalEntry, shownData, type SyncState, syncStateOf } from '@/db/record-types';
+import {
+	type LocalEntry,
+	type LocalJournal,
+	shownData,
+	type SyncState,
+	syncStateOf,
+} from '@/db/record-types';
 
 import type { Context } from '../account/context';
 import type { Unreadable } from '../encryption/entry-seal';
@@ -24,6 +30,7 @@ export interface EntrySnapshot {
 	/** Null if it was never saved. */
 	readonly syncState: SyncState | null;
 	readonly pass: Pass;
+	readonly journal: LocalJournal;
 }
 
 const WHY_UNREADABLE: Record<Unreadable, string> = {
@@ -41,14 +48,6 @@ export class UnreadableEntryError extends ClaspError {
 	}
 }
 
-export function snapshotOf(
-	entry: LocalEntry | undefined,
-	fields: EntryFields | null,
-	pass: Pass,
-): EntrySnapshot {
-	return { fields, pass, syncState: entry ? syncStateOf(entry) : null };
-}
-
 /** An address comes from a link. One journal's pass must not open another journal's entry. */
 export async function loadEntryAt(
 	queries: Queries,
@@ -64,16 +63,13 @@ export async function loadEntryAt(
 }
 
 export function readEntry(context: Context, address: EntryAddress): Promise<EntrySnapshot> {
-	return readJournal(context, address.journalId, async (queries, pass) => {
+	return readJournal(context, address.journalId, async (queries, pass, { journal }) => {
 		const entry = await loadEntryAt(queries, address);
 		const fields = await readFields(address.entryId, entry?.data ?? null, pass.keys);
 		if (typeof fields === 'string') throw new UnreadableEntryError(fields);
-		if (!entry || !fields?.photos.length) return snapshotOf(entry, fields, pass);
-		const syncState = withPhotos(
-			syncStateOf(entry),
-			fields.photos,
-			await unsentPhotoIds(queries),
-		);
-		return { fields, pass, syncState };
+		let syncState = entry ? syncStateOf(entry) : null;
+		if (syncState && fields?.photos.length)
+			syncState = withPhotos(syncState, fields.photos, await unsentPhotoIds(queries));
+		return { fields, syncState, pass, journal };
 	});
 }

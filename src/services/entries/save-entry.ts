@@ -1,19 +1,19 @@
 import { loadEntry } from '@/db/load-records';
-import type { Copy, LocalEntry } from '@/db/record-types';
+import { type Copy, type LocalEntry, syncStateOf } from '@/db/record-types';
 import { storeRecords } from '@/db/store-records';
 
-import { commitEdit, type Context } from '../account/context';
+import { commitEdit, type Context, timestamp } from '../account/context';
 import { editJournal } from '../journals/edit-journal';
-import { requireLock } from '../locks/journal-lock';
+import { loadLock, lockOf, requireLock } from '../locks/journal-lock';
 import { asIn } from '../photos/replace-photos';
 import { revisionOf, unsyncedOf } from '../records/revise';
 import { type EntryFields, entryFieldsSchema, readFields, sameFields } from './entry-fields';
-import { type EntryAddress, type EntrySnapshot, snapshotOf } from './read-entry';
+import { type EntryAddress, type EntrySnapshot, loadEntryAt } from './read-entry';
 import { copyOf, reviseEntry } from './revise-entry';
 
 export interface EntrySave extends EntryAddress {
 	/** What the writer started from. */
-	readonly loaded: Pick<EntrySnapshot, 'fields' | 'pass'>;
+	readonly loaded: EntrySnapshot;
 	/** Null deletes the entry. */
 	readonly fields: EntryFields | null;
 }
@@ -32,7 +32,11 @@ export async function saveEntry(context: Context, save: EntrySave): Promise<Entr
 	const { entryId: id, journalId, loaded } = save;
 	const fields = save.fields && entryFieldsSchema.parse(save.fields);
 	return commitEdit(context, async (queries) => {
-		const lock = await requireLock(queries, journalId);
+		// An editor can stay open for longer than its journal's tombstone is kept.
+		const lock =
+			(await loadLock(queries, journalId)) ??
+			lockOf({ ...loaded.journal, deletedAt: timestamp(context) });
+		const { journal } = lock;
 		// If the journal has locked since, the typing is saved as the journal was when it was loaded.
 		const pass = context.gate.passFor(lock) ?? loaded.pass;
 		let stored = await loadEntry(queries, id);
@@ -41,7 +45,8 @@ export async function saveEntry(context: Context, save: EntrySave): Promise<Entr
 			stored?.data ?? null,
 			new Map([...loaded.pass.keys, ...pass.keys]),
 		);
-		if (sameFields(current, fields)) return snapshotOf(stored, fields, pass);
+		if (sameFields(current, fields))
+			return { fields, pass, journal, syncState: stored ? syncStateOf(stored) : null };
 
 		if (stored && !sameFields(current, loaded.fields)) {
 			const origin =
@@ -56,12 +61,12 @@ export async function saveEntry(context: Context, save: EntrySave): Promise<Entr
 			{ id, stored },
 			await copyOf(context, { id, pass, stored, fields: written }),
 		);
-		const isReviving = fields !== null && lock.journal.deletedAt !== null;
+		const isReviving = fields !== null && journal.deletedAt !== null;
 		await storeRecords(
 			queries,
-			isReviving ? [entry, editJournal(context, lock.journal, {})] : [entry],
+			isReviving ? [entry, editJournal(context, journal, {})] : [entry],
 		);
-		return snapshotOf(entry, fields, pass);
+		return { fields, pass, journal, syncState: syncStateOf(entry) };
 	});
 }
 
@@ -72,8 +77,8 @@ export async function deleteDamagedEntry(
 ): Promise<void> {
 	await commitEdit(context, async (queries) => {
 		const pass = context.gate.admit(await requireLock(queries, journalId));
-		const stored = await loadEntry(queries, id);
-		if ((await readFields(id, stored?.data ?? null, pass.keys)) !== 'damaged') return;
+		const stored = await loadEntryAt(queries, { journalId, entryId: id });
+		if (typeof (await readFields(id, stored?.data ?? null, pass.keys)) !== 'string') return;
 		const tombstone = await copyOf(context, { id, pass, fields: null });
 		await storeRecords(queries, [reviseEntry(context, { id, stored }, tombstone)]);
 	});

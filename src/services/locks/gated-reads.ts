@@ -2,17 +2,17 @@ import type { Queries } from '@/db/database';
 
 import type { Context } from '../account/context';
 import type { Pass } from './gate';
-import { loadLocks, requireLock } from './journal-lock';
+import { type JournalLock, loadLocks, requireLock } from './journal-lock';
 
 /** Reads from one journal. Rejects with `JournalLockedError` if it is locked, or locks meanwhile. */
 export function readJournal<Result>(
 	{ database, gate }: Context,
 	journalId: string,
-	read: (queries: Queries, pass: Pass) => Promise<Result>,
+	read: (queries: Queries, pass: Pass, lock: JournalLock) => Promise<Result>,
 ): Promise<Result> {
 	return database.read(async (queries) => {
 		const lock = await requireLock(queries, journalId);
-		const result = await read(queries, gate.admit(lock));
+		const result = await read(queries, gate.admit(lock), lock);
 		gate.admit(lock);
 		return result;
 	});

@@ -56,10 +56,18 @@ export async function loadLocks(queries: Queries, where?: SQL): Promise<JournalL
 }
 
 /** Finds a deleted journal too, because writing in one brings it back. */
-export async function requireLock(queries: Queries, journalId: string): Promise<JournalLock> {
+export async function loadLock(
+	queries: Queries,
+	journalId: string,
+): Promise<JournalLock | undefined> {
 	const journal = await loadJournal(queries, journalId);
-	if (!journal) throw new NotFoundError('journal');
-	return lockOf(journal, (await loadGuards(queries)).get(journalId));
+	return journal && lockOf(journal, (await loadGuards(queries)).get(journalId));
+}
+
+export async function requireLock(queries: Queries, journalId: string): Promise<JournalLock> {
+	const lock = await loadLock(queries, journalId);
+	if (!lock) throw new NotFoundError('journal');
+	return lock;
 }
 
 export async function writeGuard(
