@@ -41,8 +41,9 @@ export function currentKeyOf({ keyId, kdf, kdfSalt, wrappedKey }: Protection): W
 		: null;
 }
 
-export function isKeyRetired({ keyId, retiredKeys }: Protection): boolean {
-	return retiredKeys.some((retired) => retired.keyId === keyId);
+/** Also true of a known key whose id or bytes have been damaged. */
+export function isKeyRetired({ keyId, wrappedKey, retiredKeys }: Protection): boolean {
+	return retiredKeys.some((key) => key.keyId === keyId || key.wrappedKey === wrappedKey);
 }
 
 /** The `retiredKeys` for `next`: every other key in these copies, since any may still seal something. */

@@ -13,6 +13,7 @@ import {
 	type ProvenLock,
 	reloadLock,
 } from './check-secret';
+import { NO_KEYS } from './gate';
 import { requireLock, writeGuard } from './journal-lock';
 
 /** Those of the earlier keys still in use that `secret` opens too. */
@@ -22,7 +23,11 @@ async function moreKeys(context: Context, proven: ProvenLock, secret: string): P
 		missingKeys(queries, proven, keys),
 	)) {
 		if (keys.has(wrapped.keyId)) continue;
-		keys = new Map([...keys, ...(await keysOpenedBy(context, proven, { secret, wrapped }))]);
+		// A damaged key mustn't keep the writer from what the others open.
+		const opened = await keysOpenedBy(context, proven, { secret, wrapped }).catch(
+			() => NO_KEYS,
+		);
+		keys = new Map([...keys, ...opened]);
 	}
 	return keys;
 }

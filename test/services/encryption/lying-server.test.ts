@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { expect, test } from 'vitest';
 
+import { getConversionStatus } from '@/services/encryption/conversion-status';
 import { trustEntry } from '@/services/encryption/unsealed-arrivals';
 import { deleteDamagedEntry } from '@/services/entries/save-entry';
 import { NO_PROTECTION } from '@/services/journals/protection';
@@ -142,4 +143,31 @@ test('an unsealed entry that appears later is flagged until the writer vouches f
 	expect(await suspects()).toMatchObject([{ excerpt: 'forged' }]);
 	await trustEntry(a.account, id);
 	expect(await suspects()).toEqual([]);
+});
+
+test('a retired key that can’t be used doesn’t keep the passphrase from opening the rest', async () => {
+	const { a, journalId, entries, stored, tamper } = await begin();
+	const { data } = stored(journalId);
+	const { kdfSalt, wrappedKey } = data;
+	const kdf = { ...data.kdf, passes: 1000 };
+	const unusable = { keyId: crypto.randomUUID(), kdf, kdfSalt, wrappedKey };
+	await tamper(journalId, unusable);
+	await tamper(entries[0].entryId, { keyId: unusable.keyId });
+	await tamper(journalId, { ...data, retiredKeys: [{ ...unusable, offProof: null }] });
+	await a.relaunch();
+	await a.sync();
+	await a.unlock(journalId, 'first words');
+	expect(await a.texts(journalId)).toEqual(['', 'secret two']);
+
+	await deleteDamagedEntry(a.account, entries[0]);
+	await a.sync();
+	expect(await getConversionStatus(a.account, journalId)).toBeNull();
+});
+
+test('a damaged key id doesn’t lock out a device that knows the real key', async () => {
+	const { a, journalId, tamper } = await begin();
+	await tamper(journalId, { keyId: crypto.randomUUID() });
+	await a.sync();
+	await a.unlock(journalId, 'first words');
+	expect(await a.texts(journalId)).toEqual(['secret one', 'secret two']);
 });
