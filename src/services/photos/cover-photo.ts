@@ -9,9 +9,8 @@ import type { Gate } from '../locks/gate';
 import { type JournalLock, requireLock } from '../locks/journal-lock';
 import { PADDING_BYTES } from './blob-seal';
 
-/** The server reads a journal's record, so that of a sealed cover gives no true shape or size. */
+/** The server reads a journal's record, and encryption may be on by the time that it is sent. */
 function discreet(photo: Photo): Photo {
-	if (photo.keyId === null) return photo;
 	const bytes = Math.ceil(photo.bytes / PADDING_BYTES) * PADDING_BYTES;
 	return { ...photo, width: 1, height: 1, bytes };
 }

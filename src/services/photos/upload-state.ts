@@ -25,7 +25,8 @@ function findUnsent(queries: Queries, where: SQL | undefined): Promise<Unsent[]>
 
 /** What signing out would lose. A locked journal can't tell which stale ones it shows, so all count. */
 export function unsentPhotos(queries: Queries, locks: readonly JournalLock[]): Promise<Unsent[]> {
-	return findUnsent(queries, or(IS_SHOWN, isStale(blobs, locks)));
+	const live = locks.filter(({ journal }) => journal.deletedAt === null);
+	return findUnsent(queries, or(IS_SHOWN, isStale(blobs, live)));
 }
 
 export async function unsentPhotoIds(queries: Queries): Promise<ReadonlySet<string>> {

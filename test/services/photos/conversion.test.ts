@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getConversionStatus } from '@/services/encryption/conversion-status';
+import { deleteJournal } from '@/services/journals/delete-journal';
 import { lockJournal } from '@/services/locks/relock';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
 import { measureConversionDownload } from '@/services/photos/conversion-download';
@@ -21,7 +22,7 @@ onBothServers('Converting photos', (begin) => {
 		await syncPhotos(a, b);
 		expect(await measureConversionDownload(a.account, journalId)).toBe(0);
 		expect(await measureConversionDownload(b.account, journalId)).toBe(
-			entry.photo.bytes + cover.bytes,
+			entry.photo.bytes + 4096,
 		);
 
 		b.hardware.setOnline(false);
@@ -139,4 +140,26 @@ test('a swapped blob shows as damaged, and a journal that locks meanwhile gives 
 		proceed().finally(() => lockJournal(b.account, journalId)),
 	);
 	await expect(look(b, journalId, photo)).rejects.toThrow('locked');
+});
+
+test('the shape of a cover that was set offline isn’t sent once encryption is on', async () => {
+	const { a, journalId } = await beginAlbum();
+	a.hardware.setOnline(false);
+	await setCoverPhoto(a.account, journalId, await addPhoto(a, journalId, 'cover'));
+	await a.protect(journalId, encrypted(WORDS));
+	const pushes = recordCalls(a, 'sync.push');
+	a.hardware.setOnline(true);
+	await syncPhotos(a);
+	expect(JSON.stringify(pushes)).toContain('"width"');
+	expect(JSON.stringify(pushes)).not.toContain('"width":1536');
+});
+
+test('a photo that waited for an unlock stops counting once its journal is deleted', async () => {
+	const { a, b, journalId } = await beginAlbum();
+	await writeWithPhoto(b, journalId, 'dune');
+	await a.protect(journalId, encrypted(WORDS));
+	await syncPhotos(a, b);
+	await deleteJournal(b.account, journalId, { secret: WORDS });
+	await syncPhotos(b);
+	expect(await b.summary()).toMatchObject({ unsynced: 0, awaitingUnlock: [] });
 });
