@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { UnreachableError } from '@/ports/server';
@@ -7,6 +8,7 @@ import { describeError } from '../errors';
 import type { ReadonlyStore } from '../store';
 import { coalesce } from '../turns';
 import { readCursor } from './cursor';
+import { rereadSetAside } from './reread';
 import { runSync, type SyncProgress } from './run-sync';
 import { scheduleSync } from './sync-schedule';
 
@@ -59,6 +61,8 @@ export async function startSync(context: Context): Promise<Sync> {
 
 	const now = coalesce((work) => tabs.exclusively(`sync.${context.user.id}`, work), run);
 
+	// If this fails they stay set aside, and reported, until the next launch.
+	rereadSetAside(context).catch(noop);
 	void now();
 	return {
 		status,

@@ -2,6 +2,8 @@ import { LIMITS } from '@clasp/contract';
 import { range, sum } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
+import { unreadableRecords } from '@/db/schema';
+
 import { onNext } from '../../support/faults';
 import { fillJournal } from '../../support/fill-journal';
 import { beginStory, syncInTurn } from '../../support/story';
@@ -28,6 +30,24 @@ test('one malformed record among 100 is reported, until a good copy comes', asyn
 	await a.edit({ journalId, entryId }, 'again');
 	await syncInTurn(a, b);
 	expect(await b.entries(journalId)).toHaveLength(100);
+	expect(await b.summary()).toMatchObject({ unreadable: 0 });
+});
+
+test('a record that an older release set aside is read at the next launch', async () => {
+	const { a, b, journalId } = await beginStory();
+	await a.write(journalId, 'from a newer release');
+	await a.sync();
+	let record;
+	onNext(b, 'sync.pull', async (_call, proceed) => {
+		const page = await proceed();
+		[record] = page.records;
+		return { ...page, records: [{ ...record, kind: 'unknown' }] };
+	});
+	await b.sync();
+	await b.account.database.write((queries) => queries.update(unreadableRecords).set({ record }));
+	await b.relaunch();
+	await b.sync();
+	expect(await b.texts(journalId)).toEqual(['from a newer release']);
 	expect(await b.summary()).toMatchObject({ unreadable: 0 });
 });
 
