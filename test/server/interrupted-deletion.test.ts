@@ -4,8 +4,8 @@ import { rm } from 'node:fs/promises';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { withJournal } from './fixtures';
 import { startRealServer } from '../support/real-server';
+import { withJournal } from './fixtures';
 
 vi.mock('node:fs/promises', { spy: true });
 

@@ -9,8 +9,8 @@ import {
 
 import type { AuthApi, Credentials, Server, SyncApi } from '@/ports/server';
 
-import { createMediaApi } from './media';
 import { createManagementApi, createResetApi } from './account';
+import { createMediaApi } from './media';
 import { acknowledgementSchema } from './reply';
 import { createSend, type Send } from './send';
 

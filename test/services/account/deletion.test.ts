@@ -4,10 +4,12 @@ import { expect, test, vi } from 'vitest';
 
 import { UnreachableError } from '@/ports/server';
 import { signOutOtherDevices } from '@/services/devices/devices';
+import { setPin } from '@/services/pin/pin-settings';
 
 import { loseNextReply, onNext } from '../../support/faults';
+import { photosIn, syncPhotos, writeWithPhoto } from '../../support/photos';
 import { encrypted, password } from '../../support/protection';
-import { onBothServers, type Story, syncInTurn } from '../../support/story';
+import { onBothServers, type Story } from '../../support/story';
 
 type StoryDevice = Story['a'];
 
@@ -47,11 +49,14 @@ onBothServers('deleting the account', (begin) => {
 
 	test('another device wipes itself, and uploads nothing into a new account', async () => {
 		const { a, b, journalId, backend, email } = await begin();
-		await b.write(journalId, 'old');
+		await writeWithPhoto(b, journalId, 'old');
+		const { files } = b.account;
+		expect(await files.list()).toHaveLength(2);
 		await deleteOn(a);
 		await a.signIn(email);
 		await b.sync();
 		await expectWiped(b);
+		expect(await files.list()).toEqual([]);
 		expect(b.client.wasDeleted.getState()).toBe(true);
 		await b.signIn(email);
 		await b.sync();
@@ -82,9 +87,10 @@ onBothServers('an address that comes back as another account', (begin) => {
 	async function beginUndecided() {
 		const story = await begin();
 		const { a, b, journalId, email } = story;
-		await b.write(journalId, 'synced');
 		await b.protect(journalId, encrypted('open sesame'));
-		await b.sync();
+		const entry = await writeWithPhoto(b, journalId, 'synced');
+		await setPin(b.account, '1234');
+		await syncPhotos(b);
 		await signOutOtherDevices(a.account);
 		await b.write(journalId, 'unsynced');
 		await deleteOn(a, { [journalId]: 'open sesame' });
@@ -93,11 +99,11 @@ onBothServers('an address that comes back as another account', (begin) => {
 		expect(await b.journals()).toEqual([]);
 		await b.client.signOut();
 		await b.signIn(email);
-		return story;
+		return { ...story, entry };
 	}
 
 	test('nothing uploads until the writer brings the journals in, and then all of it does', async () => {
-		const { a, b, journalId, backend, email } = await beginUndecided();
+		const { a, b, journalId, backend, email, entry } = await beginUndecided();
 		await b.relaunch();
 		expect(b.client.state.getState()).toEqual({
 			status: 'undecided',
@@ -107,10 +113,12 @@ onBothServers('an address that comes back as another account', (begin) => {
 
 		await b.client.decide('bring');
 		await b.relaunch();
+		expect(b.account.appLock.state.getState().isLocked).toBe(true);
 		await a.signIn(email);
-		await syncInTurn(b, a);
+		await syncPhotos(b, a);
 		await a.unlock(journalId, 'open sesame');
 		expect(await a.texts(journalId)).toEqual(['synced', 'unsynced']);
+		expect(await photosIn(a, entry)).toEqual(['synced']);
 		await b.client.signOut();
 		await expectWiped(b);
 	});
