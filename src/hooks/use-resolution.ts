@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 
-import { type Conflict, getConflict } from '@/services/conflicts/conflicts';
+import { type Conflict, getConflict, isDeletion } from '@/services/conflicts/conflicts';
 import { type Resolution, resolveConflict } from '@/services/conflicts/resolve-conflict';
 
 import { journalPath } from './paths';
@@ -27,7 +27,7 @@ export function useResolution(conflict: Conflict): UseMutationResult<void, Error
 			await resolveConflict(account, conflict, resolution);
 			void account.sync.now();
 			if (await getConflict(account, conflict)) return;
-			const isDeleted = resolution !== 'both' && !conflict[resolution].fields;
+			const isDeleted = resolution !== 'both' && isDeletion(conflict[resolution]);
 			showToast({ message: isDeleted ? 'Entry deleted' : OUTCOMES[resolution] });
 			// An editor behind this screen could show neither two entries nor none.
 			const isFromJournal = (journalStack.getState()?.index ?? 0) > 0;

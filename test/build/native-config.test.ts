@@ -40,5 +40,6 @@ test('the app declares only the permissions that it uses', () => {
 	expect(declared.sort()).toEqual(['INTERNET', 'VIBRATE']);
 	expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
 		'NSLocalNetworkUsageDescription',
+		'NSFaceIDUsageDescription',
 	]);
 });

@@ -4,22 +4,42 @@ import { View } from 'react-native';
 
 import { SideRail } from '@/components/layout/side-rail';
 import { STACK_OPTIONS } from '@/components/layout/stack-options';
+import { AppLocks } from '@/components/locks/app-locks';
+import { BehindPin } from '@/components/locks/behind-locks';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useClientState } from '@/hooks/use-client';
 import { AccountProvider } from '@/providers/account-provider';
+
+/** Each puts its own screens behind the PIN. */
+const NAVIGATORS = ['(tabs)', 'journals/[journalId]'];
 
 export default function AccountLayout(): ReactNode {
 	const state = useClientState();
 	if (state.status !== 'signed-in') return null;
 	return (
 		<AccountProvider key={state.account.user.id} account={state.account}>
-			<View className="flex-1 flex-row bg-background px-safe">
-				<SideRail />
-				<View className="flex-1">
-					<Stack screenOptions={STACK_OPTIONS} />
-					<ToastHost />
+			<AppLocks>
+				<View className="flex-1 flex-row bg-background px-safe">
+					<BehindPin>
+						<SideRail />
+					</BehindPin>
+					<View className="flex-1">
+						<Stack
+							screenOptions={STACK_OPTIONS}
+							screenLayout={({ route, children }) =>
+								NAVIGATORS.includes(route.name) ? (
+									children
+								) : (
+									<BehindPin>{children}</BehindPin>
+								)
+							}
+						/>
+						<BehindPin>
+							<ToastHost />
+						</BehindPin>
+					</View>
 				</View>
-			</View>
+			</AppLocks>
 		</AccountProvider>
 	);
 }

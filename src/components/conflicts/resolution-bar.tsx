@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { useConflictNews } from '@/hooks/use-conflict-news';
-import type { Conflict } from '@/services/conflicts/conflicts';
+import { type Conflict, isDeletion } from '@/services/conflicts/conflicts';
 import { ConflictChangedError, type Resolution } from '@/services/conflicts/resolve-conflict';
 
 const LABELS = { mine: 'Keep this device', other: 'Keep other', both: 'Keep both' };
@@ -21,6 +21,8 @@ interface Props {
 
 /** The choice that loses no writing. */
 function safestFor({ mine, other }: Conflict): Resolution {
+	if ([mine, other].some(isDeletion)) return isDeletion(other) ? 'mine' : 'other';
+	if ([mine.unreadable, other.unreadable].includes('sealed')) return 'both';
 	if (!other.fields) return 'mine';
 	return mine.fields ? 'both' : 'other';
 }

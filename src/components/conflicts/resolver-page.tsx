@@ -7,6 +7,8 @@ import { View } from 'react-native';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
+import { EarlierPassphraseNotice } from '@/components/protection/earlier-passphrase';
+import { SuspectNotice } from '@/components/protection/suspect-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
 import { Signpost } from '@/components/ui/signpost';
@@ -14,7 +16,7 @@ import { Text } from '@/components/ui/text';
 import { entryPath, journalPath } from '@/hooks/paths';
 import { useAccountQuery } from '@/hooks/use-account-query';
 import { useResolution } from '@/hooks/use-resolution';
-import { type Conflict, getConflict } from '@/services/conflicts/conflicts';
+import { type Conflict, getConflict, isDeletion } from '@/services/conflicts/conflicts';
 import type { EntryAddress } from '@/services/entries/read-entry';
 
 import { ResolutionBar } from './resolution-bar';
@@ -33,15 +35,19 @@ function Resolver({ conflict }: { readonly conflict: Conflict }): ReactNode {
 	);
 	return (
 		<Page isBroad parent={journalPath(conflict.journalId)} tools={mine.fields && edit}>
+			<SuspectNotice isBroad entryId={conflict.entryId} />
 			<PageScroll isBroad className="gap-5">
 				<View className="gap-2">
 					<PageTitle>Resolve conflict</PageTitle>
 					<Text tone="muted">
-						{mine.fields && other.fields
+						{![mine, other].some(isDeletion)
 							? 'This entry was changed in two places. Keep one version, or both as two entries.'
 							: 'This entry was edited in one place and deleted in another.'}
 					</Text>
 				</View>
+				{[mine.unreadable, other.unreadable].includes('sealed') && (
+					<EarlierPassphraseNotice journalId={conflict.journalId} />
+				)}
 				<Versions conflict={conflict} />
 			</PageScroll>
 			<ResolutionBar conflict={conflict} isBusy={isPending} error={error} onChoose={mutate} />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TagChips } from '@/components/entries/tag-chips';
+import { UNREADABLE } from '@/components/protection/unreadable-wording';
 import { Icon } from '@/components/ui/icon';
 import { MarkedText, type Run } from '@/components/ui/marked-text';
 import { Text } from '@/components/ui/text';
@@ -13,6 +14,8 @@ import { useAccount } from '@/hooks/use-account';
 import type { ConflictSide } from '@/services/conflicts/conflicts';
 import { wallClockOf } from '@/services/entries/entry-date';
 import type { EntryFields } from '@/services/entries/entry-fields';
+
+const DELETION = { icon: Trash, title: 'Keeping this side deletes the entry.' };
 
 interface Props {
 	readonly name: string;
@@ -28,12 +31,13 @@ function dateOf(fields: EntryFields): string {
 
 export function VersionCard({
 	name,
-	side: { fields, changedAt },
+	side: { fields, unreadable, changedAt },
 	rival,
 	title,
 	body,
 }: Props): ReactNode {
 	const { clock } = useAccount().ports;
+	const absent = unreadable ? UNREADABLE[unreadable] : DELETION;
 	return (
 		<View
 			role="group"
@@ -47,7 +51,7 @@ export function VersionCard({
 				<Text
 					variant="caption"
 					tone="muted"
-				>{`${fields ? 'Edited' : 'Deleted'} ${formatInstant(Date.parse(changedAt), clock.now())}`}</Text>
+				>{`${fields || unreadable ? 'Edited' : 'Deleted'} ${formatInstant(Date.parse(changedAt), clock.now())}`}</Text>
 			</View>
 			{fields ? (
 				<View className="gap-2 pt-3 pb-4 md:gap-3 md:pt-4 md:pb-6">
@@ -84,9 +88,9 @@ export function VersionCard({
 				</View>
 			) : (
 				<View className="items-center gap-2 py-10">
-					<Icon as={Trash} size={32} tone="muted" />
+					<Icon as={absent.icon} size={32} tone="muted" />
 					<Text variant="detail" tone="muted" className="text-center">
-						Keeping this side deletes the entry.
+						{absent.title}
 					</Text>
 				</View>
 			)}

@@ -24,6 +24,7 @@ interface Props {
 	readonly preset: number;
 	readonly isSmall?: boolean;
 	readonly hasClasp?: boolean;
+	readonly isUnlocked?: boolean;
 }
 
 /** An upright book, as wide as its parent. */
@@ -31,6 +32,7 @@ export const BookCover = memo(function BookCover({
 	preset,
 	isSmall = false,
 	hasClasp = false,
+	isUnlocked = false,
 }: Props): ReactNode {
 	const { cloth, layers } = coverPreset(preset);
 	const corners = isSmall ? 'rounded-l-xs rounded-r-md' : 'rounded-l-sm rounded-r-xl';
@@ -59,7 +61,7 @@ export const BookCover = memo(function BookCover({
 					style={StyleSheet.absoluteFill}
 				/>
 			</View>
-			{hasClasp && <CoverClasp />}
+			{hasClasp && <CoverClasp isUnlocked={isUnlocked} />}
 		</View>
 	);
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 /** The brass catch, with a padlock on it, that wraps round the edge of a protected book. */
-export function CoverClasp(): ReactNode {
+export function CoverClasp({ isUnlocked }: { readonly isUnlocked: boolean }): ReactNode {
 	return (
 		<View className="absolute inset-y-0 right-[-2.5%] w-[30%]">
 			<Svg viewBox="0 0 36 30" width="100%" height="100%">
@@ -14,7 +14,7 @@ export function CoverClasp(): ReactNode {
 				/>
 				<Path d="M33 2a3 3 0 0 1 3 3v20a3 3 0 0 1-3 3z" fill="#b98c3d" />
 				<Path
-					d="M12 14v-2.5a3 3 0 0 1 6 0V14"
+					d={isUnlocked ? 'M18 14v-3a3 3 0 0 1 6 0v1.5' : 'M12 14v-2.5a3 3 0 0 1 6 0V14'}
 					fill="none"
 					stroke="#3d1511"
 					strokeWidth={1.4}

@@ -4,6 +4,8 @@ import type { TextInput } from 'react-native';
 
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
+import { SuspectNotice } from '@/components/protection/suspect-notice';
+import { UnreadableEntry } from '@/components/protection/unreadable-entry';
 import { Unloaded } from '@/components/ui/loaded';
 import { Menu } from '@/components/ui/menu';
 import { journalPath } from '@/hooks/paths';
@@ -11,7 +13,7 @@ import { useDraft } from '@/hooks/use-draft';
 import { useEntryRemoval } from '@/hooks/use-entry-removal';
 import { useTagField } from '@/hooks/use-tag-field';
 import type { OpenDraft } from '@/services/entries/drafts';
-import type { EntryAddress } from '@/services/entries/read-entry';
+import { type EntryAddress, UnreadableEntryError } from '@/services/entries/read-entry';
 
 import { BodyInput } from './body-input';
 import { DateLine } from './date-line';
@@ -45,6 +47,7 @@ function OpenPage({ draft }: { readonly draft: OpenDraft }): ReactNode {
 	return (
 		<Page parent={journalPath(draft.journalId)} tools={tools}>
 			<DraftNotices draft={draft} />
+			<SuspectNotice entryId={draft.entryId} />
 			<PageScroll keyboardBarHeight={tagBarHeight} className="gap-0 pb-0">
 				<DateLine draft={draft} />
 				<TitleInput draft={draft} onSubmit={() => body.current?.focus()} />
@@ -60,7 +63,11 @@ export function WritingPage(address: EntryAddress): ReactNode {
 	if (draft.data) return <OpenPage draft={draft.data} />;
 	return (
 		<Page parent={journalPath(address.journalId)}>
-			<Unloaded from={draft} />
+			{draft.error instanceof UnreadableEntryError ? (
+				<UnreadableEntry address={address} error={draft.error} onRetry={draft.refetch} />
+			) : (
+				<Unloaded from={draft} />
+			)}
 		</Page>
 	);
 }

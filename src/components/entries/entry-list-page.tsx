@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useJournal } from '@/hooks/use-journal';
 import { useSyncNow } from '@/hooks/use-sync';
 import { newEntryId } from '@/services/entries/drafts';
+import { lockJournal } from '@/services/locks/relock';
 
 import { EntryList } from './entry-list';
 
@@ -41,6 +43,13 @@ export function EntryListPage({ journalId }: { readonly journalId: string }): Re
 					label="Refresh"
 					isBusy={sync.isRunning}
 					onPress={sync.start}
+				/>
+			)}
+			{journal.data.protection !== 'none' && (
+				<IconButton
+					icon={Lock}
+					label="Lock now"
+					onPress={() => lockJournal(account, journalId)}
 				/>
 			)}
 			<IconButton

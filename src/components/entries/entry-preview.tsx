@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { EntryCaution } from '@/components/protection/entry-caution';
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
@@ -35,11 +36,12 @@ export const EntryPreview = memo(function EntryPreview({
 					</Text>
 				)}
 				{excerpt !== '' && <Text variant="excerpt">{excerpt}</Text>}
-				{title === '' && excerpt === '' && (
+				{title === '' && excerpt === '' && !entry.unreadable && (
 					<Text variant="heading" tone="muted">
 						Untitled
 					</Text>
 				)}
+				<EntryCaution entry={entry} />
 			</View>
 			<TagChips tags={entry.tags} />
 			<View className="flex-row items-center gap-3">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BookCover } from '@/components/covers/book-cover';
 import { Column } from '@/components/layout/column';
 import { PageTitle } from '@/components/layout/page-title';
+import { ConversionNotice } from '@/components/protection/conversion-notice';
 import { SyncNotices } from '@/components/sync/sync-notices';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
@@ -17,6 +18,7 @@ export function JournalHeading({ journal }: { readonly journal: Journal }): Reac
 					<BookCover
 						preset={journal.coverPreset}
 						hasClasp={journal.protection !== 'none'}
+						isUnlocked
 						isSmall
 					/>
 				</View>
@@ -27,6 +29,7 @@ export function JournalHeading({ journal }: { readonly journal: Journal }): Reac
 					</Text>
 				</View>
 			</View>
+			<ConversionNotice journalId={journal.id} className="pt-4" />
 			<SyncNotices />
 		</Column>
 	);

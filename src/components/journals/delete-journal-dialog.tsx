@@ -1,13 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
+import { capitalize } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { LockoutCountdown } from '@/components/locks/lockout-countdown';
+import { usePinCheck } from '@/components/pin/use-pin-check';
+import { secretName } from '@/components/protection/protection-wording';
 import { DangerDialog } from '@/components/ui/danger-dialog';
 import { Field } from '@/components/ui/field';
 import { Progress } from '@/components/ui/progress';
+import { SecretField } from '@/components/ui/secret-field';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { useAccount } from '@/hooks/use-account';
+import { useLockout } from '@/hooks/use-locks';
 import { deleteJournal } from '@/services/journals/delete-journal';
 import type { Journal } from '@/services/journals/journals';
 import type { Progress as WorkDone } from '@/services/progress';
@@ -23,19 +29,26 @@ interface Props {
 export function DeleteJournalDialog({ journal, onClose }: Props): ReactNode {
 	const account = useAccount();
 	const router = useRouter();
+	const pinCheck = usePinCheck();
+	const lockout = useLockout(account.tries.of(journal.id));
+	const [secret, setSecret] = useState('');
 	const [typed, setTyped] = useState('');
 	const [progress, setProgress] = useState<WorkDone | null>(null);
 	const { mutate, isPending, error } = useMutation({
-		mutationFn: () => deleteJournal(account, journal.id, { onProgress: setProgress }),
+		mutationFn: () => deleteJournal(account, journal.id, { secret, onProgress: setProgress }),
 		onSuccess: () => router.dismissTo('/journals'),
 	});
-	const isConfirmed = typed.trim().toUpperCase() === CONFIRMATION;
+	const isProtected = journal.protection !== 'none';
+	const isConfirmed =
+		typed.trim().toUpperCase() === CONFIRMATION &&
+		(!isProtected || (secret !== '' && lockout === 0));
+	const confirm = (): unknown => isConfirmed && !isPending && pinCheck.ask(mutate);
 	const entries =
 		journal.entryCount > 0 ? ` and its ${counted(journal.entryCount, 'entry', 'entries')}` : '';
 	return (
 		<DangerDialog
 			title="Delete journal?"
-			action={{ label: 'Delete', onPress: mutate }}
+			action={{ label: 'Delete', onPress: confirm }}
 			canConfirm={isConfirmed}
 			isBusy={isPending}
 			error={error}
@@ -46,10 +59,20 @@ export function DeleteJournalDialog({ journal, onClose }: Props): ReactNode {
 				label={`Type ${CONFIRMATION} to confirm`}
 				value={typed}
 				onChangeText={setTyped}
-				onSubmitEditing={() => isConfirmed && !isPending && mutate()}
+				onSubmitEditing={confirm}
 				autoCapitalize="characters"
 				autoCorrect={false}
 			/>
+			{isProtected && (
+				<SecretField
+					label={capitalize(secretName(journal.protection))}
+					value={secret}
+					onChangeText={setSecret}
+					onSubmitEditing={confirm}
+				/>
+			)}
+			<LockoutCountdown seconds={lockout} />
+			{pinCheck.prompt}
 			{isPending && progress && <Progress label="Deleting" {...progress} />}
 		</DangerDialog>
 	);

@@ -1,8 +1,11 @@
 import { pick, pickBy } from 'es-toolkit';
+import { useRouter } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { Page } from '@/components/layout/page';
+import { ConversionNotice } from '@/components/protection/conversion-notice';
+import { PROTECTIONS } from '@/components/protection/protection-wording';
 import { Unloaded } from '@/components/ui/loaded';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -17,6 +20,8 @@ import { JournalFormPage } from './journal-form-page';
 
 function EditJournal({ journal }: { readonly journal: Journal }): ReactNode {
 	const account = useAccount();
+	const router = useRouter();
+	const protection = PROTECTIONS[journal.protection];
 	const [initial] = useState(pick(journal, ['title', 'coverPreset']));
 	const [isDeleting, setIsDeleting] = useState(false);
 
@@ -33,7 +38,15 @@ function EditJournal({ journal }: { readonly journal: Journal }): ReactNode {
 			save={save}
 			canDiscard={isDeleting}
 		>
+			<ConversionNotice journalId={journal.id} />
 			<RowGroup>
+				<Row
+					icon={protection.icon}
+					label="Protection"
+					value={protection.label}
+					hasChevron
+					onPress={() => router.navigate(`${journalPath(journal.id)}/protection`)}
+				/>
 				<Row
 					icon={Trash}
 					tone="danger"

@@ -9,18 +9,24 @@ import { CoverChooser } from '@/components/covers/cover-chooser';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
+import { usePinCheck } from '@/components/pin/use-pin-check';
+import { ProtectionChooser } from '@/components/protection/protection-chooser';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormField } from '@/components/ui/form-field';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useKeptThroughLocks } from '@/hooks/use-kept-through-locks';
+import { useProtectionForm } from '@/hooks/use-protection-form';
 import { type JournalForm, journalFormSchema } from '@/services/journals/journal-form';
+import type { ProtectionChoice } from '@/services/locks/protection-choice';
 
 interface Props extends PropsWithChildren {
 	readonly heading: string;
 	readonly parent: Href;
 	readonly initial: JournalForm;
-	readonly save: (form: JournalForm) => Promise<unknown>;
+	readonly save: (form: JournalForm, protection: ProtectionChoice) => Promise<unknown>;
+	readonly offersProtection?: boolean;
 	/** Lets the page go without asking about unsaved changes. */
 	readonly canDiscard?: boolean;
 }
@@ -30,16 +36,22 @@ export function JournalFormPage({
 	parent,
 	initial,
 	save,
+	offersProtection = false,
 	canDiscard = false,
 	children,
 }: Props): ReactNode {
 	const goBack = useGoBack(parent);
-	const { control, handleSubmit, formState } = useForm({
+	const { control, handleSubmit, formState, subscribe, reset } = useForm({
 		resolver: zodResolver(journalFormSchema),
 		defaultValues: initial,
 	});
+	useKeptThroughLocks({ subscribe, reset });
+	const protection = useProtectionForm('none');
+	const pinCheck = usePinCheck();
 	const cover = useController({ control, name: 'coverPreset' }).field;
-	const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: save });
+	const { mutate, isPending, isSuccess, error } = useMutation({
+		mutationFn: (values: Parameters<Props['save']>) => save(...values),
+	});
 
 	// In an effect, so that the guard has seen the save before the page is left.
 	const leave = useEffectEvent(goBack);
@@ -48,7 +60,13 @@ export function JournalFormPage({
 	}, [isSuccess]);
 
 	function submit(): void {
-		if (!isPending && !isSuccess) void handleSubmit((form) => mutate(form))();
+		if (isPending || isSuccess) return;
+		void handleSubmit((form) =>
+			protection.handleSubmit(({ next }) => {
+				if (next.kind === 'none') mutate([form, next]);
+				else pinCheck.ask(() => mutate([form, next]));
+			})(),
+		)();
 	}
 
 	return (
@@ -75,8 +93,10 @@ export function JournalFormPage({
 					onSubmitEditing={Platform.OS === 'web' ? submit : undefined}
 				/>
 				<CoverChooser value={cover.value} onChange={cover.onChange} />
+				{offersProtection && <ProtectionChooser form={protection} onSubmit={submit} />}
 				{children}
 			</PageScroll>
+			{pinCheck.prompt}
 			<LeaveGuard hasChanges={formState.isDirty && !isSuccess && !canDiscard} />
 		</Page>
 	);

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '@/hooks/use-account';
 import { createJournal } from '@/services/journals/journals';
+import { whilePresent } from '@/services/locks/relock';
 
 import { JournalFormPage } from './journal-form-page';
 
@@ -16,7 +17,10 @@ export function NewJournalPage(): ReactNode {
 			heading="New journal"
 			parent="/journals"
 			initial={initial}
-			save={(form) => createJournal(account, form)}
+			offersProtection
+			save={(form, protection) =>
+				whilePresent(account, () => createJournal(account, form, protection))
+			}
 		/>
 	);
 }

@@ -6,20 +6,23 @@ import { BookCover } from '@/components/covers/book-cover';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { journalPath } from '@/hooks/paths';
+import { useIsJournalLocked } from '@/hooks/use-locks';
 import type { Journal } from '@/services/journals/journals';
 
 function ShelfBook({ journal }: { readonly journal: Journal }): ReactNode {
 	const router = useRouter();
 	const entries = counted(journal.entryCount, 'entry', 'entries');
+	const isLocked = useIsJournalLocked(journal.id);
+	const standing = isLocked ? ', locked' : ', unlocked';
 	const isProtected = journal.protection !== 'none';
 	return (
 		<Pressable
 			role="button"
-			aria-label={`${journal.title}, ${entries}${isProtected ? ', locked' : ''}`}
+			aria-label={`${journal.title}, ${entries}${isProtected ? standing : ''}`}
 			onPress={() => router.navigate(journalPath(journal.id))}
 			className="rounded-lg active:scale-98 web:transition-transform web:hover:-translate-y-1"
 		>
-			<BookCover preset={journal.coverPreset} hasClasp={isProtected} />
+			<BookCover preset={journal.coverPreset} hasClasp={isProtected} isUnlocked={!isLocked} />
 			<Text variant="heading" numberOfLines={2} className="mt-3 text-left leading-6">
 				{journal.title}
 			</Text>

@@ -1,5 +1,5 @@
 import { cn } from 'heroui-native/utils';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { Platform, type TextInput, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 
@@ -17,12 +17,17 @@ interface Props {
 export function MaskedDigits({ digits, places, isInvalid, onChange, onSubmit }: Props): ReactNode {
 	const field = useRef<TextInput>(null);
 
+	// Wherever a click or an opening sheet has left the focus, a typed digit belongs here.
+	const onKey = useEffectEvent((event: KeyboardEvent) => {
+		const { key, ctrlKey, metaKey, altKey } = event;
+		if (!/^(\d|Backspace)$/.test(key) || ctrlKey || metaKey || altKey) return;
+		event.preventDefault();
+		onChange(key === 'Backspace' ? digits.slice(0, -1) : digits + key);
+		field.current?.focus();
+	});
 	useEffect(() => {
 		if (Platform.OS !== 'web') return undefined;
-		// Wherever a click has left the focus, a typed digit belongs here.
-		function claim({ key }: KeyboardEvent): void {
-			if (/^(\d|Backspace)$/.test(key)) field.current?.focus();
-		}
+		const claim = (event: KeyboardEvent): void => onKey(event);
 		document.addEventListener('keydown', claim, true);
 		return (): void => document.removeEventListener('keydown', claim, true);
 	}, []);
@@ -43,7 +48,7 @@ export function MaskedDigits({ digits, places, isInvalid, onChange, onSubmit }: 
 			blurOnSubmit={false}
 			onSubmitEditing={onSubmit}
 			rootStyle={{ gap: 16, minHeight: 44, alignItems: 'center' }}
-			textInputStyle={{ fontSize: 16, color: 'transparent' }}
+			textInputStyle={{ fontSize: 16, color: 'transparent', outlineColor: 'transparent' }}
 			renderCell={({ index, symbol }) => (
 				<View
 					key={index}

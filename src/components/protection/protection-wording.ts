@@ -28,3 +28,18 @@ export const PROTECTIONS = {
 export function secretName(kind: ProtectionKind): 'password' | 'passphrase' {
 	return kind === 'encrypted' ? 'passphrase' : 'password';
 }
+
+/** The button that makes a change, and the line that confirms it. Null if nothing would change. */
+export function describeChange(
+	from: ProtectionKind,
+	to: ProtectionKind,
+): { action: string; done: string } | null {
+	if (to === 'none' && from === 'none') return null;
+	if (to === from)
+		return { action: `Change ${secretName(to)}`, done: `The ${secretName(to)} is changed` };
+	if (to === 'encrypted') return { action: 'Encrypt journal', done: 'Encryption is on' };
+	if (from === 'encrypted') return { action: 'Turn off encryption', done: 'Encryption is off' };
+	return to === 'password'
+		? { action: 'Set password', done: 'The password is set' }
+		: { action: 'Remove password', done: 'The password is removed' };
+}

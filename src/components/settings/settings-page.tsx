@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
+import { AwaitingUnlock } from '@/components/locks/awaiting-unlock';
 
 import { AccountGroup } from './account-group';
+import { PinGroup } from './pin-group';
 import { SyncGroup } from './sync-group';
 import { ThemeGroup } from './theme-group';
 
@@ -14,6 +16,8 @@ export function SettingsPage(): ReactNode {
 			<PageScroll className="pt-6">
 				<PageTitle>Settings</PageTitle>
 				<SyncGroup />
+				<AwaitingUnlock />
+				<PinGroup />
 				<ThemeGroup />
 				<AccountGroup />
 			</PageScroll>

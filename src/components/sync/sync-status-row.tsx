@@ -33,7 +33,11 @@ function standingOf(
 ): keyof typeof HEADLINES {
 	if (phase !== 'idle') return phase;
 	if (!summary) return 'checking';
-	if (summary.conflicts + summary.rejected + summary.unreadable > 0) return 'stuck';
+	if (
+		summary.conflicts + summary.rejected + summary.unreadable + summary.awaitingUnlock.length >
+		0
+	)
+		return 'stuck';
 	return summary.pending > 0 ? 'waiting' : 'done';
 }
 

@@ -6,11 +6,13 @@ import { Field, type FieldProps } from './field';
 interface Props<Values extends FieldValues, Output> extends FieldProps {
 	readonly control: Control<Values, unknown, Output>;
 	readonly name: FieldPathByValue<Values, string>;
+	readonly as?: typeof Field;
 }
 
 export function FormField<Values extends FieldValues, Output>({
 	control,
 	name,
+	as: Input = Field,
 	...props
 }: Props<Values, Output>): ReactNode {
 	return (
@@ -18,7 +20,7 @@ export function FormField<Values extends FieldValues, Output>({
 			control={control}
 			name={name}
 			render={({ field, fieldState }) => (
-				<Field
+				<Input
 					ref={field.ref}
 					value={field.value}
 					onChangeText={field.onChange}

@@ -26,6 +26,10 @@ export interface Conflict extends EntryAddress {
 	readonly other: ConflictSide;
 }
 
+export function isDeletion({ fields, unreadable }: ConflictSide): boolean {
+	return fields === null && unreadable === null;
+}
+
 async function sideOf(
 	id: string,
 	{ changeId, data, deletedAt }: Revision<'entry'>,

@@ -43,6 +43,10 @@ export async function flaggedAmong(queries: Queries, ids: readonly string[]): Pr
 	return new Set(rows.map((row) => row.id));
 }
 
+export async function isEntrySuspect({ database }: Context, entryId: string): Promise<boolean> {
+	return (await database.read((queries) => flaggedAmong(queries, [entryId]))).has(entryId);
+}
+
 /** The writer says that a flagged entry is theirs. */
 export async function trustEntry(context: Context, entryId: string): Promise<void> {
 	await commitEdit(context, (queries) =>

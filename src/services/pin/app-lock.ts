@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Context } from '../account/context';
 import { deriveVerifier } from '../crypto/verifier';
 import { ClaspError } from '../errors';
+import { lockJournal } from '../locks/relock';
 import { createTries, type Tries } from '../locks/tries';
 import type { ReadonlyStore } from '../store';
 import { erasePin, pinName, pinSlot, pinTriesSlot, type StoredPin } from './stored-pin';
@@ -22,7 +23,7 @@ export interface AppLock {
 	readonly check: (digits: string) => Promise<void>;
 	/** Opens the app once `prove` resolves, unless the writer has left in the meantime. */
 	unlockBy(prove: () => Promise<void>): Promise<void>;
-	/** In every tab. */
+	/** Locks the app and every journal, in every tab. */
 	lockNow(): void;
 	update(change: (current: StoredPin | null) => StoredPin | null): Promise<void>;
 	stop(): void;
@@ -36,7 +37,8 @@ export class IncorrectPinError extends ClaspError {
 	}
 }
 
-export async function startAppLock({ ports, storageId, presence }: Context): Promise<AppLock> {
+export async function startAppLock(context: Context): Promise<AppLock> {
+	const { ports, storageId, presence } = context;
 	const { tabs } = ports;
 	const name = pinName(storageId);
 	const slot = pinSlot(ports, storageId);
@@ -86,6 +88,7 @@ export async function startAppLock({ ports, storageId, presence }: Context): Pro
 		lockNow() {
 			lock();
 			tabs.announce(LOCK_TOPIC);
+			lockJournal(context);
 		},
 		update: (change) =>
 			tabs.exclusively(name, async () => {

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { DangerDialog } from '@/components/ui/danger-dialog';
+import { Signpost } from '@/components/ui/signpost';
+import { Text } from '@/components/ui/text';
+import { journalPath } from '@/hooks/paths';
+import { useAccount } from '@/hooks/use-account';
+import { useGoBack } from '@/hooks/use-go-back';
+import type { EntryAddress, UnreadableEntryError } from '@/services/entries/read-entry';
+import { deleteDamagedEntry } from '@/services/entries/save-entry';
+
+import { EarlierPassphraseSheet } from './earlier-passphrase';
+import { UNREADABLE } from './unreadable-wording';
+
+interface Props {
+	readonly address: EntryAddress;
+	readonly error: UnreadableEntryError;
+	readonly onRetry: () => void;
+}
+
+/** Stands in for the editor, so that nothing can be typed over what couldn't be read. */
+export function UnreadableEntry({ address, error, onRetry }: Props): ReactNode {
+	const account = useAccount();
+	const goBack = useGoBack(journalPath(address.journalId));
+	const [isAsking, setIsAsking] = useState(false);
+	const removal = useMutation({
+		mutationFn: () => deleteDamagedEntry(account, address),
+		onSuccess: goBack,
+	});
+	const isSealed = error.reason === 'sealed';
+
+	function close(): void {
+		setIsAsking(false);
+		onRetry();
+	}
+
+	return (
+		<>
+			<Signpost
+				{...UNREADABLE[error.reason]}
+				detail={error.message}
+				action={{
+					label: isSealed ? 'Enter passphrase' : 'Delete entry',
+					onPress: () => setIsAsking(true),
+				}}
+			/>
+			{isAsking && isSealed && (
+				<EarlierPassphraseSheet journalId={address.journalId} onClose={close} />
+			)}
+			{isAsking && !isSealed && (
+				<DangerDialog
+					title="Delete entry?"
+					action={{ label: 'Delete', onPress: removal.mutate }}
+					isBusy={removal.isPending}
+					error={removal.error}
+					onClose={close}
+				>
+					<Text tone="muted">
+						This deletes it from all your devices, and can’t be undone. A device that
+						has been offline may still have a readable copy: look there first.
+					</Text>
+				</DangerDialog>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,17 @@
+import { type Score, ZxcvbnFactory } from '@zxcvbn-ts/core';
+import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common';
+import { dictionary as english } from '@zxcvbn-ts/language-en';
+
+/** Matching slows sharply with length, and it runs between key presses. */
+const CHARACTERS_RATED = 48;
+
+const estimator = new ZxcvbnFactory({
+	dictionary: { ...dictionary, ...english },
+	graphs: adjacencyGraphs,
+	maxLength: CHARACTERS_RATED,
+});
+
+/** From 0 to 4. `known` is what a guesser would try first. The word lists are large: import it late. */
+export function rateSecret(secret: string, known: readonly string[]): Score {
+	return estimator.check(secret.normalize('NFKC'), ['clasp', ...known]).score;
+}
