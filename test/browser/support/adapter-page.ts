@@ -13,10 +13,14 @@ import type { Storage } from '../../ports/storage-cases';
 declare const platform: typeof Platform;
 
 /** Serves a blank page that holds the browser's adapters and none of the app. */
-export async function serveAdapters() {
+export async function serveAdapters(moreScripts: string[] = []) {
 	const { outputFiles } = await build({
 		absWorkingDir: REPOSITORY,
-		entryPoints: ['src/platform/index.web.ts', 'src/platform/browser/sqlite-worker.ts'],
+		entryPoints: [
+			'src/platform/index.web.ts',
+			'src/platform/browser/sqlite-worker.ts',
+			...moreScripts,
+		],
 		entryNames: '[name]',
 		bundle: true,
 		globalName: 'platform',
