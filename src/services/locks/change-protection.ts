@@ -14,6 +14,7 @@ import { keysToKeep } from '../journals/protection';
 import { checkSecret, type ProvenLock, reloadLock } from './check-secret';
 import { lockOf, writeGuard } from './journal-lock';
 import { type NewProtection, prepareProtection, type ProtectionChoice } from './protection-choice';
+import { reviewLocks } from './relock';
 
 export interface ProtectionChange {
 	/** The journal's password or passphrase, if it has one. */
@@ -60,6 +61,10 @@ export async function replaceProtection(
 			journal,
 			keys: [...proven.keys.values(), next.key],
 		});
+	}).catch(async (error: unknown) => {
+		// The gate may already have opened under the protection that failed to save.
+		await reviewLocks(context);
+		throw error;
 	});
 	if (!next.key) await rememberKey(context, id, null);
 }

@@ -98,3 +98,12 @@ test('a lock from another device counts as a locking, once', async () => {
 		lockings: 1,
 	});
 });
+
+test('a password that failed to save never locks its journal', async () => {
+	const { a, journalId } = await beginStory();
+	a.hardware.intercept = ({ args }, proceed) =>
+		args[0] === 'COMMIT' ? Promise.reject(new Error('The disk is full')) : proceed();
+	await expect(a.protect(journalId, password('open sesame'))).rejects.toThrow('Couldn’t save');
+	a.run.setPhase('background');
+	expect(a.account.gate.locked.getState().journalIds).toEqual(new Set());
+});
