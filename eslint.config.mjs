@@ -6,7 +6,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const PRODUCT = ['index.tsx', 'src', 'contract/src', 'server/src'];
-const SOURCE = ['index.tsx', '{src,contract/src,server/src,dev,scripts}/**/*.{ts,tsx}'];
+const SOURCE = ['index.tsx', '{src,contract/src,server/src,dev,scripts,bench}/**/*.{ts,tsx}'];
 
 /** Each may import only those after it. */
 const LAYERS = ['app', 'components', 'hooks', 'providers', 'services', 'db', 'ports'].map(
@@ -27,7 +27,11 @@ const ZONES = [
 	{ target: 'src/platform', from: LAYERS.slice(0, -1), message: 'Adapters know only the ports.' },
 	{ target: ['contract', 'server'], from: 'src', message: 'Share it through the contract.' },
 	{ target: ['contract', 'src'], from: 'server', message: 'Share it through the contract.' },
-	{ target: PRODUCT, from: ['dev', 'test', 'scripts'], message: 'The product ships without it.' },
+	{
+		target: PRODUCT,
+		from: ['dev', 'test', 'scripts', 'bench'],
+		message: 'The product ships without it.',
+	},
 ];
 
 export default defineConfig(

@@ -31,7 +31,7 @@ async function spawnServer(env: Record<string, string>) {
 	} catch (cause) {
 		throw new Error(`The server did not start:\n${(await stop()).all}`, { cause });
 	}
-	return stop;
+	return { pid: child.pid, stop };
 }
 
 /** The built server and web app, on a free port, a throw-away database and real SMTP. */
@@ -53,7 +53,7 @@ export async function startBuiltBackend() {
 		await rm(mediaFolder, { recursive: true });
 	}
 
-	const stopServer = await spawnServer({
+	const { pid, stop } = await spawnServer({
 		DATABASE_URL: databaseUrl,
 		SMTP_URL: mail.smtpUrl,
 		MAIL_FROM: 'Clasp <hello@clasp.test>',
@@ -71,7 +71,7 @@ export async function startBuiltBackend() {
 		throw error;
 	});
 
-	return { url, databaseUrl, mediaFolder, mail, close: () => stopServer().then(cleanUp) };
+	return { url, databaseUrl, mediaFolder, mail, pid, close: () => stop().then(cleanUp) };
 }
 
 export type BuiltBackend = Awaited<ReturnType<typeof startBuiltBackend>>;
