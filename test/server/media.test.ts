@@ -81,10 +81,11 @@ test('a folder and a database from different backups are brought into line', asy
 	for (const remoteKey of [lost, unknown])
 		await send(formOf({ ...fields, remoteKey, file: PAGE }));
 	await push([entry(days.id, { mediaKeys: [lost] })]);
+	const { cursor: caughtUp } = await pull();
 	rmSync(join(server.mediaFolder, session.user.id, lost));
 	await server.pool.query('delete from blobs where key = $1', [unknown]);
 	await server.takeStock();
-	expect((await pull()).missingMedia).toEqual([lost]);
+	expect(await pull(caughtUp)).toMatchObject({ missingMedia: [lost], remaining: 0 });
 	expect(await media.missing([unknown])).toEqual([]);
 	await server.advanceDays(31);
 	expect(await media.missing([unknown])).toEqual([unknown]);

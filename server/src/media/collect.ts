@@ -3,6 +3,7 @@ import { and, eq, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { blobs, heads } from '../db/schema';
 import { ago } from '../durations';
+import { commitNothing } from '../sync/heads';
 import { takeBlobTurn } from './blob-turn';
 import { UNNAMED_BLOB_MS } from './rules';
 
@@ -52,12 +53,13 @@ export async function takeStock(
 		if (signal?.aborted) return;
 		await takeBlobTurn(db, userId, async (tx) => {
 			const keys = JSON.stringify(await media.list(userId));
-			await tx.execute(sql`
-				with found as (select value::uuid as key from json_array_elements_text(${keys})),
-				lost as (
-					update blobs set is_stored = false
-					where user_id = ${userId} and is_stored
-						and not exists (select from found where found.key = blobs.key))
+			const found = sql`with found as (select value::uuid as key from json_array_elements_text(${keys}))`;
+			const lost = await tx.execute(sql`${found}
+				update blobs set is_stored = false
+				where user_id = ${userId} and is_stored
+					and not exists (select from found where found.key = blobs.key)`);
+			if (lost.rowCount) await commitNothing(tx, userId);
+			await tx.execute(sql`${found}
 				insert into blobs (user_id, key, is_stored, touched_at)
 				select user_id, key, true, ${now()} from found, heads where user_id = ${userId}
 				on conflict (user_id, key) do update set is_stored = true where not blobs.is_stored`);

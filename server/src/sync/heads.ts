@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq, sql } from 'drizzle-orm';
 import type { PoolClient } from 'pg';
 
 import { signInOver } from '../auth/rules';
@@ -21,6 +22,16 @@ export async function startHistory(tx: Transaction, userId: string): Promise<voi
 	const first = { userId, seq: 0, token: randomUUID() };
 	await tx.insert(heads).values(first);
 	await tx.insert(commits).values(first);
+}
+
+/** A commit with no records, so that even a device that has caught up gets a page at its next pull. */
+export async function commitNothing(tx: Transaction, userId: string): Promise<void> {
+	const moved = await tx
+		.update(heads)
+		.set({ seq: sql`${heads.seq} + 1`, token: randomUUID() })
+		.where(eq(heads.userId, userId))
+		.returning({ userId: heads.userId, seq: heads.seq, token: heads.token });
+	await tx.insert(commits).values(moved);
 }
 
 /**
