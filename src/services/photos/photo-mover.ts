@@ -38,6 +38,7 @@ export function startPhotoMover(context: Context, sync: Sync): PhotoMover {
 	});
 	let isOnline = false;
 	let isOvertaken = false;
+	let fetchedUpTo = 0;
 
 	async function run(): Promise<void> {
 		isOvertaken = false;
@@ -45,8 +46,12 @@ export function startPhotoMover(context: Context, sync: Sync): PhotoMover {
 			context,
 			queue,
 			isOnline,
+			fetchedUpTo,
 			isOvertaken: () => isOvertaken,
 			onRecordsChanged: () => void sync.now(),
+			onFetchedUpTo(sequence) {
+				if (!isOvertaken) fetchedUpTo = sequence;
+			},
 		}).then(
 			() => null,
 			(error: unknown) => (error instanceof UnreachableError ? null : describeError(error)),
@@ -68,7 +73,10 @@ export function startPhotoMover(context: Context, sync: Sync): PhotoMover {
 			void now();
 		}),
 		context.gate.unlocked.subscribe((passes) => {
-			if (passes.size > 0) void now();
+			if (passes.size === 0) return;
+			// A key tells which blobs of older, sealed entries are thumbnails.
+			fetchedUpTo = 0;
+			void now();
 		}),
 		// The sync that a new connection sets off is followed by a round.
 		network.onChange((isConnected) => {

@@ -1,9 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { max, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
+
+import { records } from '@/db/schema';
 
 import type { Context } from '../account/context';
 import { JournalLockedError } from '../locks/gate';
 import { type JournalLock, loadLocks } from '../locks/journal-lock';
+import { keysOf } from './blob-keys';
 import { trimCache } from './cache';
 import { convertFiles, dropReplacedFiles, dropStaleFiles } from './convert-files';
 import { convertPhotos, recordsToConvert } from './convert-photos';
@@ -20,9 +23,12 @@ export interface Round {
 	readonly queue: UploadQueue;
 	/** The last sync reached the server, so the journals' keys are as fresh as they can be. */
 	readonly isOnline: boolean;
+	/** The records up to this sequence number are known to need nothing fetched ahead. */
+	readonly fetchedUpTo: number;
 	/** Another round is waiting, perhaps with more pressing work than fetching ahead. */
 	isOvertaken(): boolean;
 	onRecordsChanged(): void;
+	onFetchedUpTo(sequence: number): void;
 }
 
 async function hasPhotos({ database }: Context): Promise<boolean> {
@@ -58,22 +64,30 @@ async function convertOnServer(
 	}
 }
 
+/** Resolves to whether there was nothing to fetch, now or once it has been uploaded. */
 async function fetchAhead(
-	{ context, isOvertaken }: Round,
+	{ context, fetchedUpTo, isOvertaken }: Round,
 	locks: readonly JournalLock[],
-): Promise<void> {
-	const wanted = await blobsToPrefetch(context, locks);
-	for (const some of chunk(wanted, DOWNLOADS_AT_ONCE)) {
+): Promise<boolean> {
+	const wanted = await blobsToPrefetch(context, locks, fetchedUpTo);
+	if (wanted.length === 0) return true;
+	const missing = new Set(await context.api.media.missing(keysOf(wanted)));
+	const uploaded = wanted.filter(({ key }) => !missing.has(key));
+	for (const some of chunk(uploaded, DOWNLOADS_AT_ONCE)) {
 		await Promise.all(some.map((blob) => prefetch(context, blob)));
 		if (isOvertaken()) break;
 	}
-	if (wanted.length > 0) context.changes.emit('sync');
+	if (uploaded.length > 0) context.changes.emit('sync');
+	return false;
 }
 
 /** All that photos need doing. Each step starts from what is stored, so any may be cut short. */
 export async function runPhotoRound(round: Round): Promise<void> {
 	const { context, queue, isOnline } = round;
 	if (!(await hasPhotos(context))) return;
+	const [last] = await context.database.read((queries) =>
+		queries.select({ sequence: max(records.sequence) }).from(records),
+	);
 	const all = await context.database.read((queries) => loadLocks(queries));
 	const locks = all.filter((lock) => !lock.isDisputed);
 	const keyed = locks.filter(hasHadKey);
@@ -86,5 +100,5 @@ export async function runPhotoRound(round: Round): Promise<void> {
 		await dropStaleFiles(context, lock);
 	}
 	await trimCache(context);
-	await fetchAhead(round, locks);
+	if (await fetchAhead(round, locks)) round.onFetchedUpTo(last?.sequence ?? 0);
 }

@@ -7,7 +7,7 @@ import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
 import type { JournalLock } from '../locks/journal-lock';
-import { currentKeyId, keysOf } from './blob-keys';
+import { currentKeyId } from './blob-keys';
 import { CACHE_BYTES, heldBytes } from './cache';
 import { download } from './find-picture';
 import { holdBlob } from './held-blobs';
@@ -22,6 +22,7 @@ const IS_ELSEWHERE = sql`not exists (select 1 from blobs where blobs.key = blob_
 export async function blobsToPrefetch(
 	context: Context,
 	locks: readonly JournalLock[],
+	afterSequence: number,
 ): Promise<BlobName[]> {
 	const hasRoom = (await heldBytes(context, eq(blobs.size, 'thumbnail'))) < CACHE_BYTES / 2;
 	const isWanted = or(
@@ -32,19 +33,18 @@ export async function blobsToPrefetch(
 		sql`${blobUses.journalId} || ${blobUses.keyId}`,
 		locks.map((lock) => lock.journal.id + currentKeyId(lock)),
 	);
+	const isNew = sql`${blobUses.recordId} in (select id from records where sequence > ${afterSequence})`;
 	const wanted = await context.database.read((queries) =>
 		queries
 			.select(getTableColumns(blobUses))
 			.from(blobUses)
 			.leftJoin(outbox, eq(outbox.id, blobUses.recordId))
 			.leftJoin(records, eq(records.id, blobUses.recordId))
-			.where(and(isWanted, isCurrent, IS_ELSEWHERE))
+			.where(and(isWanted, isCurrent, IS_ELSEWHERE, isNew.if(afterSequence > 0)))
 			.orderBy(desc(records.entryTime))
 			.limit(MOST_IN_A_ROUND),
 	);
-	if (wanted.length === 0) return [];
-	const missing = new Set(await context.api.media.missing(keysOf(wanted)));
-	return uniqBy(wanted, ({ key }) => key).filter(({ key }) => !missing.has(key));
+	return uniqBy(wanted, ({ key }) => key);
 }
 
 /** Keeps a blob as it comes, so it needs no key. */

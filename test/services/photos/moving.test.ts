@@ -8,7 +8,7 @@ import { getUploadState } from '@/services/photos/upload-state';
 import { loseNextReply, onNext, recordCalls } from '../../support/faults';
 import { passThrough } from '../../support/hardware';
 import { addPhoto, look, photosIn, syncPhotos, writeWithPhoto } from '../../support/photos';
-import { password } from '../../support/protection';
+import { encrypted, password } from '../../support/protection';
 import { beginStory, onBothServers, syncInTurn } from '../../support/story';
 
 function refuseUploads(device) {
@@ -176,4 +176,17 @@ test('an account without photos makes no call about them', async () => {
 	await a.write(journalId, 'Only words');
 	await syncPhotos(a);
 	expect(calls).toEqual([]);
+});
+
+test('a device that had every thumbnail still fetches later ones, and those that an unlock reveals', async () => {
+	const { a, b, journalId } = await beginStory();
+	await a.protect(journalId, encrypted('first words'));
+	const sealed = await writeWithPhoto(a, journalId, 'pier');
+	await syncPhotos(a, b);
+	const later = await writeWithPhoto(a, await a.createJournal('Trips'), 'dune');
+	await syncPhotos(a, b, b);
+	expect(await b.account.files.list()).toEqual([later.photo.thumbnailKey]);
+	await b.unlock(journalId, 'first words');
+	await syncPhotos(b);
+	expect(await b.account.files.list()).toContain(sealed.photo.thumbnailKey);
 });
