@@ -8,6 +8,7 @@ import { cryptography } from './phone/cryptography';
 import { databases } from './phone/databases';
 import { deviceName } from './phone/device-name';
 import { files } from './phone/files';
+import { images } from './phone/images';
 import { lifecycle } from './phone/lifecycle';
 import { network } from './phone/network';
 import { openProviderPage } from './phone/provider-page';
@@ -24,6 +25,7 @@ export function createPorts(serverUrl: string): Ports {
 		databases,
 		deviceName: deviceName(),
 		files,
+		images,
 		lifecycle,
 		network,
 		providerPages: createProviderPages(serverUrl, openProviderPage),

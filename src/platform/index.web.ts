@@ -6,6 +6,7 @@ import { cryptography } from './browser/cryptography';
 import { createDatabases } from './browser/databases';
 import { deviceName } from './browser/device-name';
 import { files } from './browser/files';
+import { images } from './browser/images';
 import { createLifecycle } from './browser/lifecycle';
 import { network } from './browser/network';
 import { enableOfflineStart } from './browser/offline-start';
@@ -25,6 +26,7 @@ export function createPorts(serverUrl: string): Ports {
 		databases: createDatabases(tabs),
 		deviceName: deviceName(),
 		files,
+		images,
 		lifecycle: createLifecycle(),
 		network,
 		providerPages: createProviderPages(serverUrl, openProviderPage),

@@ -2,6 +2,7 @@ import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
 import type { Files } from './files';
+import type { Images } from './images';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { ProviderPages } from './provider-pages';
@@ -21,6 +22,7 @@ export interface Ports {
 	/** What the account's other devices call this one, such as "Chrome on Linux". */
 	readonly deviceName: string;
 	readonly files: Files;
+	readonly images: Images;
 	readonly lifecycle: Lifecycle;
 	readonly network: Network;
 	readonly providerPages: ProviderPages;

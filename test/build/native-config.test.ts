@@ -37,9 +37,12 @@ test('the app declares only the permissions that it uses', () => {
 	const declared = manifest['uses-permission']
 		.filter(({ $ }) => $['tools:node'] !== 'remove')
 		.map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-	expect(declared.sort()).toEqual(['INTERNET', 'VIBRATE']);
+	// Before Android 10 the camera needs storage. CAMERA is merged in from the picker's own manifest.
+	expect(declared.sort()).toEqual(['INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
 	expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
 		'NSLocalNetworkUsageDescription',
 		'NSFaceIDUsageDescription',
+		'NSPhotoLibraryUsageDescription',
+		'NSCameraUsageDescription',
 	]);
 });

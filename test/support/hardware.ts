@@ -10,6 +10,7 @@ import type { Databases } from '@/ports/sql';
 import { createManualClock } from './manual-clock';
 import { createMemoryFiles } from './memory-files';
 import { quickCryptography } from './node-cryptography';
+import { createImages } from './node-images';
 
 /** A call on a port, such as `sync.push`, `sql.query` or `secrets.set`. */
 export interface Call {
@@ -84,6 +85,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 				local,
 			),
 			files: intercepted('files', hardware.files, local),
+			images: hardware.images,
 			secrets: intercepted<Ports['secrets']>(
 				'secrets',
 				{
@@ -132,6 +134,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 		} as Ports['providerPages'],
 		clock: createManualClock(),
 		files: createMemoryFiles(),
+		images: createImages(),
 		secrets,
 		cryptography: quickCryptography,
 		intercept: passThrough,

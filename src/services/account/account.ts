@@ -8,6 +8,7 @@ import { createDrafts, type Drafts } from '../entries/drafts';
 import { createGate } from '../locks/gate';
 import { createJournalTries } from '../locks/journal-tries';
 import { reviewLocks, startRelocking } from '../locks/relock';
+import { type PhotoIntake, startPhotoIntake } from '../photo-intake/photo-intake';
 import { type PhotoMover, startPhotoMover } from '../photos/photo-mover';
 import { type AppLock, startAppLock } from '../pin/app-lock';
 import { startPresence } from '../presence/presence';
@@ -24,6 +25,7 @@ export interface Account extends Context {
 	readonly drafts: Drafts;
 	readonly converter: Converter;
 	readonly photos: PhotoMover;
+	readonly intake: PhotoIntake;
 	close(): Promise<void>;
 }
 
@@ -48,6 +50,7 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 	const stopRelocking = startRelocking(context);
 	const sync = await startSync(context);
 	const drafts = createDrafts(context, sync);
+	const intake = startPhotoIntake(context, drafts);
 	const converter = startConverter(context, sync);
 	const photos = startPhotoMover(context, sync);
 	return {
@@ -57,8 +60,10 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 		drafts,
 		converter,
 		photos,
+		intake,
 		async close() {
 			sync.stop();
+			intake.stop();
 			converter.stop();
 			photos.stop();
 			stopRelocking();

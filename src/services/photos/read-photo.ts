@@ -42,6 +42,7 @@ export async function readPhoto(
 	size: PhotoSize,
 ): Promise<Bytes> {
 	const { gate } = context;
+	const { lockings } = gate.locked.getState();
 	const admit = (): Promise<OpenJournal> =>
 		context.database.read(async (queries) => {
 			const lock = await requireLock(queries, journalId);
@@ -54,7 +55,7 @@ export async function readPhoto(
 			throw error instanceof UnreachableError ? new PhotoUnavailableError('offline') : error;
 		},
 	);
-	await admit();
+	if (gate.locked.getState().lockings !== lockings) await admit();
 	if (finding.is !== 'found') throw new PhotoUnavailableError(finding.is);
 	return finding.jpeg;
 }

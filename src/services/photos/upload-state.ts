@@ -1,5 +1,6 @@
 import type { Photo } from '@clasp/contract';
 import { and, eq, or, type SQL } from 'drizzle-orm';
+import { groupBy, mapValues } from 'es-toolkit';
 
 import type { Queries } from '@/db/database';
 import type { SyncState } from '@/db/record-types';
@@ -42,17 +43,24 @@ export function withPhotos(
 	return state === 'synced' && photos.some(({ id }) => unsentIds.has(id)) ? 'pending' : state;
 }
 
-/** A photo that another device added counts as uploaded: `readPhoto` says if it isn't. */
-export async function getUploadState(
-	{ database, photos }: Account,
-	photoId: string,
-): Promise<UploadState> {
-	const unsent = await database.read((queries) =>
-		findUnsent(queries, eq(blobs.photoId, photoId)),
+/** The photos that are still to be sent from this device, by id. */
+export async function listUploadStates({
+	database,
+	photos,
+}: Account): Promise<Record<string, UploadState>> {
+	const unsent = await database.read((queries) => findUnsent(queries, undefined));
+	return mapValues(
+		groupBy(unsent, ({ photoId }) => photoId),
+		(own, photoId) => {
+			if (photos.status.getState().uploadingId === photoId) return 'uploading';
+			return own.some(({ state }) => state === 'failed') ? 'failed' : 'pending';
+		},
 	);
-	if (unsent.length === 0) return 'uploaded';
-	if (photos.status.getState().uploadingId === photoId) return 'uploading';
-	return unsent.some(({ state }) => state === 'failed') ? 'failed' : 'pending';
+}
+
+/** A photo that another device added counts as uploaded: `readPhoto` says if it isn't. */
+export async function getUploadState(account: Account, photoId: string): Promise<UploadState> {
+	return (await listUploadStates(account))[photoId] ?? 'uploaded';
 }
 
 /** A reply's word may be older than an upload that crossed it, so the queue asks again first. */

@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs';
 
 import app from '../../../app.json';
 import { documentsPath, FileSystem } from './native/file-system';
+import { ExpoImageManipulator, ExponentImagePicker } from './native/images';
 import { ExpoNetwork } from './native/network';
 import { ExpoSecureStore, keychain } from './native/secure-store';
 import { ExpoSQLite } from './native/sqlite';
@@ -16,6 +17,8 @@ const NATIVE_MODULES: Record<string, object> = {
 		digestStringAsync: async (algorithm, text, { encoding }) =>
 			createHash(algorithm).update(text).digest(encoding),
 	},
+	ExpoImageManipulator,
+	ExponentImagePicker,
 	ExpoNetwork,
 	ExpoSecureStore,
 	ExpoSQLite,
@@ -29,6 +32,9 @@ for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
 }
 
 jest.mock('react-native-quick-crypto', () => require('./native/quick-crypto'));
+jest.mock('react-native-quick-base64', () => ({
+	fromByteArray: (bytes: Uint8Array) => Buffer.from(bytes).toString('base64'),
+}));
 
 function erasePhone() {
 	keychain.clear();

@@ -6,6 +6,7 @@ import {
 	readFileSync,
 	renameSync,
 	rmSync,
+	statSync,
 	writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -13,6 +14,7 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 export const documentsPath = mkdtempSync(join(tmpdir(), 'clasp-phone-'));
+export const cachePath = join(documentsPath, 'cache');
 
 class FileSystemFile {
 	readonly uri;
@@ -27,6 +29,10 @@ class FileSystemFile {
 
 	get exists() {
 		return existsSync(this.path);
+	}
+
+	get size() {
+		return statSync(this.path).size;
 	}
 
 	validatePath() {}
@@ -68,6 +74,7 @@ class FileSystemDirectory extends FileSystemFile {
 /** On the real disk, unlike Expo's own mock, so that it sees the files that SQLite writes. */
 export const FileSystem = {
 	documentDirectory: `${pathToFileURL(documentsPath).href}/`,
+	cacheDirectory: `${pathToFileURL(cachePath).href}/`,
 	FileSystemFile,
 	FileSystemDirectory,
 };

@@ -1,0 +1,5 @@
+import { expose } from 'comlink';
+
+import { drawJpegs, type RenderFile } from './draw-jpegs';
+
+expose(drawJpegs satisfies RenderFile);
