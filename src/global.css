@@ -16,6 +16,8 @@
 	--radius-panel: 28px;
 	--field-radius: 14px;
 
+	--color-scrim: #221d18b8;
+
 	--shadow-book: 0 1px 2px 0 #1a0f0440, 0 10px 18px -6px #1a0f0459;
 }
 
@@ -114,6 +116,47 @@
 
 		::selection {
 			background-color: var(--color-highlight);
+		}
+
+		dialog.viewfinder {
+			margin: auto;
+			padding: 12px;
+			width: min(720px, 100% - 32px);
+			border-radius: var(--radius-panel);
+			background-color: var(--overlay);
+			font-family: var(--font-medium);
+		}
+
+		dialog.viewfinder::backdrop {
+			background-color: var(--color-scrim);
+		}
+
+		dialog.viewfinder video {
+			width: 100%;
+			max-height: 70vh;
+			aspect-ratio: 4 / 3;
+			border-radius: var(--radius-card);
+			background-color: black;
+		}
+
+		dialog.viewfinder form {
+			display: flex;
+			justify-content: center;
+			gap: 12px;
+			padding: 16px 0 4px;
+		}
+
+		dialog.viewfinder button {
+			padding: 12px 24px;
+			border-radius: 24px;
+			background-color: var(--default);
+			color: var(--foreground);
+			cursor: pointer;
+		}
+
+		dialog.viewfinder button[value] {
+			background-color: var(--accent);
+			color: var(--accent-foreground);
 		}
 	}
 }

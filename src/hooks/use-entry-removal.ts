@@ -4,11 +4,13 @@ import { isBlank } from '@/services/entries/entry-fields';
 import { describeError } from '@/services/errors';
 
 import { journalPath } from './paths';
+import { useAccount } from './use-account';
 import { useGoBack } from './use-go-back';
 import { useShowToast } from './use-toast';
 
 /** Deletes the entry, leaves its editor and offers Undo. */
 export function useEntryRemoval(draft: OpenDraft): () => void {
+	const { intake } = useAccount();
 	const showToast = useShowToast();
 	const goBack = useGoBack(journalPath(draft.journalId));
 
@@ -22,6 +24,8 @@ export function useEntryRemoval(draft: OpenDraft): () => void {
 	}
 
 	async function remove(): Promise<void> {
+		// A photo that arrived afterwards would bring the entry back.
+		intake.cancel(draft);
 		const undo = await draft.remove();
 		goBack();
 		if (!isBlank(draft.state.getState().fields)) offer(undo, 'Entry deleted');

@@ -39,10 +39,11 @@ test('the app declares only the permissions that it uses', () => {
 		.map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 	// Before Android 10 the camera needs storage. CAMERA is merged in from the picker's own manifest.
 	expect(declared.sort()).toEqual(['INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
-	expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-		'NSLocalNetworkUsageDescription',
-		'NSFaceIDUsageDescription',
-		'NSPhotoLibraryUsageDescription',
+	const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+	expect(reasons.sort()).toEqual([
 		'NSCameraUsageDescription',
+		'NSFaceIDUsageDescription',
+		'NSLocalNetworkUsageDescription',
+		'NSPhotoLibraryUsageDescription',
 	]);
 });

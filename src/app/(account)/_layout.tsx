@@ -6,6 +6,7 @@ import { SideRail } from '@/components/layout/side-rail';
 import { STACK_OPTIONS } from '@/components/layout/stack-options';
 import { AppLocks } from '@/components/locks/app-locks';
 import { BehindPin } from '@/components/locks/behind-locks';
+import { PhotoNews } from '@/components/photos/photo-news';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useClientState } from '@/hooks/use-client';
 import { AccountProvider } from '@/providers/account-provider';
@@ -36,6 +37,7 @@ export default function AccountLayout(): ReactNode {
 						/>
 						<BehindPin>
 							<ToastHost />
+							<PhotoNews />
 						</BehindPin>
 					</View>
 				</View>

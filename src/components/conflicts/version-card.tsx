@@ -9,15 +9,18 @@ import { UNREADABLE } from '@/components/protection/unreadable-wording';
 import { Icon } from '@/components/ui/icon';
 import { MarkedText, type Run } from '@/components/ui/marked-text';
 import { Text } from '@/components/ui/text';
-import { counted, formatInstant } from '@/components/ui/wording';
+import { formatInstant } from '@/components/ui/wording';
 import { useAccount } from '@/hooks/use-account';
 import type { ConflictSide } from '@/services/conflicts/conflicts';
 import { wallClockOf } from '@/services/entries/entry-date';
 import type { EntryFields } from '@/services/entries/entry-fields';
 
+import { VersionPhotos } from './version-photos';
+
 const DELETION = { icon: Trash, title: 'Keeping this side deletes the entry.' };
 
 interface Props {
+	readonly journalId: string;
 	readonly name: string;
 	readonly side: ConflictSide;
 	readonly rival: ConflictSide;
@@ -30,6 +33,7 @@ function dateOf(fields: EntryFields): string {
 }
 
 export function VersionCard({
+	journalId,
 	name,
 	side: { fields, unreadable, changedAt },
 	rival,
@@ -80,11 +84,11 @@ export function VersionCard({
 						tags={fields.tags}
 						marked={difference(fields.tags, (rival.fields ?? fields).tags)}
 					/>
-					{fields.photos.length > 0 && (
-						<Text variant="caption" tone="muted">
-							{counted(fields.photos.length, 'photo')}
-						</Text>
-					)}
+					<VersionPhotos
+						journalId={journalId}
+						photos={fields.photos}
+						rivals={(rival.fields ?? fields).photos}
+					/>
 				</View>
 			) : (
 				<View className="items-center gap-2 py-10">

@@ -17,7 +17,7 @@ function compareField({ mine, other }: Conflict, name: 'title' | 'body'): Compar
 }
 
 export function Versions({ conflict }: { readonly conflict: Conflict }): ReactNode {
-	const { mine, other } = conflict;
+	const { journalId, mine, other } = conflict;
 	const title = useMemo(() => compareField(conflict, 'title'), [conflict]);
 	const body = useMemo(() => compareField(conflict, 'body'), [conflict]);
 	const [isWhole, setIsWhole] = useState(false);
@@ -26,6 +26,7 @@ export function Versions({ conflict }: { readonly conflict: Conflict }): ReactNo
 		<View className="gap-2">
 			<View className="flex-row flex-wrap gap-2.5 md:gap-4">
 				<VersionCard
+					journalId={journalId}
 					name="This device"
 					side={mine}
 					rival={other}
@@ -33,6 +34,7 @@ export function Versions({ conflict }: { readonly conflict: Conflict }): ReactNo
 					body={shown(body.mine)}
 				/>
 				<VersionCard
+					journalId={journalId}
 					name="Other device"
 					side={other}
 					rival={mine}

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { cn } from 'heroui-native/utils';
-import { memo, type ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -20,19 +20,20 @@ const BINDING = [
 ] as const;
 const BINDING_STOPS = [0, 0.025, 0.06, 0.08, 0.092, 0.13, 0.96, 1] as const;
 
-interface Props {
+interface Props extends PropsWithChildren {
 	readonly preset: number;
 	readonly isSmall?: boolean;
 	readonly hasClasp?: boolean;
 	readonly isUnlocked?: boolean;
 }
 
-/** An upright book, as wide as its parent. */
+/** An upright book, as wide as its parent. A photo, as its child, lies over the preset. */
 export const BookCover = memo(function BookCover({
 	preset,
 	isSmall = false,
 	hasClasp = false,
 	isUnlocked = false,
+	children,
 }: Props): ReactNode {
 	const { cloth, layers } = coverPreset(preset);
 	const corners = isSmall ? 'rounded-l-xs rounded-r-md' : 'rounded-l-sm rounded-r-xl';
@@ -53,6 +54,7 @@ export const BookCover = memo(function BookCover({
 						<Path key={index} {...layer} />
 					))}
 				</Svg>
+				{children}
 				<LinearGradient
 					colors={BINDING}
 					locations={BINDING_STOPS}

@@ -4,16 +4,27 @@ import { View } from 'react-native';
 
 import { Choice } from '@/components/ui/choice';
 import { Text } from '@/components/ui/text';
+import type { CoverPhotoField } from '@/hooks/use-cover-photo';
 
 import { BookCover } from './book-cover';
+import { PhotoCoverChoice } from './photo-cover-choice';
 import { COVER_PRESETS, coverPreset } from './presets';
 
 interface Props {
 	readonly value: number;
 	readonly onChange: (preset: number) => void;
+	readonly photo: CoverPhotoField;
 }
 
-export function CoverChooser({ value, onChange }: Props): ReactNode {
+export function CoverChooser({ value, onChange, photo }: Props): ReactNode {
+	const hasPhoto = photo.kept !== undefined || photo.pickedUri !== undefined;
+	const selected = hasPhoto ? null : value;
+
+	function choose(preset: number): void {
+		photo.clear();
+		onChange(preset);
+	}
+
 	return (
 		<View role="group" aria-label="Cover" className="gap-2">
 			<View className="flex-row justify-between">
@@ -21,7 +32,7 @@ export function CoverChooser({ value, onChange }: Props): ReactNode {
 					Cover
 				</Text>
 				<Text variant="detail" tone="muted">
-					{coverPreset(value).name}
+					{hasPhoto ? 'Your photo' : coverPreset(value).name}
 				</Text>
 			</View>
 			<View className="-mx-1.5 flex-row flex-wrap">
@@ -29,11 +40,11 @@ export function CoverChooser({ value, onChange }: Props): ReactNode {
 					<Choice
 						key={name}
 						label={name}
-						isSelected={preset === value}
-						onPress={() => onChange(preset)}
+						isSelected={preset === selected}
+						onPress={() => choose(preset)}
 						className={cn(
 							'w-1/4 rounded-l-lg rounded-r-xl border-2 p-1 active:opacity-70 sm:w-[16.66%]',
-							preset === value
+							preset === selected
 								? 'border-accent'
 								: 'border-transparent hover:border-separator',
 						)}
@@ -42,6 +53,7 @@ export function CoverChooser({ value, onChange }: Props): ReactNode {
 					</Choice>
 				))}
 			</View>
+			<PhotoCoverChoice field={photo} preset={value} isSelected={hasPhoto} />
 		</View>
 	);
 }

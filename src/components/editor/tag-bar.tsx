@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Column } from '@/components/layout/column';
+import { PhotoTools } from '@/components/photos/photo-tools';
 import { FieldMessage } from '@/components/ui/field-message';
 import { Icon } from '@/components/ui/icon';
 import type { TagField } from '@/hooks/use-tag-field';
@@ -49,40 +50,42 @@ export function TagBar({ draft, field, onHeight }: Props): ReactNode {
 							<FieldMessage error={field.error} />
 						</View>
 					)}
-					<ScrollView
-						ref={scroller}
-						keyboardShouldPersistTaps="always"
-						alwaysBounceVertical={false}
-						onContentSizeChange={() =>
-							scroller.current?.scrollToEnd({ animated: false })
-						}
-						className="max-h-33"
-						contentContainerClassName="flex-row flex-wrap items-center gap-x-2"
-					>
-						<Icon as={Tag} size={18} tone="muted" />
-						{tags.map((tag) => (
-							<TagButton
-								key={tag}
-								tag={tag}
-								isAdded
-								onPress={() => draft.edit({ tags: without(tags, tag) })}
+					<PhotoTools draft={draft}>
+						<ScrollView
+							ref={scroller}
+							keyboardShouldPersistTaps="always"
+							alwaysBounceVertical={false}
+							onContentSizeChange={() =>
+								scroller.current?.scrollToEnd({ animated: false })
+							}
+							className="max-h-33"
+							contentContainerClassName="flex-row flex-wrap items-center gap-x-2"
+						>
+							<Icon as={Tag} size={18} tone="muted" />
+							{tags.map((tag) => (
+								<TagButton
+									key={tag}
+									tag={tag}
+									isAdded
+									onPress={() => draft.edit({ tags: without(tags, tag) })}
+								/>
+							))}
+							<BareInput
+								ref={input}
+								variant="body"
+								aria-label="Add tag"
+								placeholder="Add tag"
+								autoCapitalize="none"
+								autoCorrect={false}
+								enterKeyHint="done"
+								blurOnSubmit={false}
+								value={field.text}
+								onChangeText={field.type}
+								onSubmitEditing={() => field.add()}
+								className="min-h-11 w-20 grow text-[16px]"
 							/>
-						))}
-						<BareInput
-							ref={input}
-							variant="body"
-							aria-label="Add tag"
-							placeholder="Add tag"
-							autoCapitalize="none"
-							autoCorrect={false}
-							enterKeyHint="done"
-							blurOnSubmit={false}
-							value={field.text}
-							onChangeText={field.type}
-							onSubmitEditing={() => field.add()}
-							className="min-h-11 w-20 grow text-[16px]"
-						/>
-					</ScrollView>
+						</ScrollView>
+					</PhotoTools>
 				</Column>
 			</View>
 		</KeyboardStickyView>

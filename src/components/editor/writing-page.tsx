@@ -4,6 +4,8 @@ import type { TextInput } from 'react-native';
 
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
+import { DropTarget } from '@/components/photos/drop-target';
+import { PhotoGrid } from '@/components/photos/photo-grid';
 import { SuspectNotice } from '@/components/protection/suspect-notice';
 import { UnreadableEntry } from '@/components/protection/unreadable-entry';
 import { Unloaded } from '@/components/ui/loaded';
@@ -52,8 +54,10 @@ function OpenPage({ draft }: { readonly draft: OpenDraft }): ReactNode {
 				<DateLine draft={draft} />
 				<TitleInput draft={draft} onSubmit={() => body.current?.focus()} />
 				<BodyInput draft={draft} ref={body} />
+				<PhotoGrid draft={draft} />
 			</PageScroll>
 			<TagBar draft={draft} field={tagField} onHeight={setTagBarHeight} />
+			<DropTarget address={draft} />
 		</Page>
 	);
 }

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { EntryThumbnail } from '@/components/photos/entry-thumbnail';
 import { EntryCaution } from '@/components/protection/entry-caution';
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { Text } from '@/components/ui/text';
@@ -20,7 +21,7 @@ export const EntryPreview = memo(function EntryPreview({
 	readonly entry: EntrySummary;
 }): ReactNode {
 	const router = useRouter();
-	const { id: entryId, journalId, excerpt, syncState } = entry;
+	const { id: entryId, journalId, photos, excerpt, syncState } = entry;
 	const title = entry.title.trim();
 	const pathOf = syncState === 'conflict' ? conflictPath : entryPath;
 	return (
@@ -29,19 +30,24 @@ export const EntryPreview = memo(function EntryPreview({
 			onPress={() => router.navigate(pathOf({ journalId, entryId }))}
 			className="gap-3 rounded-card bg-surface px-4.5 py-4 shadow-surface hover:ring-1 hover:ring-separator active:opacity-70"
 		>
-			<View className="gap-1">
-				{title !== '' && (
-					<Text variant="heading" numberOfLines={2}>
-						{title}
-					</Text>
+			<View className="flex-row items-start gap-4">
+				<View className="flex-1 gap-1">
+					{title !== '' && (
+						<Text variant="heading" numberOfLines={2}>
+							{title}
+						</Text>
+					)}
+					{excerpt !== '' && <Text variant="excerpt">{excerpt}</Text>}
+					{title === '' && excerpt === '' && !entry.unreadable && (
+						<Text variant="heading" tone="muted">
+							Untitled
+						</Text>
+					)}
+					<EntryCaution entry={entry} />
+				</View>
+				{photos[0] && (
+					<EntryThumbnail journalId={journalId} photo={photos[0]} count={photos.length} />
 				)}
-				{excerpt !== '' && <Text variant="excerpt">{excerpt}</Text>}
-				{title === '' && excerpt === '' && !entry.unreadable && (
-					<Text variant="heading" tone="muted">
-						Untitled
-					</Text>
-				)}
-				<EntryCaution entry={entry} />
 			</View>
 			<TagChips tags={entry.tags} />
 			<View className="flex-row items-center gap-3">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BookCover } from '@/components/covers/book-cover';
+import { CoverPicture } from '@/components/covers/cover-picture';
 import { Column } from '@/components/layout/column';
 import { PageTitle } from '@/components/layout/page-title';
 import { ConversionNotice } from '@/components/protection/conversion-notice';
@@ -20,7 +21,9 @@ export function JournalHeading({ journal }: { readonly journal: Journal }): Reac
 						hasClasp={journal.protection !== 'none'}
 						isUnlocked
 						isSmall
-					/>
+					>
+						<CoverPicture journal={journal} />
+					</BookCover>
 				</View>
 				<View className="flex-1">
 					<PageTitle className="text-left">{journal.title}</PageTitle>

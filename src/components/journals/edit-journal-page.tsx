@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { journalPath } from '@/hooks/paths';
 import { useAccount } from '@/hooks/use-account';
+import { useCoverPhoto } from '@/hooks/use-cover-photo';
 import { useJournal } from '@/hooks/use-journal';
 import type { JournalForm } from '@/services/journals/journal-form';
 import { type Journal, updateJournal } from '@/services/journals/journals';
@@ -22,12 +23,13 @@ function EditJournal({ journal }: { readonly journal: Journal }): ReactNode {
 	const account = useAccount();
 	const router = useRouter();
 	const protection = PROTECTIONS[journal.protection];
+	const coverPhoto = useCoverPhoto(journal);
 	const [initial] = useState(pick(journal, ['title', 'coverPreset']));
 	const [isDeleting, setIsDeleting] = useState(false);
 
 	function save(form: JournalForm): Promise<void> {
 		const changes = pickBy(form, (value, name) => value !== initial[name]);
-		return updateJournal(account, journal.id, changes);
+		return updateJournal(account, journal.id, changes).then(() => coverPhoto.save(journal.id));
 	}
 
 	return (
@@ -35,6 +37,7 @@ function EditJournal({ journal }: { readonly journal: Journal }): ReactNode {
 			heading="Edit journal"
 			parent={journalPath(journal.id)}
 			initial={initial}
+			coverPhoto={coverPhoto}
 			save={save}
 			canDiscard={isDeleting}
 		>

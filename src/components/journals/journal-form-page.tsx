@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormField } from '@/components/ui/form-field';
 import { LeaveGuard } from '@/components/ui/leave-guard';
+import type { CoverPhotoField } from '@/hooks/use-cover-photo';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useKeptThroughLocks } from '@/hooks/use-kept-through-locks';
 import { useProtectionForm } from '@/hooks/use-protection-form';
@@ -25,6 +26,7 @@ interface Props extends PropsWithChildren {
 	readonly heading: string;
 	readonly parent: Href;
 	readonly initial: JournalForm;
+	readonly coverPhoto: CoverPhotoField;
 	readonly save: (form: JournalForm, protection: ProtectionChoice) => Promise<unknown>;
 	readonly offersProtection?: boolean;
 	/** Lets the page go without asking about unsaved changes. */
@@ -35,6 +37,7 @@ export function JournalFormPage({
 	heading,
 	parent,
 	initial,
+	coverPhoto,
 	save,
 	offersProtection = false,
 	canDiscard = false,
@@ -60,7 +63,7 @@ export function JournalFormPage({
 	}, [isSuccess]);
 
 	function submit(): void {
-		if (isPending || isSuccess) return;
+		if (isPending || isSuccess || coverPhoto.isBusy) return;
 		void handleSubmit((form) =>
 			protection.handleSubmit(({ next }) => {
 				if (next.kind === 'none') mutate([form, next]);
@@ -75,7 +78,7 @@ export function JournalFormPage({
 			tools={
 				<Button
 					label="Save"
-					isBusy={isPending}
+					isBusy={isPending || coverPhoto.isBusy}
 					onPress={submit}
 					className="mr-3 min-h-11"
 				/>
@@ -92,12 +95,16 @@ export function JournalFormPage({
 					enterKeyHint="done"
 					onSubmitEditing={Platform.OS === 'web' ? submit : undefined}
 				/>
-				<CoverChooser value={cover.value} onChange={cover.onChange} />
+				<CoverChooser value={cover.value} onChange={cover.onChange} photo={coverPhoto} />
 				{offersProtection && <ProtectionChooser form={protection} onSubmit={submit} />}
 				{children}
 			</PageScroll>
 			{pinCheck.prompt}
-			<LeaveGuard hasChanges={formState.isDirty && !isSuccess && !canDiscard} />
+			<LeaveGuard
+				hasChanges={
+					(formState.isDirty || coverPhoto.isChanged) && !isSuccess && !canDiscard
+				}
+			/>
 		</Page>
 	);
 }

@@ -3,6 +3,7 @@ import { randomInt } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '@/hooks/use-account';
+import { useCoverPhoto } from '@/hooks/use-cover-photo';
 import { createJournal } from '@/services/journals/journals';
 import { whilePresent } from '@/services/locks/relock';
 
@@ -10,6 +11,7 @@ import { JournalFormPage } from './journal-form-page';
 
 export function NewJournalPage(): ReactNode {
 	const account = useAccount();
+	const coverPhoto = useCoverPhoto();
 	// A shelf has some variety even if the writer never picks a cover.
 	const [initial] = useState(() => ({ title: '', coverPreset: randomInt(LIMITS.coverPresets) }));
 	return (
@@ -17,9 +19,12 @@ export function NewJournalPage(): ReactNode {
 			heading="New journal"
 			parent="/journals"
 			initial={initial}
+			coverPhoto={coverPhoto}
 			offersProtection
 			save={(form, protection) =>
-				whilePresent(account, () => createJournal(account, form, protection))
+				whilePresent(account, () => createJournal(account, form, protection)).then(
+					coverPhoto.save,
+				)
 			}
 		/>
 	);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { BookCover } from '@/components/covers/book-cover';
+import { CoverPicture } from '@/components/covers/cover-picture';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { journalPath } from '@/hooks/paths';
@@ -22,7 +23,9 @@ function ShelfBook({ journal }: { readonly journal: Journal }): ReactNode {
 			onPress={() => router.navigate(journalPath(journal.id))}
 			className="rounded-lg active:scale-98 web:transition-transform web:hover:-translate-y-1"
 		>
-			<BookCover preset={journal.coverPreset} hasClasp={isProtected} isUnlocked={!isLocked} />
+			<BookCover preset={journal.coverPreset} hasClasp={isProtected} isUnlocked={!isLocked}>
+				<CoverPicture journal={journal} isSharp />
+			</BookCover>
 			<Text variant="heading" numberOfLines={2} className="mt-3 text-left leading-6">
 				{journal.title}
 			</Text>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BookCover } from '@/components/covers/book-cover';
+import { CoverPicture } from '@/components/covers/cover-picture';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { secretName } from '@/components/protection/protection-wording';
@@ -20,7 +21,9 @@ function UnlockJournal({ journal }: { readonly journal: Journal }): ReactNode {
 	return (
 		<PageScroll className="max-w-sm items-center md:justify-center md:pb-28">
 			<View className="w-24 md:w-32">
-				<BookCover preset={journal.coverPreset} hasClasp />
+				<BookCover preset={journal.coverPreset} hasClasp>
+					<CoverPicture journal={journal} />
+				</BookCover>
 			</View>
 			<View className="w-full gap-1">
 				<Text role="heading" aria-level={1} variant="title" className="text-center">

@@ -1,0 +1,32 @@
+import { uniq } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import type { Action } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useAccount } from '@/hooks/use-account';
+import { describeError } from '@/services/errors';
+import { CameraDeniedError } from '@/services/photo-intake/pick-files';
+
+interface Props {
+	readonly problems: readonly unknown[];
+	readonly onDismiss?: () => void;
+}
+
+export function PickProblems({ problems, onDismiss }: Props): ReactNode {
+	const { openSettings } = useAccount().ports.images;
+	if (problems.length === 0) return null;
+
+	function actionFor(): Action | undefined {
+		if (!openSettings || !problems.some((problem) => problem instanceof CameraDeniedError))
+			return onDismiss && { label: 'Dismiss', onPress: onDismiss };
+		return { label: 'Open Settings', onPress: () => void openSettings().then(onDismiss) };
+	}
+
+	return (
+		<Notice
+			tone="danger"
+			message={uniq(problems.map(describeError)).join('\n')}
+			action={actionFor()}
+		/>
+	);
+}
