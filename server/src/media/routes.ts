@@ -20,13 +20,13 @@ export async function addMediaRoutes(api: Api, context: Context): Promise<void> 
 	});
 
 	api.post('/media', async (request) => {
-		const part = await request.file().catch(() => undefined);
-		if (!part) throw badForm();
 		try {
+			const part = await request.file().catch(() => undefined);
+			if (!part) throw badForm();
 			return { remoteKey: await receiveBlob(context, callerOf(request).userId, part) };
 		} finally {
 			// A client that is still sending doesn't hear its refusal.
-			part.file.resume();
+			request.raw.unpipe().resume();
 		}
 	});
 

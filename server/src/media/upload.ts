@@ -68,14 +68,14 @@ export async function receiveBlob(
 	userId: string,
 	part: MultipartFile,
 ): Promise<string> {
+	part.file.once('limit', () => part.file.destroy(blobTooLarge()));
 	const fields = fieldsBefore(part);
 	await checkJournal(context.db, userId, fields);
 	if (part.file.destroyed) throw badForm();
 	const staged = await context.media.stage(part.file).catch((error: Error) => {
-		throw 'syscall' in error ? error : badForm();
+		throw error instanceof ApiError || 'syscall' in error ? error : badForm();
 	});
 	try {
-		if (part.file.truncated) throw blobTooLarge();
 		if (part.file.bytesRead === 0) throw badForm();
 		await keep(context, userId, fields, staged);
 		return fields.remoteKey;
