@@ -23,12 +23,18 @@ export function scheduleCleanUp(
 	log: FastifyBaseLogger,
 ): () => Promise<void> {
 	const stopping = new AbortController();
-	let lastRun = takeStock(context, stopping.signal).catch((err: unknown) =>
-		log.error({ err }, 'taking stock of photos failed'),
-	);
+	let lastRun = Promise.resolve();
+	let hasTakenStock = false;
+
+	async function takeStockOnce(): Promise<void> {
+		if (!hasTakenStock) await takeStock(context, stopping.signal);
+		hasTakenStock = true;
+	}
 
 	function run(): void {
 		lastRun = lastRun
+			.then(takeStockOnce)
+			.catch((err: unknown) => log.error({ err }, 'taking stock of photos failed'))
 			.then(() => cleanUp(context))
 			.catch((err: unknown) => log.error({ err }, 'clean-up failed'));
 	}
