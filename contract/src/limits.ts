@@ -13,6 +13,8 @@ export const LIMITS = {
 	sealedBodyBytes: 9 * MIB,
 	pageRecords: 2000,
 	pageBytes: 16 * MIB,
+	/** In one request, where an empty list or object counts twice. Holds a page of the fullest entries. */
+	jsonValues: 400_000,
 	blobBytes: 20 * MIB,
 	keysPerCheck: 400,
 	unnamedBlobDays: 30,

@@ -9,7 +9,7 @@ import { createHttpServer } from '@/platform/http';
 import { UnreachableError } from '@/ports/server';
 
 import { startRealServer, TEST_ENV } from '../support/real-server';
-import { entry, ids, withJournal } from './fixtures';
+import { entry, ids, journal, post, withJournal } from './fixtures';
 
 const PATIENCE = { timeout: 45_000, interval: 20 };
 
@@ -31,13 +31,13 @@ function launch(env: Record<string, string> = {}) {
 }
 
 /** A second instance in its own process, used with a sign-in from the first. */
-async function connectToChild() {
-	const { child, exit } = launch();
+async function connectToChild(env?: Record<string, string>) {
+	const { child, exit } = launch(env);
 	let log = '';
 	child.stdout.on('data', (chunk) => (log += String(chunk)));
 	const url = await vi.waitUntil(() => /listening at ([^"]+)"/.exec(log)?.[1], PATIENCE);
 	const device = await withJournal(real);
-	return { child, exit, ...device, ...createHttpServer(url).connect(device.credentials) };
+	return { child, exit, url, ...device, ...createHttpServer(url).connect(device.credentials) };
 }
 
 test('SIGKILL during concurrent pushes loses nothing acknowledged, and splits no push', async () => {
@@ -77,6 +77,20 @@ test('SIGTERM lets a push in flight finish', async () => {
 	blocker.release();
 	expect((await reply).accepted).toHaveLength(1);
 	expect(await exit).toEqual([0, null]);
+});
+
+test('the costliest pushes are answered within a heap of 160 MiB', async () => {
+	const { url, session, sync } = await connectToChild({
+		NODE_OPTIONS: '--max-old-space-size=160',
+	});
+	const bearer = { authorization: `Bearer ${session.token}` };
+	for (const record of ['['.repeat(8e6) + ']'.repeat(8e6), `[${'{},'.repeat(5e6)}0]`]) {
+		const reply = await post(`${url}/sync/push`, `{"records":["\\\\",${record}]}`, bearer);
+		expect(await reply.json()).toMatchObject({ code: 'too_large' });
+	}
+	const faulty = range(190).map(() => journal({ retiredKeys: Array(1000).fill({}) }));
+	const { accepted, rejected } = await sync.push({ records: [...faulty, journal()] });
+	expect([accepted.length, rejected.length]).toEqual([1, faulty.length]);
 });
 
 test('bad settings stop it, with a line for each', async () => {

@@ -69,6 +69,8 @@ export async function startRealServer({
 		server: createHttpServer(running.url),
 		pool,
 		mediaFolder,
+		/** Another instance, on the same database, folder, mailbox and clock. */
+		startTwin: () => startServer(settings, { mailer, now, ...options }),
 		takeStock: () => takeStock({ db, media, now }),
 		lastCode(email: string) {
 			const mail = mails.findLast(({ to }) => to === emailSchema.parse(email));

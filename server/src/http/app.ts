@@ -14,7 +14,8 @@ import type { Context } from '../context';
 import { MINUTE_MS } from '../durations';
 import { addMediaRoutes } from '../media/routes';
 import { addSyncRoutes } from '../sync/routes';
-import { notFound, sendError } from './errors';
+import { notFound, refuseUnreadable, sendError } from './errors';
+import { parseJsonBodies } from './json-body';
 import { type LoggerOption, loggerOptions } from './logging';
 import { securityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
@@ -34,19 +35,22 @@ function createFastify({ settings }: Context, logger?: LoggerOption): FastifyIns
 		trustProxy: settings.TRUSTED_PROXIES,
 		bodyLimit: 16 * 1024,
 		requestTimeout: 10 * MINUTE_MS,
-		// Refusing these would fail a whole push for one record.
-		onProtoPoisoning: 'remove',
-		onConstructorPoisoning: 'remove',
 		// Fastify's own refusal isn't in the contract's shape, and the database is still open.
 		return503OnClosing: false,
 		frameworkErrors: sendError,
+		clientErrorHandler: refuseUnreadable,
 	});
+	parseJsonBodies(app);
 	app.setValidatorCompiler(validatorCompiler);
 	app.setErrorHandler(sendError);
 	app.addHook('onSend', (_request, reply, _payload, done) => {
 		if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
-		// Kept alive, the connection of a request in flight would hold up a shutdown.
 		if (!app.server.listening) reply.header('connection', 'close');
+		done();
+	});
+	app.addHook('onResponse', (request, _reply, done) => {
+		// Kept alive, the connection of a reply that began earlier would hold up a shutdown.
+		if (!app.server.listening) request.socket.end();
 		done();
 	});
 	return app;
