@@ -28,6 +28,16 @@ export const retiredKeySchema = wrappedKeySchema.extend({
 });
 export type RetiredKey = z.infer<typeof retiredKeySchema>;
 
+const keyListSchema = z.array(retiredKeySchema).max(1000);
+
+/** `validate` stops at the first fault, where parsing would describe thousands for each record. */
+const retiredKeysSchema = z
+	.custom<RetiredKey[]>(
+		(keys) => z.validate(keyListSchema, keys),
+		'Expected up to 1,000 retired keys',
+	)
+	.pipe(keyListSchema);
+
 export const protectionSchema = z.object({
 	protection: z.enum(['none', 'password', 'encrypted']),
 	passwordVerifier: shortBase64.nullable(),
@@ -35,7 +45,7 @@ export const protectionSchema = z.object({
 	kdf: kdfSchema.nullable(),
 	kdfSalt: shortBase64.nullable(),
 	wrappedKey: shortBase64.nullable(),
-	retiredKeys: z.array(retiredKeySchema).max(1000),
+	retiredKeys: retiredKeysSchema,
 });
 export type Protection = z.infer<typeof protectionSchema>;
 
