@@ -64,14 +64,16 @@ export async function readPage(
 ): Promise<PageReading> {
 	const [{ rows }, standings, missingMedia] = await withConnection(db, (client) =>
 		Promise.all([
-			client.query<Row>(READ_PAGE, [userId, after, pass.journal, pass.entry, limit]),
-			client.query<Standing>(READ_STANDING, [
-				userId,
-				cursor.commit.seq,
-				pass.left,
-				after,
-				pass.top,
-			]),
+			client.query<Row>({
+				name: 'read-page',
+				text: READ_PAGE,
+				values: [userId, after, pass.journal, pass.entry, limit],
+			}),
+			client.query<Standing>({
+				name: 'read-standing',
+				text: READ_STANDING,
+				values: [userId, cursor.commit.seq, pass.left, after, pass.top],
+			}),
 			readMissing(client, userId),
 		]),
 	);

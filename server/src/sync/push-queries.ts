@@ -53,7 +53,11 @@ export async function readPushState(
 	const [facts, known, counts] = await Promise.all([
 		client.query<RecordFacts>(READ_FACTS, [userId, idsInvolved(batch)]),
 		batch.cursor &&
-			client.query<{ token: string }>(READ_TOKEN, [userId, batch.cursor.commit.seq]),
+			client.query<{ token: string }>({
+				name: 'read-token',
+				text: READ_TOKEN,
+				values: [userId, batch.cursor.commit.seq],
+			}),
 		journalIds.length > 0
 			? client.query<{ key: string; count: number }>(COUNT_LIVE_ENTRIES, [userId, journalIds])
 			: null,
@@ -82,6 +86,8 @@ export async function writeCommit(
 	if (writes.length === 0) return;
 	const facts = JSON.stringify(writes.map((record) => ({ ...record, json: undefined })));
 	const texts = joinTexts(writes, '\n');
-	const statement = isAllNew ? WRITE_COMMIT : WRITE_COMMIT + OR_REPLACE;
-	await client.query(statement, [userId, commit.seq, commit.token, facts, texts]);
+	const statement = isAllNew
+		? { name: 'write-new', text: WRITE_COMMIT }
+		: { name: 'write-or-replace', text: WRITE_COMMIT + OR_REPLACE };
+	await client.query({ ...statement, values: [userId, commit.seq, commit.token, facts, texts] });
 }
