@@ -3,7 +3,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Queries } from './database';
 import type { AnyRecord, LocalEntry, LocalJournal } from './record-types';
 import { outbox, records } from './schema';
-import { builtOnce } from './statements';
+import { builtOnce, IDS, isAmong } from './statements';
 
 export interface Selection {
 	readonly where: SQL | undefined;
@@ -42,19 +42,33 @@ function loaderFor(queries: Queries, { where, orderBy = [], limit = NO_LIMIT }: 
 		.prepare();
 	// The columns' types can't say that `data` and `copies` follow `kind`; `storeRecords` sees to it.
 	return async (values) =>
-		(await statement.all(values)).map(({ copies, isSent, rejection, ...record }) => ({
-			...record,
-			unsynced: copies && { ...copies, isSent, rejection },
+		(await statement.all(values)).map((row) => ({
+			id: row.id,
+			kind: row.kind,
+			version: row.version,
+			changeId: row.changeId,
+			history: row.history,
+			deletedAt: row.deletedAt,
+			data: row.data,
+			unsynced: row.copies && { isSent: row.isSent, rejection: row.rejection, ...row.copies },
 		})) as AnyRecord[];
 }
 
 const byId = builtOnce((queries) =>
 	loaderFor(queries, { where: eq(records.id, sql.placeholder('id')) }),
 );
+const byIds = builtOnce((queries) => loaderFor(queries, { where: isAmong(records.id, IDS) }));
 const allJournals = builtOnce((queries) => loaderFor(queries, { where: IS_JOURNAL }));
 
 export function loadRecords(queries: Queries, selection: Selection): Promise<AnyRecord[]> {
 	return loaderFor(queries, selection)();
+}
+
+export async function loadRecordsById(
+	queries: Queries,
+	ids: readonly string[],
+): Promise<ReadonlyMap<string, AnyRecord>> {
+	return new Map((await byIds(queries)({ ids })).map((record) => [record.id, record]));
 }
 
 export async function loadEntries(queries: Queries, selection: Selection): Promise<LocalEntry[]> {

@@ -20,9 +20,14 @@ export function asText(statement: { toSQL(): Query }): { toSQL(): Query } {
 	return { toSQL: once(() => statement.toSQL()) };
 }
 
+const AS_JSON = { mapToDriverValue: (value: unknown): string => JSON.stringify(value) };
+
+/** For `isAmong` in a statement that is built once, and then run with `{ ids }`. */
+export const IDS = sql.placeholder('ids');
+
 /** `column IN (…)` with one parameter, however many values there are. */
-export function isAmong(column: Column | SQL, values: readonly string[]): SQL {
-	return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function isAmong(column: Column | SQL, values: readonly string[] | Placeholder): SQL {
+	return sql`${column} in (select value from json_each(${sql.param(values, AS_JSON)}))`;
 }
 
 /** Values for an insert that `runEach` fills in by field name. */

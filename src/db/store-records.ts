@@ -5,7 +5,7 @@ import type { Queries } from './database';
 import { blobsNamedBy } from './named-blobs';
 import { type AnyRecord, isWaiting, shownData, syncStateOf } from './record-types';
 import { outbox, records, UNSEALED } from './schema';
-import { asText, builtOnce, isAmong, newValues, placeholders } from './statements';
+import { asText, builtOnce, IDS, isAmong, newValues, placeholders } from './statements';
 
 const RECORD_COLUMNS = getTableColumns(records);
 const OUTBOX_COLUMNS = omit(getTableColumns(outbox), ['position']);
@@ -32,12 +32,14 @@ const upsertOutboxRow = builtOnce((queries) =>
 			}),
 	),
 );
+const deleteOutboxRows = builtOnce((queries) =>
+	queries.delete(outbox).where(isAmong(outbox.id, IDS)).prepare(),
+);
 
 function recordRow(record: AnyRecord): Record<keyof typeof RECORD_COLUMNS, unknown> {
 	const shown = record.kind === 'entry' ? shownData(record) : null;
 	const named = blobsNamedBy(record);
 	return {
-		...record,
 		sequence: null,
 		purgeAt: null,
 		keyId: shown?.keyId ?? UNSEALED,
@@ -45,6 +47,8 @@ function recordRow(record: AnyRecord): Record<keyof typeof RECORD_COLUMNS, unkno
 		entryTime: shown && Date.parse(shown.entryDate),
 		tags: shown?.tags ?? [],
 		namedBlobs: named.length > 0 ? JSON.stringify(named) : null,
+		// Last, because adding fields to a spread copy is many times slower.
+		...record,
 	};
 }
 
@@ -65,5 +69,5 @@ export async function storeRecords(queries: Queries, list: readonly AnyRecord[])
 	await queries.runEach(upsertRecord(queries), list.map(recordRow));
 	await queries.runEach(upsertOutboxRow(queries), list.flatMap(outboxRows));
 	const syncedIds = list.filter((record) => !record.unsynced).map((record) => record.id);
-	if (syncedIds.length > 0) await queries.delete(outbox).where(isAmong(outbox.id, syncedIds));
+	if (syncedIds.length > 0) await deleteOutboxRows(queries).run({ ids: syncedIds });
 }

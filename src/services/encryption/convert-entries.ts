@@ -1,10 +1,10 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
 import { loadEntries } from '@/db/load-records';
 import type { LocalEntry } from '@/db/record-types';
 import { outbox, records, UNSEALED } from '@/db/schema';
-import { isAmong } from '@/db/statements';
+import { builtOnce, isAmong } from '@/db/statements';
 import { storeRecords } from '@/db/store-records';
 
 import type { Context } from '../account/context';
@@ -15,17 +15,28 @@ import { revise } from '../records/revise';
 import { settleAgain } from '../sync/settle-sealed';
 import { resealEntry } from './entry-seal';
 
+const selectWaiting = builtOnce((queries) =>
+	queries
+		.select({ id: outbox.id })
+		.from(outbox)
+		.crossJoin(records)
+		.where(
+			and(
+				eq(outbox.state, 'waiting'),
+				eq(records.id, outbox.id),
+				eq(records.journalId, sql.placeholder('journalId')),
+			),
+		)
+		.prepare(),
+);
+
 /** The entries under another key than their journal's, newest first, and those that await a key. */
 export async function idsToConvert(
 	queries: Queries,
 	{ journalId, sealingKey, keys }: Pass,
 ): Promise<string[]> {
 	const isInJournal = eq(records.journalId, journalId);
-	const waiting = await queries
-		.select({ id: outbox.id })
-		.from(outbox)
-		.crossJoin(records)
-		.where(and(eq(outbox.state, 'waiting'), eq(records.id, outbox.id), isInJournal));
+	const waiting = await selectWaiting(queries).all({ journalId });
 	const keyIds = (await countByKey(queries, journalId))
 		.map((row) => row.keyId)
 		.filter(

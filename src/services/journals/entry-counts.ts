@@ -1,7 +1,8 @@
-import { and, count, eq, sum } from 'drizzle-orm';
+import { and, count, eq, sql, sum } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
 import { entryCounts, outbox, records } from '@/db/schema';
+import { builtOnce } from '@/db/statements';
 
 /** By journal id. A journal with no entries is left out. */
 export async function countEntries(queries: Queries): Promise<ReadonlyMap<string, number>> {
@@ -12,12 +13,20 @@ export async function countEntries(queries: Queries): Promise<ReadonlyMap<string
 	return new Map(rows.map((row) => [row.journalId, row.total]));
 }
 
+const selectCounts = builtOnce((queries) =>
+	queries
+		.select()
+		.from(entryCounts)
+		.where(eq(entryCounts.journalId, sql.placeholder('journalId')))
+		.prepare(),
+);
+
 /** How many of a journal's entries each key seals. */
 export function countByKey(
 	queries: Queries,
 	journalId: string,
 ): Promise<(typeof entryCounts.$inferSelect)[]> {
-	return queries.select().from(entryCounts).where(eq(entryCounts.journalId, journalId));
+	return selectCounts(queries).all({ journalId });
 }
 
 export async function countUnsynced(

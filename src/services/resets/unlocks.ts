@@ -3,6 +3,7 @@ import { eq, inArray } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
 import { unlocks, records } from '@/db/schema';
+import { builtOnce } from '@/db/statements';
 
 import { commitEdit, type Context } from '../account/context';
 import { loadLocks } from '../locks/journal-lock';
@@ -22,8 +23,10 @@ export function noteUnlock(context: Context, journalId: string): Promise<void> {
 	});
 }
 
+const allUnlocks = builtOnce((queries) => queries.select().from(unlocks).prepare());
+
 export function listUnlocks(queries: Queries): Promise<Unlock[]> {
-	return queries.select().from(unlocks);
+	return allUnlocks(queries).all();
 }
 
 export async function forgetUnlocks(queries: Queries, entered: readonly Unlock[]): Promise<void> {

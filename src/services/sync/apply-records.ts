@@ -1,10 +1,8 @@
 import type { PulledRecord } from '@clasp/contract';
 
 import type { Queries } from '@/db/database';
-import { loadRecords } from '@/db/load-records';
+import { loadRecordsById } from '@/db/load-records';
 import { type AnyRecord, shownData } from '@/db/record-types';
-import { records } from '@/db/schema';
-import { isAmong } from '@/db/statements';
 import { storeRecords } from '@/db/store-records';
 
 import type { Context } from '../account/context';
@@ -29,7 +27,7 @@ async function meet(
 	if (pulled.kind === 'journal')
 		return meetJournal(applying, pulled, found?.kind === 'journal' ? found : undefined);
 	const server = entryFromWire(pulled);
-	if (found?.kind !== 'entry') return { ...server, unsynced: null };
+	if (found?.kind !== 'entry') return { unsynced: null, ...server };
 	const { context, isServerRestored } = applying;
 	const pass = context.gate.unlocked.getState().get(shownData(found)?.journalId ?? '');
 	return settleWithKeys(
@@ -45,13 +43,8 @@ export async function applyRecords(
 	pulled: readonly PulledRecord[],
 ): Promise<void> {
 	if (pulled.length === 0) return;
-	const where = isAmong(
-		records.id,
-		pulled.map((record) => record.id),
-	);
-	const found = new Map(
-		(await loadRecords(applying.queries, { where })).map((record) => [record.id, record]),
-	);
+	const ids = pulled.map((record) => record.id);
+	const found = await loadRecordsById(applying.queries, ids);
 	const results: AnyRecord[] = [];
 	for (const record of pulled) results.push(await meet(applying, record, found.get(record.id)));
 	await storeRecords(applying.queries, results);

@@ -1,19 +1,20 @@
 import { LIMITS, type PushedRecord } from '@clasp/contract';
 import { and, asc, eq, sql } from 'drizzle-orm';
-import { takeWhile } from 'es-toolkit';
+import { chunk, takeWhile } from 'es-toolkit';
 
-import type { Queries } from '@/db/database';
-import { loadRecords } from '@/db/load-records';
+import type { Database, Queries } from '@/db/database';
+import { loadRecordsById } from '@/db/load-records';
 import { outbox, records } from '@/db/schema';
-import { isAmong } from '@/db/statements';
+import { builtOnce, IDS, isAmong } from '@/db/statements';
 
 import { loadLocks } from '../locks/journal-lock';
-import { isPushable } from './pushable';
+import { isPushable, pushableKeys } from './pushable';
 import { toWire } from './wire';
 
 /** With the one record that passes it, this still stays under the server's limit for a push. */
 const BATCH_BYTES = LIMITS.pageBytes / 4;
-const IN_ORDER = [asc(outbox.stage), asc(outbox.position)];
+/** Small, so that a save never waits long for its turn. */
+const READ_AHEAD_AT_ONCE = 100;
 
 export interface OutboxPlace {
 	readonly stage: number;
@@ -27,37 +28,86 @@ export interface Batch {
 	readonly end: OutboxPlace;
 }
 
-/** The next pending records, marked as sent before they are, in case the reply never comes. */
-export async function takeBatch(queries: Queries, after: OutboxPlace): Promise<Batch | null> {
+interface Pending extends OutboxPlace {
+	readonly id: string;
+	readonly sequence: number;
+}
+
+/** By `sequence`, so that a record which has been written since is never taken from here. */
+export type ReadAhead = ReadonlyMap<number, PushedRecord>;
+
+const selectPending = builtOnce((queries) => {
 	const { id, stage, position } = outbox;
-	const candidates = await queries
-		.select({ id, stage, position, bytes: sql<number>`octet_length(${records.data})` })
+	const { sequence } = records;
+	return queries
+		.select({
+			id,
+			stage,
+			position,
+			sequence,
+			bytes: sql<number>`octet_length(${records.data})`,
+		})
 		.from(outbox)
 		.innerJoin(records, eq(records.id, id))
 		.where(
 			and(
 				eq(outbox.state, 'pending'),
-				isPushable(await loadLocks(queries)),
-				sql`(${stage}, ${position}) > (${after.stage}, ${after.position})`,
+				isPushable(sql.placeholder('keys')),
+				sql`(${stage}, ${position}) > (${sql.placeholder('stage')}, ${sql.placeholder('position')})`,
 			),
 		)
-		.orderBy(...IN_ORDER)
-		.limit(LIMITS.pageRecords);
+		.orderBy(asc(stage), asc(position))
+		.limit(LIMITS.pageRecords)
+		.prepare();
+});
+const markSent = builtOnce((queries) =>
+	queries.update(outbox).set({ isSent: true }).where(isAmong(outbox.id, IDS)).prepare(),
+);
 
+async function nextPending(queries: Queries, after: OutboxPlace): Promise<Pending[]> {
+	const keys = pushableKeys(await loadLocks(queries));
 	let room = BATCH_BYTES;
-	const taken = takeWhile(candidates, ({ bytes }) => {
+	return takeWhile(await selectPending(queries).all({ keys, ...after }), ({ bytes }) => {
 		const hasRoom = room > 0;
 		room -= bytes;
 		return hasRoom;
 	});
-	const end = taken.at(-1);
+}
+
+async function load(queries: Queries, rows: readonly Pending[]): Promise<[number, PushedRecord][]> {
+	const ids = rows.map((row) => row.id);
+	const found = await loadRecordsById(queries, ids);
+	return rows.flatMap(({ id, sequence }) => {
+		const record = found.get(id);
+		return record ? [[sequence, toWire(record)]] : [];
+	});
+}
+
+/** Loads what the next batch is likely to hold, and changes nothing. */
+export async function readAhead(database: Database, after: OutboxPlace): Promise<ReadAhead> {
+	const rows = await database.read((queries) => nextPending(queries, after));
+	const loaded = [];
+	for (const some of chunk(rows, READ_AHEAD_AT_ONCE)) {
+		loaded.push(...(await database.read((queries) => load(queries, some))));
+	}
+	return new Map(loaded);
+}
+
+/** The next pending records, marked as sent before they are, in case the reply never comes. */
+export async function takeBatch(
+	queries: Queries,
+	after: OutboxPlace,
+	ahead?: ReadAhead,
+): Promise<Batch | null> {
+	const rows = await nextPending(queries, after);
+	const end = rows.at(-1);
 	if (!end) return null;
 
-	const ids = taken.map((row) => row.id);
-	await queries.update(outbox).set({ isSent: true }).where(isAmong(id, ids));
-	const batch = await loadRecords(queries, {
-		where: isAmong(records.id, ids),
-		orderBy: IN_ORDER,
-	});
-	return { records: batch.map(toWire), end };
+	await markSent(queries).run({ ids: rows.map((row) => row.id) });
+	const unread = rows.filter(({ sequence }) => !ahead?.has(sequence));
+	const fresh = new Map(await load(queries, unread));
+	return {
+		records: rows.flatMap(({ sequence }) => fresh.get(sequence) ?? ahead?.get(sequence) ?? []),
+		end,
+	};
 }

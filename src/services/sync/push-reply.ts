@@ -3,13 +3,29 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
 import { outbox } from '@/db/schema';
-import { isAmong } from '@/db/statements';
+import { builtOnce, IDS, isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
 import { doubtUploads } from '../photos/upload-state';
 import { applyRecords } from './apply-records';
 import { writeCursor } from './cursor';
 import { screenRecords } from './screen-records';
+
+const IS_SENT = eq(outbox.isSent, true);
+
+const deleteSent = builtOnce((queries) =>
+	queries
+		.delete(outbox)
+		.where(and(isAmong(outbox.id, IDS), IS_SENT))
+		.returning({ id: outbox.id })
+		.prepare(),
+);
+const markRejected = builtOnce((queries) =>
+	queries
+		.update(outbox)
+		.set({ rejection: sql`${sql.placeholder('message')}` })
+		.where(and(eq(outbox.id, sql.placeholder('id')), IS_SENT)),
+);
 
 /**
  * Marks accepted records as synced, unless they were saved again meanwhile. For those it gives the
@@ -22,18 +38,7 @@ async function acknowledge(
 ): Promise<PulledRecord[]> {
 	const versions = new Map(accepted.map(({ id, version }) => [id, version]));
 	const storedAsSent = pushed.filter(({ id, version }) => versions.get(id) === version);
-	const synced = await queries
-		.delete(outbox)
-		.where(
-			and(
-				isAmong(
-					outbox.id,
-					storedAsSent.map(({ id }) => id),
-				),
-				eq(outbox.isSent, true),
-			),
-		)
-		.returning({ id: outbox.id });
+	const synced = await deleteSent(queries).all({ ids: storedAsSent.map(({ id }) => id) });
 	for (const { id } of synced) versions.delete(id);
 
 	return pushed.flatMap((record) => {
@@ -53,13 +58,7 @@ export async function commitPushReply(
 		const conflicts = await screenRecords(queries, reply.conflicts);
 		const applying = { context, queries, isServerRestored: false };
 		await applyRecords(applying, [...overtaken, ...conflicts.valid]);
-		await queries.runEach(
-			queries
-				.update(outbox)
-				.set({ rejection: sql`${sql.placeholder('message')}` })
-				.where(and(eq(outbox.id, sql.placeholder('id')), eq(outbox.isSent, true))),
-			reply.rejected,
-		);
+		await queries.runEach(markRejected(queries), reply.rejected);
 		await doubtUploads(queries, reply.missingMedia);
 		if (reply.cursor !== undefined) await writeCursor(queries, { cursor: reply.cursor });
 	});

@@ -8,7 +8,7 @@ import type { Context } from '../account/context';
 import { type JournalLock, loadLocks } from '../locks/journal-lock';
 import { currentKeyId } from '../photos/blob-keys';
 import { type Unsent, unsentPhotos } from '../photos/upload-state';
-import { isPushable } from './pushable';
+import { isPushable, pushableKeys } from './pushable';
 
 export interface SyncSummary {
 	/** Changes that signing out would lose: `pending` and `conflicts` together. */
@@ -35,7 +35,7 @@ async function awaitingUnlock(
 ): Promise<SyncSummary['awaitingUnlock']> {
 	const locked = locks.filter((lock) => !gate.passFor(lock));
 	if (locked.length === 0) return [];
-	const isStuck = or(ne(outbox.state, 'pending'), not(isPushable(locks)));
+	const isStuck = or(ne(outbox.state, 'pending'), not(isPushable(pushableKeys(locks))));
 	const stuck = await queries
 		.selectDistinct({ journalId: records.journalId })
 		.from(outbox)

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, isNotNull, isNull, lte, notInArray } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
-import { IS_JOURNAL, loadJournals } from '@/db/load-records';
+import { loadJournals } from '@/db/load-records';
 import { outbox, records } from '@/db/schema';
 import { storeRecords } from '@/db/store-records';
 
@@ -14,7 +14,7 @@ import { addNotice } from './notices';
 
 /** Call only when a pull has caught up: until then, the entries' own tombstones may be on the way. */
 export async function reviveJournalsInUse(context: Context, queries: Queries): Promise<void> {
-	const deleted = await loadJournals(queries, and(IS_JOURNAL, isNotNull(records.deletedAt)));
+	const deleted = (await loadJournals(queries)).filter(({ deletedAt }) => deletedAt !== null);
 	if (deleted.length === 0) return;
 	const counts = await countEntries(queries);
 	for (const journal of deleted.filter(({ id }) => counts.has(id))) {

@@ -1,0 +1,53 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { LIMITS, type PushedRecord } from '@clasp/contract';
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import type { EntryAddress } from '@/services/entries/read-entry';
+import { changeProtection } from '@/services/locks/change-protection';
+
+import { duringNextPush, recordCalls } from '../../support/faults';
+import { fillJournal } from '../../support/fill-journal';
+import type { Call } from '../../support/hardware';
+import { encrypted } from '../../support/protection';
+import { beginStory, type Story } from '../../support/story';
+
+/** Gives what is sent of an entry that had been read for the second batch when `meanwhile` ran. */
+async function sentAfter(meanwhile: (story: Story, entry: EntryAddress) => Promise<unknown>) {
+	const story = await beginStory();
+	const { a, journalId } = story;
+	await fillJournal(
+		a,
+		journalId,
+		range(LIMITS.pageRecords).map(() => ({ body: 'earlier' })),
+	);
+	const entry = await a.write(journalId, 'as first written');
+	let pushes: Call[] = [];
+	duringNextPush(a, async () => {
+		// Node's SQLite never waits, so the next batch has been read by the next turn of the loop.
+		await setImmediate();
+		pushes = recordCalls(a, 'sync.push');
+		await meanwhile(story, entry);
+	});
+	await a.sync();
+	await a.account.converter.now();
+	await a.sync();
+	expect(await a.summary()).toMatchObject({ unsynced: 0 });
+	return pushes
+		.flatMap(({ args }) => (args[0] as { records: PushedRecord[] }).records)
+		.filter(({ id }) => id === entry.entryId)
+		.map(({ data }) => data);
+}
+
+test('an entry saved while the batch before it travels is sent as saved', async () => {
+	const sent = await sentAfter(({ a }, entry) => a.edit(entry, 'thought better of'));
+	expect(sent).toMatchObject([{ body: 'thought better of' }]);
+});
+
+test('no plaintext follows a batch during which encryption was turned on', async () => {
+	const sent = await sentAfter(({ a, journalId }) =>
+		changeProtection(a.account, journalId, { next: encrypted('a heron over the estuary') }),
+	);
+	expect(sent).toMatchObject([{ keyId: expect.any(String) }]);
+});
