@@ -52,7 +52,9 @@ export const EntryPreview = memo(function EntryPreview({
 			<TagChips tags={entry.tags} />
 			<View className="flex-row items-center gap-3">
 				<Text variant="caption" tone="muted" className="flex-1">
-					{`${format(wallClockOf(entry), 'EEE d MMMM, HH:mm')} · ${counted(entry.wordCount, 'word').replace(' ', '\u00A0')}`}
+					{format(wallClockOf(entry), 'EEE d MMMM, HH:mm')}
+					{!entry.unreadable &&
+						` · ${counted(entry.wordCount, 'word').replace(' ', '\u00A0')}`}
 				</Text>
 				<SyncBadge state={syncState} />
 			</View>

@@ -15,7 +15,7 @@ function ShelfBook({ journal }: { readonly journal: Journal }): ReactNode {
 	const entries = counted(journal.entryCount, 'entry', 'entries');
 	const isLocked = useIsJournalLocked(journal.id);
 	const standing = isLocked ? ', locked' : ', unlocked';
-	const isProtected = journal.protection !== 'none';
+	const isProtected = isLocked || journal.protection !== 'none';
 	return (
 		<Pressable
 			role="button"
