@@ -1,4 +1,5 @@
 import type { Photo } from '@clasp/contract';
+import { once, Semaphore } from 'es-toolkit';
 
 import type { PhotoSize } from '@/db/named-blobs';
 import type { Cancel } from '@/ports/cancel';
@@ -10,12 +11,27 @@ import { readPhoto } from './read-photo';
 
 /** Nothing tells this device when another has finished uploading. */
 const RETRY_MS = 10_000;
+const ROWS_AT_ONCE = 3;
+/** A slow download gives up its turn, so that thumbnails on this device don't wait for it. */
+const LONGEST_TURN_MS = 1000;
+
+const rowTurns = new WeakMap<Account, Semaphore>();
+
+/** Keeps a list's thumbnails from queueing up in the database ahead of its next page. */
+async function inRowTurn(account: Account, work: () => Promise<void>): Promise<void> {
+	const turns = rowTurns.get(account) ?? new Semaphore(ROWS_AT_ONCE);
+	rowTurns.set(account, turns);
+	await turns.acquire();
+	const release = once(() => turns.release());
+	const cancel = account.ports.clock.after(LONGEST_TURN_MS, release);
+	await work().finally(cancel).finally(release);
+}
 
 export interface PhotoRequest {
 	readonly journalId: string;
 	readonly photo: Photo;
 	readonly size: PhotoSize;
-	/** Waits this long first, so that a row flung past costs no read. */
+	/** Waits this long, and then for its turn, so that a row flung past costs no read. */
 	readonly delayMs?: number;
 }
 
@@ -62,6 +78,10 @@ export function watchPhoto(
 		}
 	}
 
+	async function loadIfWanted(): Promise<void> {
+		if (round === 0) await load();
+	}
+
 	const subscriptions = [
 		account.gate.locked.subscribe(({ journalIds }, before) => {
 			const hasLocked = journalIds.has(journalId) && !before.journalIds.has(journalId);
@@ -77,7 +97,7 @@ export function watchPhoto(
 			if (hasFailed && phase === 'idle' && before.phase === 'syncing') void load();
 		}),
 	];
-	if (delayMs > 0) cancelWait = clock.after(delayMs, () => void load());
+	if (delayMs > 0) cancelWait = clock.after(delayMs, () => void inRowTurn(account, loadIfWanted));
 	else void load();
 	return () => [...subscriptions, drop].forEach((cancel) => cancel());
 }

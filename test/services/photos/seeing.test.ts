@@ -45,3 +45,21 @@ test('a photo that couldn’t be fetched appears when the connection returns', a
 	stop();
 	expect(b.hardware.images.links.size).toBe(0);
 });
+
+test('rows that scroll away while they wait are never read', async () => {
+	const { a, journalId } = await beginStory();
+	const { photo } = await writeWithPhoto(a, journalId, 'boat');
+	await syncPhotos(a);
+	const read = vi.spyOn(a.account.files, 'read');
+	const request = { journalId, photo, size: 'thumbnail', delayMs: 60 } as const;
+	const passed = Array.from({ length: 50 }, () => watchPhoto(a.account, request, scrollOn));
+	function scrollOn() {
+		passed.forEach((stop) => stop());
+	}
+	let sight: PhotoSight = {};
+	watchPhoto(a.account, request, (next) => (sight = next));
+	await a.hardware.clock.advance(60);
+
+	await soon(() => expect([...a.hardware.images.links]).toEqual([sight.uri]));
+	expect(read).toHaveBeenCalledTimes(4);
+});
