@@ -89,3 +89,10 @@ test('clean-ups that run at once remove what is due and nothing else', async () 
 	expect(ids(await real.records(email))).toEqual([days.id, kept.id]);
 	expect([...(await real.blobs(email)).keys()]).toEqual([named]);
 });
+
+test('one that is older than the database refuses to start', async () => {
+	await real.pool.query(`
+		insert into drizzle.__drizzle_migrations (hash, created_at)
+		select 'later', max(created_at) + 1 from drizzle.__drizzle_migrations`);
+	await expect(real.startTwin()).rejects.toThrow('A newer Clasp');
+});

@@ -1,9 +1,12 @@
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client } from 'pg';
 
 import { MIGRATIONS_DIR } from '../paths';
 import { CONNECT_TIMEOUT_MS } from './database';
+
+const MIGRATIONS = { migrationsFolder: MIGRATIONS_DIR };
 
 async function connect(url: string): Promise<Client> {
 	try {
@@ -19,12 +22,21 @@ async function connect(url: string): Promise<Client> {
 	}
 }
 
+async function refuseNewerDatabase(client: Client): Promise<void> {
+	const { rowCount } = await client.query(
+		'select from drizzle.__drizzle_migrations where created_at > $1',
+		[readMigrationFiles(MIGRATIONS).at(-1)?.folderMillis],
+	);
+	if (rowCount) throw new Error('A newer Clasp has migrated this database. Update the server.');
+}
+
 /** Instances that start together take turns. The lock ends with the connection. */
 export async function migrateDatabase(url: string): Promise<void> {
 	const client = await connect(url);
 	try {
 		await client.query(`select pg_advisory_lock(hashtext('clasp migrations'))`);
-		await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+		await migrate(drizzle({ client }), MIGRATIONS);
+		await refuseNewerDatabase(client);
 	} finally {
 		await client.end();
 	}
