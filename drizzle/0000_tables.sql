@@ -89,6 +89,19 @@ CREATE UNIQUE INDEX `records_id_unique` ON `records` (`id`);--> statement-breakp
 CREATE INDEX `entries_by_date` ON `records` (`journal_id`,`entry_time`,`id`) WHERE journal_id is not null;--> statement-breakpoint
 CREATE INDEX `journals` ON `records` (`kind`) WHERE kind = 'journal';--> statement-breakpoint
 CREATE INDEX `tombstones` ON `records` (`purge_at`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE TABLE `search_keys` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`minute` integer NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`keys` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `stale_search_keys` ON `search_keys` (`sequence`) WHERE is_stale;--> statement-breakpoint
+CREATE TABLE `search_progress` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`sequence` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `seen_in_recovery` (
 	`id` text PRIMARY KEY NOT NULL
 );

@@ -52,3 +52,16 @@ WHEN new.named_blobs IS NOT NULL
 BEGIN
 	UPDATE records SET named_blobs = new.named_blobs WHERE id = new.id;
 END;
+--> statement-breakpoint
+-- The app folds text into keys, so the tokenizer only has to split at spaces.
+CREATE VIRTUAL TABLE `search_index` USING fts5(
+	keys, content = '', detail = none, columnsize = 0, prefix = '1 2 3', tokenize = "ascii tokenchars '#@-'"
+);
+--> statement-breakpoint
+INSERT INTO `search_index` (search_index, rank) VALUES ('secure-delete', 1);
+--> statement-breakpoint
+-- Taking words out of the index is slow, so a save only marks them.
+CREATE TRIGGER `outdate_search_keys` AFTER UPDATE OF sequence ON `records`
+BEGIN
+	UPDATE search_keys SET is_stale = true WHERE sequence = old.sequence;
+END;

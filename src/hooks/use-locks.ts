@@ -18,6 +18,11 @@ export function useIsJournalLocked(journalId: string): boolean {
 	return useStore(useAccount().gate.locked, ({ journalIds }) => journalIds.has(journalId));
 }
 
+/** Goes up in the very moment that any journal locks. */
+export function useLockings(): number {
+	return useStore(useAccount().gate.locked, (state) => state.lockings);
+}
+
 /** The seconds until another try is allowed. */
 export function useLockout(tries: Tries): number {
 	return useStore(tries.count, (count) => count.secondsLeft);

@@ -1,3 +1,9 @@
+/** A stretch of text that is all highlighted, or not at all. */
+export interface Run {
+	readonly text: string;
+	readonly isMarked: boolean;
+}
+
 /** One line as the writer meant it, however it was typed or pasted. */
 export function tidyLine(typed: string): string {
 	return typed

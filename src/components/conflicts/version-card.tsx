@@ -7,13 +7,14 @@ import { View } from 'react-native';
 import { TagChips } from '@/components/entries/tag-chips';
 import { UNREADABLE } from '@/components/protection/unreadable-wording';
 import { Icon } from '@/components/ui/icon';
-import { MarkedText, type Run } from '@/components/ui/marked-text';
+import { MarkedText } from '@/components/ui/marked-text';
 import { Text } from '@/components/ui/text';
 import { formatInstant } from '@/components/ui/wording';
 import { useAccount } from '@/hooks/use-account';
 import type { ConflictSide } from '@/services/conflicts/conflicts';
 import { wallClockOf } from '@/services/entries/entry-date';
 import type { EntryFields } from '@/services/entries/entry-fields';
+import type { Run } from '@/services/text';
 
 import { VersionPhotos } from './version-photos';
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import type { Run } from '@/components/ui/marked-text';
 import { TextButton } from '@/components/ui/text-button';
 import type { Conflict } from '@/services/conflicts/conflicts';
+import type { Run } from '@/services/text';
 
 import { VersionCard } from './version-card';
 import { type Compared, compareTexts, shorten } from './word-diff';

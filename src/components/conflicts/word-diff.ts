@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff';
 
-import type { Run } from '@/components/ui/marked-text';
+import type { Run } from '@/services/text';
 
 /** Each version, with the words that the other lacks marked. */
 export interface Compared {

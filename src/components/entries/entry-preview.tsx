@@ -6,19 +6,24 @@ import { Pressable, View } from 'react-native';
 import { EntryThumbnail } from '@/components/photos/entry-thumbnail';
 import { EntryCaution } from '@/components/protection/entry-caution';
 import { SyncBadge } from '@/components/sync/sync-badge';
+import { MarkedText } from '@/components/ui/marked-text';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { conflictPath, entryPath } from '@/hooks/paths';
 import { wallClockOf } from '@/services/entries/entry-date';
 import type { EntrySummary } from '@/services/entries/entry-summary';
+import type { Hit } from '@/services/search/search';
 
 import { TagChips } from './tag-chips';
 
 /** An entry's card. It opens the editor, or the Conflict Resolver if there are two versions. */
 export const EntryPreview = memo(function EntryPreview({
 	entry,
+	marked,
 }: {
 	readonly entry: EntrySummary;
+	/** What a search found, shown in place of the title and the opening words. */
+	readonly marked?: Pick<Hit, 'title' | 'excerpt'>;
 }): ReactNode {
 	const router = useRouter();
 	const { id: entryId, journalId, photos, excerpt, syncState } = entry;
@@ -33,11 +38,18 @@ export const EntryPreview = memo(function EntryPreview({
 			<View className="flex-row items-start gap-4">
 				<View className="flex-1 gap-1">
 					{title !== '' && (
-						<Text variant="heading" numberOfLines={2}>
-							{title}
-						</Text>
+						<MarkedText
+							variant="heading"
+							numberOfLines={marked ? undefined : 2}
+							runs={marked?.title ?? [{ text: title, isMarked: false }]}
+						/>
 					)}
-					{excerpt !== '' && <Text variant="excerpt">{excerpt}</Text>}
+					{excerpt !== '' && (
+						<MarkedText
+							variant="excerpt"
+							runs={marked?.excerpt ?? [{ text: excerpt, isMarked: false }]}
+						/>
+					)}
 					{title === '' && excerpt === '' && !entry.unreadable && (
 						<Text variant="heading" tone="muted">
 							Untitled

@@ -1,12 +1,9 @@
 import { type ComponentProps, Fragment, type ReactNode } from 'react';
 import { Text as Span } from 'react-native';
 
-import { Text } from './text';
+import type { Run } from '@/services/text';
 
-export interface Run {
-	readonly text: string;
-	readonly isMarked: boolean;
-}
+import { Text } from './text';
 
 interface Props extends ComponentProps<typeof Text> {
 	readonly runs: readonly Run[];

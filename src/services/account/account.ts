@@ -12,6 +12,7 @@ import { type PhotoIntake, startPhotoIntake } from '../photo-intake/photo-intake
 import { type PhotoMover, startPhotoMover } from '../photos/photo-mover';
 import { type AppLock, startAppLock } from '../pin/app-lock';
 import { startPresence } from '../presence/presence';
+import { startIndexer } from '../search/indexer';
 import { startSync, type Sync } from '../sync/sync';
 import { openAccountDatabase, openAccountFiles } from './account-storage';
 import { createChanges } from './changes';
@@ -47,6 +48,7 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 	};
 	const appLock = await startAppLock(context);
 	await reviewLocks(context);
+	const stopIndexing = startIndexer(context);
 	const stopRelocking = startRelocking(context);
 	const sync = await startSync(context);
 	const drafts = createDrafts(context, sync);
@@ -66,6 +68,7 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 			intake.stop();
 			converter.stop();
 			photos.stop();
+			stopIndexing();
 			stopRelocking();
 			appLock.stop();
 			context.presence.stop();

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
+import { emptyIndex } from '@/db/search-index';
 
 import type { Context } from '../account/context';
 import { countByKey, countUnsynced } from '../journals/entry-counts';
@@ -18,8 +19,9 @@ async function hasJustFinished(queries: Queries, lock: JournalLock): Promise<boo
 	);
 }
 
-/** Deleted rows leave words in the file and its log, even with `secure_delete` on. */
+/** Deleted rows leave words in the search index, the file and its log, even with secure deletion on. */
 async function scrub(queries: Queries): Promise<void> {
+	await emptyIndex(queries);
 	await queries.run(sql`VACUUM`);
 	await queries.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }

@@ -17,6 +17,7 @@ import {
 } from '../../support/photos';
 import { encrypted } from '../../support/protection';
 import { startRealServer } from '../../support/real-server';
+import { buildIndex, indexedWords } from '../../support/search';
 import { beginStory } from '../../support/story';
 
 const MARKER = 'quixoticzebra';
@@ -72,6 +73,10 @@ test('encrypting a journal leaves its plaintext nowhere', async () => {
 	];
 	await syncPhotos(a, b);
 	await photosIn(b, edited);
+	for (const device of [a, b]) {
+		await buildIndex(device);
+		expect(await indexedWords(device)).toContain(MARKER);
+	}
 	await a.remove(deleted);
 	await a.edit(edited, `${MARKER} sent`);
 	loseNextReply(a);

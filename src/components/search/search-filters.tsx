@@ -1,0 +1,84 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import Book from 'lucide-react-native/icons/book';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DayPicker } from '@/components/ui/day-picker';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/use-account';
+import { useAccountQuery } from '@/hooks/use-account-query';
+import { listJournals } from '@/services/journals/journals';
+import type { SearchRequest } from '@/services/search/criteria';
+import { countTags } from '@/services/tags/suggest-tags';
+
+import { FilterChip } from './filter-chip';
+import { TagOptions } from './tag-options';
+
+const ENDS = [
+	{ end: 'from', name: 'From' },
+	{ end: 'to', name: 'To' },
+] as const;
+
+interface Props {
+	readonly request: SearchRequest;
+	readonly onChange: (changes: Partial<SearchRequest>) => void;
+}
+
+/** A range picked back to front means the same days. */
+function rangeOf({ from, to }: SearchRequest): Partial<SearchRequest> {
+	return from && to && from > to ? { from: to, to: from } : { from, to };
+}
+
+export function SearchFilters({ request, onChange }: Props): ReactNode {
+	const { clock } = useAccount().ports;
+	const journals =
+		useAccountQuery(['journals'], listJournals, { outlastsLocks: true }).data ?? [];
+	// Read before it is asked for, since that also decrypts unlocked journals ahead of the first letter.
+	const tagCounts = useAccountQuery(['tag-counts'], countTags);
+	return (
+		<View role="group" aria-label="Filters" className="flex-row flex-wrap gap-x-2">
+			<FilterChip name="Tag" chosen={request.tag} onChange={(tag) => onChange({ tag })}>
+				{(choose) => <TagOptions counts={tagCounts} onChoose={choose} />}
+			</FilterChip>
+			<FilterChip
+				name="Journal"
+				chosen={journals.find(({ id }) => id === request.journalId)?.title}
+				onChange={(journalId) => onChange({ journalId })}
+			>
+				{(choose) =>
+					journals.length === 0 ? (
+						<Text tone="muted">Journals that you create appear here.</Text>
+					) : (
+						<View className="-mx-3">
+							{journals.map(({ id, title }) => (
+								<Row
+									key={id}
+									icon={Book}
+									label={title}
+									onPress={() => choose(id)}
+								/>
+							))}
+						</View>
+					)
+				}
+			</FilterChip>
+			{ENDS.map(({ end, name }) => (
+				<FilterChip
+					key={end}
+					name={name}
+					chosen={request[end] && format(parseISO(request[end]), 'd MMM yyyy')}
+					onChange={(day) => onChange(rangeOf({ ...request, [end]: day }))}
+				>
+					{(choose) => (
+						<DayPicker
+							day={request[end] ?? format(clock.now(), 'yyyy-MM-dd')}
+							onChange={choose}
+						/>
+					)}
+				</FilterChip>
+			))}
+		</View>
+	);
+}

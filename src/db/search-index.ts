@@ -1,0 +1,90 @@
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { Queries } from './database';
+import { searchKeys, searchProgress } from './schema';
+import { placeholders } from './statements';
+
+/** The index holds entries in order of their date's minute, and then of their last write. */
+export interface IndexPlace {
+	readonly minute: number;
+	readonly sequence: number;
+}
+
+export const SEQUENCE_LIMIT = 2 ** 31;
+const SEQUENCE_BITS = sql.raw('31');
+
+/** A rowid needs all 64 bits, which a JavaScript number lacks, so only SQLite ever holds one. */
+function rowidOf(place: Record<keyof IndexPlace, SQLWrapper | number>): SQL {
+	return sql`((${place.minute} << ${SEQUENCE_BITS}) | ${place.sequence})`;
+}
+
+export async function indexedUpTo(queries: Queries): Promise<number> {
+	return (await queries.select().from(searchProgress))[0]?.sequence ?? 0;
+}
+
+/** Takes the entries among the records that follow `indexedUpTo`, as far as `upTo`. */
+export async function extendIndex(
+	queries: Queries,
+	rows: readonly (typeof searchKeys.$inferInsert)[],
+	upTo: number,
+): Promise<void> {
+	const { sequence, minute, keys } = searchKeys;
+	await queries.runEach(
+		queries.insert(searchKeys).values(placeholders({ sequence, minute, keys })),
+		rows,
+	);
+	// FTS5 starts a new segment whenever a rowid is lower than the last.
+	await queries.run(sql`
+		insert into search_index (rowid, keys) select ${rowidOf(searchKeys)}, ${keys} from ${searchKeys}
+		where ${sequence} > ${await indexedUpTo(queries)} order by 1`);
+	await queries
+		.insert(searchProgress)
+		.values({ id: 1, sequence: upTo })
+		.onConflictDoUpdate({ target: searchProgress.id, set: { sequence: upTo } });
+}
+
+/** Erases the words of one entry that has been written since. False if there is none. */
+export async function eraseStale(queries: Queries): Promise<boolean> {
+	const [stale] = await queries
+		.select()
+		.from(searchKeys)
+		.where(sql`is_stale`)
+		.limit(1);
+	if (!stale) return false;
+	await queries.run(
+		sql`insert into search_index (search_index, rowid, keys) values ('delete', ${rowidOf(stale)}, ${stale.keys})`,
+	);
+	await queries.delete(searchKeys).where(eq(searchKeys.sequence, stale.sequence));
+	return true;
+}
+
+/** Runs as a transaction of its own. The indexer then starts again from the first record. */
+export function emptyIndex(queries: Queries): Promise<void> {
+	return queries.transaction(async (transaction) => {
+		await transaction.run(sql`insert into search_index (search_index) values ('delete-all')`);
+		await transaction.delete(searchKeys);
+		await transaction.delete(searchProgress);
+	});
+}
+
+export interface Lookup {
+	readonly match: string;
+	readonly before: IndexPlace;
+	readonly firstMinute: number;
+	readonly limit: number;
+}
+
+/** Newest first. The id is null where the entry has been written since. */
+export async function lookUp(
+	queries: Queries,
+	{ match, before, firstMinute, limit }: Lookup,
+): Promise<(IndexPlace & { readonly id: string | null })[]> {
+	const rows = await queries.values<[number, number, string | null]>(sql`
+		select minute, sequence, id from (
+			select rowid >> ${SEQUENCE_BITS} as minute, rowid & ((1 << ${SEQUENCE_BITS}) - 1) as sequence
+			from search_index where search_index match ${match}
+				and rowid < ${rowidOf(before)} and rowid >= ${rowidOf({ minute: firstMinute, sequence: 0 })}
+			order by rowid desc limit ${limit}
+		) left join records using (sequence) order by minute desc, sequence desc`);
+	return rows.map(([minute, sequence, id]) => ({ minute, sequence, id }));
+}
