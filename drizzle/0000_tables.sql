@@ -50,6 +50,11 @@ CREATE TABLE `journal_guards` (
 	`tries` text
 );
 --> statement-breakpoint
+CREATE TABLE `last_used_journal` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`journal_id` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `notices` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`message` text NOT NULL
@@ -89,6 +94,15 @@ CREATE UNIQUE INDEX `records_id_unique` ON `records` (`id`);--> statement-breakp
 CREATE INDEX `entries_by_date` ON `records` (`journal_id`,`entry_time`,`id`) WHERE journal_id is not null;--> statement-breakpoint
 CREATE INDEX `journals` ON `records` (`kind`) WHERE kind = 'journal';--> statement-breakpoint
 CREATE INDEX `tombstones` ON `records` (`purge_at`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`time` text NOT NULL,
+	`weekdays` text NOT NULL,
+	`message` text NOT NULL,
+	`enabled` integer NOT NULL,
+	`notification_ids` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `search_keys` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`minute` integer NOT NULL,

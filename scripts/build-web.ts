@@ -28,6 +28,7 @@ async function writeServiceWorker(): Promise<void> {
 		dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
 		navigateFallback: '/index.html',
 		navigateFallbackDenylist: [API_PATHS],
+		importScripts: ['/reminder-taps.js'],
 		clientsClaim: true,
 		cleanupOutdatedCaches: true,
 		inlineWorkboxRuntime: true,

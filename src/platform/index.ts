@@ -11,6 +11,7 @@ import { files } from './phone/files';
 import { images } from './phone/images';
 import { lifecycle } from './phone/lifecycle';
 import { network } from './phone/network';
+import { createNotifications } from './phone/notifications';
 import { openProviderPage } from './phone/provider-page';
 import { random } from './phone/random';
 import { secrets } from './phone/secrets';
@@ -28,6 +29,7 @@ export function createPorts(serverUrl: string): Ports {
 		images,
 		lifecycle,
 		network,
+		notifications: createNotifications(),
 		providerPages: createProviderPages(serverUrl, openProviderPage),
 		random,
 		secrets,

@@ -9,6 +9,7 @@ import { files } from './browser/files';
 import { images } from './browser/images';
 import { createLifecycle } from './browser/lifecycle';
 import { network } from './browser/network';
+import { createNotifications } from './browser/notifications';
 import { enableOfflineStart } from './browser/offline-start';
 import { openProviderPage } from './browser/provider-page';
 import { random } from './browser/random';
@@ -29,6 +30,7 @@ export function createPorts(serverUrl: string): Ports {
 		images,
 		lifecycle: createLifecycle(),
 		network,
+		notifications: createNotifications(tabs),
 		providerPages: createProviderPages(serverUrl, openProviderPage),
 		random,
 		secrets,

@@ -5,6 +5,7 @@ import type { Files } from './files';
 import type { Images } from './images';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { ProviderPages } from './provider-pages';
 import type { Random } from './random';
 import type { Secrets } from './secrets';
@@ -25,6 +26,7 @@ export interface Ports {
 	readonly images: Images;
 	readonly lifecycle: Lifecycle;
 	readonly network: Network;
+	readonly notifications: Notifications;
 	readonly providerPages: ProviderPages;
 	readonly random: Random;
 	readonly secrets: Secrets;

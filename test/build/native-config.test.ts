@@ -38,7 +38,12 @@ test('the app declares only the permissions that it uses', () => {
 		.filter(({ $ }) => $['tools:node'] !== 'remove')
 		.map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 	// Before Android 10 the camera needs storage. CAMERA is merged in from the picker's own manifest.
-	expect(declared.sort()).toEqual(['INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+	expect(declared.sort()).toEqual([
+		'INTERNET',
+		'SCHEDULE_EXACT_ALARM',
+		'VIBRATE',
+		'WRITE_EXTERNAL_STORAGE',
+	]);
 	const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 	expect(reasons.sort()).toEqual([
 		'NSCameraUsageDescription',

@@ -9,6 +9,7 @@ import type { Databases } from '@/ports/sql';
 
 import { createManualClock } from './manual-clock';
 import { createMemoryFiles } from './memory-files';
+import { createMemoryNotifications } from './memory-notifications';
 import { quickCryptography } from './node-cryptography';
 import { createImages } from './node-images';
 
@@ -106,6 +107,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 					) as unknown as ReturnType<Server['connect']>,
 			},
 			network: { onChange: (listener) => events.on('network', whileAlive(listener)) },
+			notifications: hardware.notifications.port,
 			lifecycle: {
 				onChange: (listener) => own.on('phase', whileAlive(listener)),
 				holdExit: () => () => undefined,
@@ -135,6 +137,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 		clock: createManualClock(),
 		files: createMemoryFiles(),
 		images: createImages(),
+		notifications: createMemoryNotifications(),
 		secrets,
 		cryptography: quickCryptography,
 		intercept: passThrough,

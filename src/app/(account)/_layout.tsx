@@ -7,6 +7,7 @@ import { STACK_OPTIONS } from '@/components/layout/stack-options';
 import { AppLocks } from '@/components/locks/app-locks';
 import { BehindPin } from '@/components/locks/behind-locks';
 import { PhotoNews } from '@/components/photos/photo-news';
+import { ReminderTaps } from '@/components/reminders/reminder-taps';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useClientState } from '@/hooks/use-client';
 import { AccountProvider } from '@/providers/account-provider';
@@ -38,6 +39,7 @@ export default function AccountLayout(): ReactNode {
 						<BehindPin>
 							<ToastHost />
 							<PhotoNews />
+							<ReminderTaps />
 						</BehindPin>
 					</View>
 				</View>

@@ -9,6 +9,7 @@ import { AccountGroup } from './account-group';
 import { PinGroup } from './pin-group';
 import { SyncGroup } from './sync-group';
 import { ThemeGroup } from './theme-group';
+import { WritingGroup } from './writing-group';
 
 export function SettingsPage(): ReactNode {
 	return (
@@ -18,6 +19,7 @@ export function SettingsPage(): ReactNode {
 				<SyncGroup />
 				<AwaitingUnlock />
 				<PinGroup />
+				<WritingGroup />
 				<ThemeGroup />
 				<AccountGroup />
 			</PageScroll>

@@ -12,6 +12,7 @@ import { type PhotoIntake, startPhotoIntake } from '../photo-intake/photo-intake
 import { type PhotoMover, startPhotoMover } from '../photos/photo-mover';
 import { type AppLock, startAppLock } from '../pin/app-lock';
 import { startPresence } from '../presence/presence';
+import { type Notifier, startNotifier } from '../reminders/notifier';
 import { startIndexer } from '../search/indexer';
 import { startSync, type Sync } from '../sync/sync';
 import { openAccountDatabase, openAccountFiles } from './account-storage';
@@ -24,6 +25,7 @@ export interface Account extends Context {
 	readonly appLock: AppLock;
 	readonly sync: Sync;
 	readonly drafts: Drafts;
+	readonly notifier: Notifier;
 	readonly converter: Converter;
 	readonly photos: PhotoMover;
 	readonly intake: PhotoIntake;
@@ -53,6 +55,7 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 	const sync = await startSync(context);
 	const drafts = createDrafts(context, sync);
 	const intake = startPhotoIntake(context, drafts);
+	const notifier = startNotifier(context);
 	const converter = startConverter(context, sync);
 	const photos = startPhotoMover(context, sync);
 	return {
@@ -60,6 +63,7 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 		appLock,
 		sync,
 		drafts,
+		notifier,
 		converter,
 		photos,
 		intake,
@@ -75,6 +79,7 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 			context.tries.stop();
 			context.gate.close();
 			await drafts.stop();
+			await notifier.stop();
 			await database.close();
 		},
 	};

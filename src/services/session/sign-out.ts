@@ -28,6 +28,8 @@ export function finishSignOut(ports: Ports): Promise<void> {
 		if (userId === null) return;
 		await changeSession(ports, () => null);
 		await removeAccountStorage(ports, userId);
+		// A failure mustn't keep the app from starting, and the next sign-in replaces the schedules.
+		await ports.notifications.clear().catch(noop);
 		await leavingUser(ports).clear();
 	});
 }

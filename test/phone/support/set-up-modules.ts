@@ -5,11 +5,12 @@ import app from '../../../app.json';
 import { documentsPath, FileSystem } from './native/file-system';
 import { ExpoImageManipulator, ExponentImagePicker } from './native/images';
 import { ExpoNetwork } from './native/network';
+import { NOTIFICATION_MODULES, notificationCentre } from './native/notifications';
 import { ExpoSecureStore, keychain } from './native/secure-store';
 import { ExpoSQLite } from './native/sqlite';
 
 /** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript halves run as they are. */
-const NATIVE_MODULES: Record<string, object> = {
+const NATIVE_MODULES: Record<string, object | null> = {
 	ExponentConstants: { manifest: app.expo, executionEnvironment: 'bare' },
 	ExpoCrypto: {
 		randomUUID,
@@ -17,18 +18,21 @@ const NATIVE_MODULES: Record<string, object> = {
 		digestStringAsync: async (algorithm, text, { encoding }) =>
 			createHash(algorithm).update(text).digest(encoding),
 	},
+	ExpoGo: null,
 	ExpoImageManipulator,
 	ExponentImagePicker,
 	ExpoNetwork,
 	ExpoSecureStore,
 	ExpoSQLite,
 	FileSystem,
+	...NOTIFICATION_MODULES,
 };
 
 const core = require('expo-modules-core');
 for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
 	const findExpoMock = core[finder];
-	core[finder] = (name: string) => NATIVE_MODULES[name] ?? findExpoMock(name);
+	core[finder] = (name: string) =>
+		name in NATIVE_MODULES ? NATIVE_MODULES[name] : findExpoMock(name);
 }
 
 jest.mock('react-native-quick-crypto', () => require('./native/quick-crypto'));
@@ -38,6 +42,7 @@ jest.mock('react-native-quick-base64', () => ({
 
 function erasePhone() {
 	keychain.clear();
+	notificationCentre.erase();
 	rmSync(documentsPath, { recursive: true, force: true });
 }
 

@@ -1,0 +1,68 @@
+const nativeModule = <Methods extends object>(methods: Methods) =>
+	Object.assign(
+		new globalThis.expo.NativeModule(),
+		{ __expo_module_name__: 'notifications' },
+		methods,
+	);
+
+const fresh = () => ({
+	status: 'undetermined',
+	/** What the writer says to the permission prompt. */
+	answer: 'granted',
+	scheduled: new Map(),
+	shown: [],
+	lastResponse: null,
+});
+
+export const notificationCentre = {
+	...fresh(),
+	erase: () => void Object.assign(notificationCentre, fresh()),
+	/** A scheduled request comes due while the app is open. */
+	deliver(request) {
+		handler.emit('onHandleNotification', {
+			id: request.identifier,
+			notification: { request, date: Date.now() },
+		});
+	},
+	tap(request, date = Date.now()) {
+		notificationCentre.lastResponse = { notification: { request, date } };
+		emitter.emit('onDidReceiveNotificationResponse', notificationCentre.lastResponse);
+	},
+};
+
+const handler = nativeModule({
+	async handleNotificationAsync(id, { shouldShowBanner }) {
+		if (shouldShowBanner)
+			notificationCentre.shown.push(notificationCentre.scheduled.get(id).content.body);
+	},
+});
+
+const emitter = nativeModule({
+	getLastNotificationResponse: () => notificationCentre.lastResponse,
+	clearLastNotificationResponse: () => void (notificationCentre.lastResponse = null),
+});
+
+export const NOTIFICATION_MODULES = {
+	ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+	ExpoNotificationChannelGroupManager: {},
+	ExpoNotificationsEmitter: emitter,
+	ExpoNotificationsHandlerModule: handler,
+	ExpoNotificationPermissionsModule: {
+		getPermissionsAsync: async () => ({ status: notificationCentre.status }),
+		async requestPermissionsAsync() {
+			if (notificationCentre.status === 'undetermined')
+				notificationCentre.status = notificationCentre.answer;
+			return { status: notificationCentre.status };
+		},
+	},
+	ExpoNotificationScheduler: {
+		getAllScheduledNotificationsAsync: async () => [...notificationCentre.scheduled.values()],
+		async scheduleNotificationAsync(identifier, content, trigger) {
+			notificationCentre.scheduled.set(identifier, { identifier, content, trigger });
+			return identifier;
+		},
+		cancelScheduledNotificationAsync: async (identifier) =>
+			void notificationCentre.scheduled.delete(identifier),
+		cancelAllScheduledNotificationsAsync: async () => notificationCentre.scheduled.clear(),
+	},
+};
