@@ -24,6 +24,7 @@ interface BackendOptions extends ServerOptions {
 
 export interface Backend {
 	readonly url: string;
+	readonly databaseUrl: string;
 	readonly mail: MailCatcher;
 	close(): Promise<void>;
 }
@@ -73,6 +74,7 @@ export async function startBackend({
 
 	return {
 		url,
+		databaseUrl,
 		mail,
 		async close() {
 			await server.close();

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { runExpo } from '../scripts/expo';
 import { choosePort, findLanAddress } from './addresses';
 import { startBackend } from './backend';
+import { startShop } from './billing/shop';
 import { startLocalProvider } from './local-provider';
 
 const { lan: isOnLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
@@ -17,6 +18,12 @@ const providers = [provider.settings];
 const backend = await startBackend({ host, port, inboxPort, webOrigins, providers });
 backend.mail.onMail(({ to, subject, text }) => {
 	console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  │ ')}\n`);
+});
+const shop = await startShop({
+	host,
+	port: await choosePort('SHOP_PORT', 4242),
+	databaseUrl: backend.databaseUrl,
+	webOrigins,
 });
 
 console.log(`
@@ -34,7 +41,11 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => s
 const metro = await runExpo(
 	['start', 'dev', '--port', String(appPort), isOnLan ? '--lan' : '--localhost'],
 	{
-		env: { EXPO_PUBLIC_SERVER_URL: backend.url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+		env: {
+			EXPO_PUBLIC_SERVER_URL: backend.url,
+			EXPO_PUBLIC_SHOP_URL: shop.url,
+			REACT_NATIVE_PACKAGER_HOSTNAME: host,
+		},
 		// Given the keyboard, Expo would clear the terminal and keep Ctrl-C to itself.
 		stdio: ['ignore', 'inherit', 'inherit'],
 		cancelSignal: stopping.signal,
@@ -42,6 +53,7 @@ const metro = await runExpo(
 	},
 );
 
+await shop.close();
 await backend.close();
 await provider.close();
 process.exitCode = stopping.signal.aborted ? 0 : (metro.exitCode ?? 1);

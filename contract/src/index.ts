@@ -6,5 +6,6 @@ export * from './fields';
 export * from './journal';
 export * from './limits';
 export * from './media';
+export * from './plan';
 export * from './social';
 export * from './sync';

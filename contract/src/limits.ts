@@ -8,7 +8,9 @@ export const LIMITS = {
 	tagCharacters: 30,
 	tagsPerEntry: 20,
 	photosPerEntry: 10,
-	coverPresets: 12,
+	coverPresets: 16,
+	/** The app offers the rest only with Pro. */
+	freeCoverPresets: 12,
 	/** Holds the longest body even if JSON escapes every character before it is sealed. */
 	sealedBodyBytes: 9 * MIB,
 	pageRecords: 2000,

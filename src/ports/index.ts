@@ -1,3 +1,4 @@
+import type { ConnectBilling } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
@@ -7,6 +8,7 @@ import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { ProviderPages } from './provider-pages';
+import type { Push } from './push';
 import type { Random } from './random';
 import type { Secrets } from './secrets';
 import type { Server } from './server';
@@ -32,4 +34,7 @@ export interface Ports {
 	readonly secrets: Secrets;
 	readonly server: Server;
 	readonly tabs: Tabs;
+	/** A release has neither of these. */
+	readonly billing?: ConnectBilling;
+	readonly push?: Push;
 }

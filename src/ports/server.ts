@@ -2,6 +2,7 @@ import type {
 	AccountNews,
 	BlobFields,
 	LockName,
+	Plan,
 	PullReply,
 	PushReply,
 	PushRequest,
@@ -68,6 +69,7 @@ export interface AccountApi {
 	readonly media: MediaApi;
 	readonly management: ManagementApi;
 	readonly resets: ResetApi;
+	readonly plan: { read(): Promise<Plan> };
 }
 
 export interface Server {

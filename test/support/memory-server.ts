@@ -4,6 +4,7 @@ import {
 	emailSchema,
 	LIMITS,
 	type PulledRecord,
+	planSchema,
 	pullReplySchema,
 	pushReplySchema,
 	type PushRequest,
@@ -97,6 +98,7 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 					return keys.filter((key) => !blobs.get(key)?.bytes);
 				},
 			},
+			plan: { read: async () => planSchema.parse((await admit(credentials)).user) },
 			sync: {
 				async pull(since) {
 					const { user } = await admit(credentials);

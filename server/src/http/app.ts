@@ -13,6 +13,7 @@ import { addSocialRoutes } from '../auth/social/routes';
 import type { Context } from '../context';
 import { MINUTE_MS } from '../durations';
 import { addMediaRoutes } from '../media/routes';
+import { addPlanRoutes } from '../plan/routes';
 import { addSyncRoutes } from '../sync/routes';
 import { notFound, refuseUnreadable, sendError } from './errors';
 import { parseJsonBodies } from './json-body';
@@ -69,6 +70,7 @@ async function addSignedInRoutes(scope: FastifyInstance, context: Context): Prom
 	requireCaller(scope, context);
 	addAccountRoutes(scope, context);
 	addSyncRoutes(scope, context);
+	addPlanRoutes(scope, context);
 	await scope.register((inner) => addMediaRoutes(inner, context));
 }
 

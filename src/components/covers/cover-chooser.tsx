@@ -1,10 +1,12 @@
+import { LIMITS } from '@clasp/contract';
 import { cn } from 'heroui-native/utils';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Choice } from '@/components/ui/choice';
 import { Text } from '@/components/ui/text';
 import type { CoverPhotoField } from '@/hooks/use-cover-photo';
+import { usePlan } from '@/hooks/use-plan';
 
 import { BookCover } from './book-cover';
 import { PhotoCoverChoice } from './photo-cover-choice';
@@ -19,6 +21,12 @@ interface Props {
 export function CoverChooser({ value, onChange, photo }: Props): ReactNode {
 	const hasPhoto = photo.kept !== undefined || photo.pickedUri !== undefined;
 	const selected = hasPhoto ? null : value;
+	const isPro = usePlan().plan === 'pro';
+	// A cover that was chosen with Pro stays on offer for its journal.
+	const [first] = useState(value);
+	const offered = [...COVER_PRESETS.entries()].filter(
+		([preset]) => isPro || preset < LIMITS.freeCoverPresets || preset === first,
+	);
 
 	function choose(preset: number): void {
 		photo.clear();
@@ -36,7 +44,7 @@ export function CoverChooser({ value, onChange, photo }: Props): ReactNode {
 				</Text>
 			</View>
 			<View className="-mx-1.5 flex-row flex-wrap">
-				{COVER_PRESETS.map(({ name }, preset) => (
+				{offered.map(([preset, { name }]) => (
 					<Choice
 						key={name}
 						label={name}

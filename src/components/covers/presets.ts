@@ -1,30 +1,8 @@
 import { range } from 'es-toolkit';
 
+import { type CoverPreset, CREAM, GILT, type Layer, line, solid } from './layers';
+import { PRO_PRESETS } from './pro-presets';
 import { arch, CENTRE_X, circle, diamond, grid, leaf, ray, repeat, star } from './shapes';
-
-interface Layer {
-	readonly d: string;
-	readonly fill: string;
-	readonly stroke?: string;
-	readonly strokeWidth?: number;
-}
-
-export interface CoverPreset {
-	readonly name: string;
-	readonly cloth: readonly [top: string, bottom: string];
-	readonly layers: readonly Layer[];
-}
-
-const GILT = '#e4c07a';
-const CREAM = '#f8eedb';
-
-const solid = (fill: string, d: string): Layer => ({ d, fill });
-const line = (stroke: string, strokeWidth: number, d: string): Layer => ({
-	d,
-	fill: 'none',
-	stroke,
-	strokeWidth,
-});
 
 function waveRow(row: number): Layer {
 	const rings = (x: number): string =>
@@ -219,6 +197,7 @@ export const COVER_PRESETS: readonly CoverPreset[] = [
 			),
 		],
 	},
+	...PRO_PRESETS,
 ];
 
 export function coverPreset(index: number): CoverPreset {

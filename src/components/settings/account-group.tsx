@@ -5,6 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { type ReactNode, useState } from 'react';
 
+import { PlanRow } from '@/components/plan/plan-row';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useAccount } from '@/hooks/use-account';
@@ -19,6 +20,7 @@ export function AccountGroup(): ReactNode {
 		<>
 			<RowGroup title="Account">
 				<Row icon={UserRound} label="Signed in as" value={user.email} />
+				<PlanRow />
 				<Row
 					icon={MonitorSmartphone}
 					label="Signed-in devices"

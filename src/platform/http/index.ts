@@ -1,6 +1,7 @@
 import {
 	ApiError,
 	ERROR_STATUS,
+	planSchema,
 	providersReplySchema,
 	pullReplySchema,
 	pushReplySchema,
@@ -72,6 +73,9 @@ export function createHttpServer(baseUrl: string): Server {
 				media: createMediaApi(sendAsUser),
 				management: createManagementApi(sendAsUser),
 				resets: createResetApi(sendAsUser),
+				plan: {
+					read: () => sendAsUser({ method: 'GET', url: '/account/plan' }, planSchema),
+				},
 			};
 		},
 	};
