@@ -25,7 +25,8 @@ export async function readEveryTable({ page, context }: Device) {
 				value instanceof Uint8Array ? new TextDecoder().decode(value) : value;
 			const texts: Record<string, string> = {};
 			for (const [name] of await database.query(
-				`SELECT name FROM sqlite_schema WHERE type = 'table'`,
+				// A virtual table has no pages: what FTS5 holds is in ordinary tables beside it.
+				`SELECT name FROM sqlite_schema WHERE type = 'table' AND rootpage > 0`,
 				[],
 			))
 				texts[name] = (await database.query(`SELECT * FROM "${name}"`, []))
