@@ -1,3 +1,4 @@
+import { leaveAndReturn, protect } from './lock-steps';
 import { button, card, createJournal, field, openNewJournal, shown, writeEntry } from './steps';
 import { expect, test } from './support/fixtures';
 
@@ -5,7 +6,6 @@ test('search follows the typing, filters by tag, and keeps the query out of the 
 	openDevice,
 }) => {
 	const { page } = await openDevice('A');
-	await createJournal(page, 'Secret');
 	await openNewJournal(page);
 	await writeEntry(page, 'Walk', 'Crème brûlée on the beach', ['sea']);
 	await writeEntry(page, 'Rain', '今天去了海边散步');
@@ -28,4 +28,29 @@ test('search follows the typing, filters by tag, and keeps the query out of the 
 	await button(page, 'Clear').click();
 	await card(page, 'Walk').click();
 	await expect(field(page, 'Entry title')).toHaveValue('Walk');
+});
+
+test('a journal’s hits go as it locks, even out of sight, and it is counted as excluded', async ({
+	openDevice,
+}) => {
+	const { page } = await openDevice('A');
+	await createJournal(page, 'Secret');
+	await openNewJournal(page);
+	await writeEntry(page, 'Walk', 'An open beach');
+	await button(page, 'Back').click();
+	await card(page, 'Secret').click();
+	await writeEntry(page, 'Swim', 'A secluded beach');
+	await protect(page, 'Password', 'open sesame');
+	await button(page, 'Back').click();
+	await button(page, 'Search').click();
+	await field(page, 'Search entries').fill('beach');
+	await expect(card(page, '(Walk|Swim)')).toHaveCount(2);
+
+	await card(page, 'Walk').click();
+	await expect(field(page, 'Entry text')).toBeVisible();
+	await leaveAndReturn(page);
+	expect(await page.content()).not.toContain('secluded');
+	await button(page, 'Back').click();
+	await expect(card(page, '(Walk|Swim)')).toHaveText([/^Walk/]);
+	await expect(shown(page, '1 journal excluded (locked)')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes, format } from 'date-fns';
 import { Linking } from 'react-native';
 
@@ -71,4 +71,29 @@ test('a launch rebuilds dropped schedules, and a revoked permission shows the ba
 	await waitFor(() => expect(scheduled()).toMatchObject(triggers));
 	for (const name of ['Settings', /^Reminders/, 'Open Settings']) await phone.press(name);
 	expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a tap waits for the PIN, and then for the journal’s password', async () => {
+	const phone = await signedInPhone();
+	await phone.press('New journal');
+	await phone.fill('Journal title', 'Secret');
+	await phone.press('Password');
+	await fireEventAsync.changeText(screen.getAllByLabelText('Password').at(-1), 'open sesame');
+	await phone.fill('Repeat password', 'open sesame');
+	for (const name of ['Save', 'Settings', /^Turn on PIN/, '1', '2', '3', '4', 'Continue'])
+		await phone.press(name);
+	await phone.fill('PIN', '1234');
+	await screen.findByText('Change PIN');
+	await phone.moveTo('background');
+	await act(async () => notificationCentre.tap({ identifier: 'evening', content: {} }));
+	await phone.moveTo('active');
+
+	const editor = () => screen.queryByLabelText('Entry text', { includeHiddenElements: true });
+	expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+	expect(editor()).toBeNull();
+	await phone.fill('PIN', '1234');
+	await phone.fill('Password', 'open sesame');
+	expect(editor()).toBeNull();
+	await phone.press('Unlock');
+	await waitFor(() => expect(editor()).toBeOnTheScreen());
 });
