@@ -17,7 +17,7 @@ import { addPlanRoutes } from '../plan/routes';
 import { addSyncRoutes } from '../sync/routes';
 import { notFound, refuseUnreadable, sendError } from './errors';
 import { parseJsonBodies } from './json-body';
-import { type LoggerOption, loggerOptions } from './logging';
+import { type LoggerOption, loggerOptions, OneLineLog } from './logging';
 import { securityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
@@ -33,6 +33,7 @@ export interface AppOptions {
 function createFastify({ settings }: Context, logger?: LoggerOption): FastifyInstance {
 	const app = Fastify({
 		logger: loggerOptions(logger),
+		logController: new OneLineLog(),
 		trustProxy: settings.TRUSTED_PROXIES,
 		bodyLimit: 16 * 1024,
 		requestTimeout: 10 * MINUTE_MS,

@@ -1,4 +1,10 @@
-import type { FastifyLoggerOptions, FastifyServerOptions } from 'fastify';
+import {
+	type FastifyLoggerOptions,
+	type FastifyReply,
+	type FastifyRequest,
+	type FastifyServerOptions,
+	LogController,
+} from 'fastify';
 
 export type LoggerOption = boolean | Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 
@@ -31,4 +37,15 @@ export function loggerOptions(option: LoggerOption = false): FastifyServerOption
 			err: describeError,
 		},
 	};
+}
+
+/** Logs a request once, after its reply has left, so that no reply waits for the log. */
+export class OneLineLog extends LogController {
+	override incomingRequest(): void {}
+
+	override requestCompleted(error: Error | null, req: FastifyRequest, res: FastifyReply): void {
+		const fields = { req, res, responseTime: res.elapsedTime };
+		if (error) res.log.error({ ...fields, err: error }, 'request errored');
+		else res.log.info(fields, 'request completed');
+	}
 }
