@@ -1,4 +1,4 @@
-import { fillPlaceholders, type Query } from 'drizzle-orm';
+import { fillPlaceholders, is, Param, Placeholder, type Query } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlRow } from '@/ports/sql';
@@ -28,6 +28,17 @@ export class DatabaseClosedError extends Error {
 	override readonly name = 'DatabaseClosedError';
 }
 
+type Filler = (values: Record<string, unknown>) => unknown;
+
+/** Tells once that a parameter is a column's value, where `fillPlaceholders` asks in every row. */
+function fillerFor(param: unknown): Filler {
+	if (!is(param, Param) || !is(param.value, Placeholder)) {
+		return (values) => fillPlaceholders([param], values)[0];
+	}
+	const { name } = param.value;
+	return (values) => param.encoder.mapToDriverValue(values[name]) as unknown;
+}
+
 function queriesOn(connection: SqlConnection): Queries {
 	const orm = drizzle(async (sql, params: SqlRow) => ({
 		rows: await connection.query(sql, params),
@@ -35,9 +46,10 @@ function queriesOn(connection: SqlConnection): Queries {
 	const runEach: Queries['runEach'] = async (statement, values) => {
 		if (values.length === 0) return;
 		const { sql, params } = statement.toSQL();
+		const fillers = params.map(fillerFor);
 		await connection.runEach(
 			sql,
-			values.map((value) => fillPlaceholders(params, value) as SqlRow),
+			values.map((value) => fillers.map((fill) => fill(value)) as SqlRow),
 		);
 	};
 	return Object.assign(orm, { runEach });

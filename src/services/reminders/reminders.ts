@@ -2,6 +2,7 @@ import { asc, eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import { reminders } from '@/db/schema';
+import { builtOnce } from '@/db/statements';
 import type { Schedule } from '@/ports/notifications';
 
 import { commitEdit, type Context } from '../account/context';
@@ -33,10 +34,12 @@ export function schedulesOf(reminder: Reminder): Schedule[] {
 	}));
 }
 
+const inOrder = builtOnce((queries) =>
+	queries.select().from(reminders).orderBy(asc(reminders.time), asc(reminders.id)).prepare(),
+);
+
 export function listReminders({ database }: Context): Promise<Reminder[]> {
-	return database.read((queries) =>
-		queries.select().from(reminders).orderBy(asc(reminders.time), asc(reminders.id)),
-	);
+	return database.read((queries) => inOrder(queries).all());
 }
 
 /** Adds a reminder, or replaces the one with that id. */
