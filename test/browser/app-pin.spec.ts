@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { MARKER, watchForMarker } from './support/marker-watch';
 import { signIn } from './support/sign-in';
 
-test('the PIN is asked for after its timeout, and five wrong tries lock out for 30 s', async ({
+test('acceptance 5: the PIN is asked for after its timeout, and five wrong tries lock out for 30 s', async ({
 	openDevice,
 	backend,
 	email,

@@ -25,7 +25,7 @@ test('the browser’s crypto gives the known answers', async ({ page }) => {
 	}
 });
 
-test('encrypting leaves no plaintext on the server or in any table, and a second device reads it', async ({
+test('acceptance 7: encrypting leaves no plaintext on the server or in any table, and a second device reads it', async ({
 	openDevice,
 	backend,
 	email,

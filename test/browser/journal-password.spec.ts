@@ -13,7 +13,9 @@ import {
 import { expect, test } from './support/fixtures';
 import { everyRoute, MARKER, watchForMarker } from './support/marker-watch';
 
-test('a password is asked for to open, change and delete its journal', async ({ openDevice }) => {
+test('acceptance 6: a password is asked for to open, change and delete its journal', async ({
+	openDevice,
+}) => {
 	const { page, context } = await openDevice('A');
 	await context.setOffline(true);
 	await button(page, 'New journal').click();

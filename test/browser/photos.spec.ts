@@ -36,7 +36,7 @@ async function expectAllUpright(page: Page, count: number) {
 	}
 }
 
-test('photos in all eight orientations are upright and without EXIF, here and on another device', async ({
+test('acceptance 3: photos in all eight orientations are upright and without EXIF, here and on another device', async ({
 	openDevice,
 }) => {
 	test.slow();
@@ -108,7 +108,7 @@ test('every format is taken offline, and a bad file is named', async ({ openDevi
 	expect(await quartersOf(await shownIn(tiles(page).last()))).toEqual(Array(4).fill('#fff'));
 });
 
-test('a refused camera and an eleventh photo are explained, and a removal can be undone', async ({
+test('acceptance 10, acceptance 11: a refused camera and an eleventh photo are explained, and a removal can be undone', async ({
 	openDevice,
 }) => {
 	const { page } = await openDevice('A', { permissions: [] });

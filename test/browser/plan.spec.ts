@@ -18,7 +18,11 @@ test('a release shows the plan, and offers no upgrade or Pro covers', async ({ o
 	await expect(button(page, 'Upgrade')).toBeHidden();
 });
 
-test('the test checkout leads back to Pro with a renewal date', async ({ page, devApp, email }) => {
+test('acceptance 12: the test checkout leads back to Pro with a renewal date', async ({
+	page,
+	devApp,
+	email,
+}) => {
 	test.setTimeout(BUNDLING_MS);
 	await page.goto(devApp.url);
 	await signIn(page, devApp.mail, email);

@@ -11,7 +11,7 @@ async function addReminder(page, time: string) {
 	await expect(page.getByRole('switch')).toBeChecked();
 }
 
-test('a reminder for two minutes ahead arrives offline, and a tap opens a new entry', async ({
+test('acceptance 9: a reminder for two minutes ahead arrives offline, and a tap opens a new entry', async ({
 	openDevice,
 }) => {
 	const { page, context } = await openDevice('A', {

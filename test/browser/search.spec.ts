@@ -30,7 +30,7 @@ test('search follows the typing, filters by tag, and keeps the query out of the 
 	await expect(field(page, 'Entry title')).toHaveValue('Walk');
 });
 
-test('a journal’s hits go as it locks, even out of sight, and it is counted as excluded', async ({
+test('acceptance 8: a journal’s hits go as it locks, even out of sight, and it is counted as excluded', async ({
 	openDevice,
 }) => {
 	const { page } = await openDevice('A');

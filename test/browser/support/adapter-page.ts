@@ -7,8 +7,8 @@ import type { BrowserContext, JSHandle } from '@playwright/test';
 import { build } from 'esbuild';
 
 import { REPOSITORY } from '../../../scripts/expo';
-import type * as Platform from '../../../src/platform/index.web';
 import type { Storage } from '../../ports/storage-cases';
+import type * as Platform from './page-ports';
 
 declare const platform: typeof Platform;
 
@@ -17,7 +17,7 @@ export async function serveAdapters(moreScripts: string[] = []) {
 	const { outputFiles } = await build({
 		absWorkingDir: REPOSITORY,
 		entryPoints: [
-			'src/platform/index.web.ts',
+			'test/browser/support/page-ports.ts',
 			'src/platform/browser/sqlite-worker.ts',
 			...moreScripts,
 		],
@@ -33,7 +33,7 @@ export async function serveAdapters(moreScripts: string[] = []) {
 		const file = outputFiles.find(({ path }) => url === `/${basename(path, '.js')}`);
 		const type = url.endsWith('.wasm') ? 'application/wasm' : 'text/javascript';
 		response.setHeader('Content-Type', file ? type : 'text/html; charset=utf-8');
-		response.end(file?.contents ?? '<script src="/index.web"></script>');
+		response.end(file?.contents ?? '<script src="/page-ports"></script>');
 	});
 	await once(server.listen(0, '127.0.0.1'), 'listening');
 	return {
@@ -62,7 +62,7 @@ function forward(handle: JSHandle, methods: string[]) {
 export async function openAdapterTab(context: BrowserContext, url: string) {
 	const page = await context.newPage();
 	await page.goto(url);
-	const ports = await page.evaluateHandle(() => platform.createPorts(location.origin));
+	const ports = await page.evaluateHandle(() => platform.createPorts());
 	const databases = await ports.getProperty('databases');
 
 	async function open(...args: unknown[]) {
