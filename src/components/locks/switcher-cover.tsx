@@ -32,7 +32,8 @@ export function SwitcherCover(): ReactNode {
 	const { gate, presence } = useAccount();
 	const hasPin = usePin() !== null;
 	const isAppLocked = useIsAppLocked();
-	const isInSight = useStore(presence.phase) === 'active';
+	const phase = useStore(presence.phase);
+	const isInSight = phase === 'active';
 	const hasOpenJournal = useStore(gate.unlocked, (passes) =>
 		[...passes.values()].some((pass) => pass.isProtected),
 	);
@@ -41,10 +42,12 @@ export function SwitcherCover(): ReactNode {
 	if (isInSight && wasOpenInSight !== hasOpenJournal) setWasOpenInSight(hasOpenJournal);
 
 	if (!hasPin && !hasOpenJournal && !wasOpenInSight) return null;
+	// The keypad stays in sight behind Face ID, but not in the background: a sheet may still be fading.
+	const isCovered = isAppLocked ? phase === 'background' : !isInSight;
 	return (
 		<>
 			{Platform.OS === 'android' && <SecureWindow />}
-			{!isInSight && !isAppLocked && <Cover />}
+			{isCovered && <Cover />}
 		</>
 	);
 }

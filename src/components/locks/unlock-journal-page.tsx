@@ -10,6 +10,8 @@ import { secretName } from '@/components/protection/protection-wording';
 import { ForgotPassword } from '@/components/resets/forgot-password';
 import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useGoBack } from '@/hooks/use-go-back';
 import { useJournal } from '@/hooks/use-journal';
 import type { Journal } from '@/services/journals/journals';
 import { unlockJournal } from '@/services/locks/unlock';
@@ -42,6 +44,8 @@ function UnlockJournal({ journal }: { readonly journal: Journal }): ReactNode {
 
 export function UnlockJournalPage({ journalId }: { readonly journalId: string }): ReactNode {
 	const journal = useJournal(journalId);
+	// Each screen beneath this one would only ask for the same secret again.
+	useAndroidBack(useGoBack('/journals', true));
 	return (
 		<Page parent="/journals" leavesStack>
 			<Loaded from={journal}>{(loaded) => <UnlockJournal journal={loaded} />}</Loaded>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/page';
@@ -10,18 +10,13 @@ import { Mark } from '@/components/ui/mark';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useAccount } from '@/hooks/use-account';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { usePin } from '@/hooks/use-locks';
 import { describeError } from '@/services/errors';
 import { checkBiometrics } from '@/services/pin/biometric-shortcut';
 
 import { ForgotPinDialog } from './forgot-pin-dialog';
 import { Keypad } from './keypad';
-
-/** Android's Back would otherwise close the unseen screen that the writer expects to return to. */
-function leaveApp(): boolean {
-	BackHandler.exitApp();
-	return true;
-}
 
 export function PinLockPage(): ReactNode {
 	const account = useAccount();
@@ -42,11 +37,8 @@ export function PinLockPage(): ReactNode {
 	useEffect(() => {
 		if (hasBiometrics && isInSight && isIdle) mutate();
 	}, [hasBiometrics, isInSight, isIdle, mutate]);
-	useEffect(() => {
-		if (Platform.OS !== 'android') return undefined;
-		const subscription = BackHandler.addEventListener('hardwareBackPress', leaveApp);
-		return (): void => subscription.remove();
-	}, []);
+	// Back would otherwise close the unseen screen that the writer expects to return to.
+	useAndroidBack(() => BackHandler.exitApp());
 
 	return (
 		<Page>

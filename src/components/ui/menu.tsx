@@ -2,12 +2,13 @@ import { useIsFocused } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useRef, useState } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/providers/palette-provider';
 
 import type { Action } from './button';
 import { IconButton } from './icon-button';
+import { Layer } from './layer';
 import { Row } from './row';
 
 interface MenuItem extends Action {
@@ -39,20 +40,13 @@ export function Menu({ label, items }: Props): ReactNode {
 		<View ref={trigger} collapsable={false}>
 			<IconButton icon={Ellipsis} label={label} onPress={open} />
 			{corner && isFocused && (
-				<Modal
-					transparent
-					statusBarTranslucent
-					navigationBarTranslucent
-					aria-label={label}
-					onRequestClose={close}
-				>
+				<Layer label={label} onClose={close}>
 					<View
 						className="absolute inset-0"
 						onStartShouldSetResponder={() => true}
 						onResponderRelease={close}
 					/>
 					<View
-						onAccessibilityEscape={close}
 						className="absolute w-60 rounded-card bg-overlay p-1 shadow-overlay"
 						style={corner}
 					>
@@ -67,7 +61,7 @@ export function Menu({ label, items }: Props): ReactNode {
 							/>
 						))}
 					</View>
-				</Modal>
+				</Layer>
 			)}
 		</View>
 	);

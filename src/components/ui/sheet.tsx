@@ -2,12 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { cn } from 'heroui-native/utils';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useIsWide } from '@/hooks/use-is-wide';
 
 import { IconButton } from './icon-button';
+import { Layer } from './layer';
 import { Text } from './text';
 
 interface Props extends PropsWithChildren {
@@ -23,14 +24,7 @@ export function Sheet({ title, onClose, isCentred = false, children }: Props): R
 	// The browser's Back and Forward can hide a screen while its sheet is open.
 	if (!useIsFocused()) return null;
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			animationType="fade"
-			aria-label={title}
-			onRequestClose={onClose}
-		>
+		<Layer fades label={title} onClose={onClose}>
 			<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
 				<View
 					className={cn(
@@ -70,6 +64,6 @@ export function Sheet({ title, onClose, isCentred = false, children }: Props): R
 					</View>
 				</View>
 			</KeyboardAvoidingView>
-		</Modal>
+		</Layer>
 	);
 }

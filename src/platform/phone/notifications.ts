@@ -50,12 +50,19 @@ export function createNotifications(): Notifications {
 	// Without a handler, nothing is shown while the app is open.
 	System.setNotificationHandler({ handleNotification: () => Promise.resolve(showing) });
 	let lastTap: string | undefined;
+	let hasAsked = false;
 
 	return {
-		permission: async () => (await System.getPermissionsAsync()).status,
+		async permission() {
+			const { status, canAskAgain } = await System.getPermissionsAsync();
+			// Android 13 and later say "denied" before the writer has ever been asked.
+			const isOpen = status === System.PermissionStatus.DENIED && canAskAgain && !hasAsked;
+			return isOpen ? 'undetermined' : status;
+		},
 		async requestPermission() {
 			await ensureChannel();
 			await System.requestPermissionsAsync();
+			hasAsked = true;
 		},
 		openSettings,
 		schedule,

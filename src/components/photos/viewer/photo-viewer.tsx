@@ -6,9 +6,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
-import { Animated, Modal, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { Layer } from '@/components/ui/layer';
 import { Text } from '@/components/ui/text';
 
 import { ScrimButton } from '../scrim-button';
@@ -27,18 +28,11 @@ export function PhotoViewer({ journalId, photos, first, onClose }: Props): React
 	const { index, stage, turn, offsetOf } = useViewer(photos, first, onClose);
 	if (!useIsFocused()) return null;
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			supportedOrientations={['portrait', 'landscape']}
-			aria-label="Photo viewer"
-			onRequestClose={onClose}
-		>
+		<Layer label="Photo viewer" onClose={onClose}>
 			<StatusBar style="light" />
 			{/* On Android a modal lies outside the app's own root for gestures. */}
 			<GestureHandlerRootView>
-				<View className="flex-1 bg-black" onAccessibilityEscape={onClose}>
+				<View className="flex-1 bg-black">
 					<GestureDetector gesture={stage.gesture}>
 						<View collapsable={false} className="flex-1 overflow-hidden">
 							{photos.map(
@@ -105,6 +99,6 @@ export function PhotoViewer({ journalId, photos, first, onClose }: Props): React
 					</View>
 				</View>
 			</GestureHandlerRootView>
-		</Modal>
+		</Layer>
 	);
 }
