@@ -16,13 +16,7 @@ const UNCOMPILED = [
 function project(platform) {
 	// Watch plugins belong to a whole run, and Jest warns of them in a project.
 	const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-	const babel = [
-		'babel-jest',
-		{
-			caller: { name: 'metro', bundler: 'metro', platform },
-			plugins: [require.resolve('./test/phone/support/require-context.cjs')],
-		},
-	];
+	const compile = ['<rootDir>/test/phone/support/transformer.cjs', { platform }];
 	return {
 		...preset,
 		roots: ['<rootDir>/test/phone'],
@@ -33,7 +27,7 @@ function project(platform) {
 			'^@/(.*)$': '<rootDir>/src/$1',
 			...preset.moduleNameMapper,
 		},
-		transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+		transform: { ...preset.transform, '\\.[jt]sx?$': compile, '\\.mjs$': compile },
 		transformIgnorePatterns: [
 			`/node_modules/(?!${UNCOMPILED.join('|')})`,
 			...preset.transformIgnorePatterns.slice(1),

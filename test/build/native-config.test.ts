@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
+import { difference, partition, union } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { runExpo } from '../../scripts/expo';
@@ -33,22 +34,39 @@ test('Android makes no backups', () => {
 	expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
-test('the app declares only the permissions that it uses', () => {
-	const declared = manifest['uses-permission']
-		.filter(({ $ }) => $['tools:node'] !== 'remove')
-		.map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-	// Before Android 10 the camera needs storage. CAMERA is merged in from the picker's own manifest.
-	expect(declared.sort()).toEqual([
-		'INTERNET',
-		'SCHEDULE_EXACT_ALARM',
-		'VIBRATE',
-		'WRITE_EXTERNAL_STORAGE',
-	]);
-	const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-	expect(reasons.sort()).toEqual([
-		'NSCameraUsageDescription',
-		'NSFaceIDUsageDescription',
-		'NSLocalNetworkUsageDescription',
-		'NSPhotoLibraryUsageDescription',
-	]);
+/** What Gradle will merge in from the native libraries' own manifests. */
+function librariesPermissions(): string[] {
+	return readdirSync('node_modules')
+		.map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+		.filter(existsSync)
+		.flatMap((path) => [
+			...readFileSync(path, 'utf8').matchAll(/<uses-permission[^>]*?android:name="(.+?)"/g),
+		])
+		.map(([, name]) => name);
+}
+
+test('the app has only the permissions for which the manual gives a reason', () => {
+	const [blocked, own] = partition(
+		manifest['uses-permission'],
+		({ $ }) => $['tools:node'] === 'remove',
+	).map((list) => list.map(({ $ }) => $['android:name']));
+	const declared = [
+		...difference(union(own, librariesPermissions()), blocked).map((name) =>
+			name.replace('android.permission.', ''),
+		),
+		...Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
+	];
+	const [table] = /(?<=## Permissions\s+)(\|.*\n)+/.exec(readFileSync('docs/phone.md', 'utf8'));
+	expect(declared.sort()).toEqual(table.match(/(?<=`)\w+(?=`)/g).sort());
+});
+
+test('each of iOS’s prompts gives Clasp’s own reason', () => {
+	for (const [key, reason] of Object.entries(ios.infoPlist))
+		if (key.endsWith('UsageDescription')) expect(reason).toMatch(/^Clasp /);
+});
+
+test('the app has no remote push, and no plain HTTP to the internet', () => {
+	expect(ios.entitlements).toEqual({});
+	expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+	expect(manifest.application[0].$['android:usesCleartextTraffic']).toBeUndefined();
 });

@@ -33,8 +33,10 @@ async function countOnReopening(storage: Storage, name: string, key = KEY) {
 	return countNotes(connection).finally(() => connection.close());
 }
 
-/** What every platform's storage must do. Each platform's test runner goes through them. */
-export const storageCases: Record<string, (storage: Storage) => Promise<void>> = {
+type Cases = Record<string, (storage: Storage) => Promise<void>>;
+
+/** What all storage must do, even Node's, which has no key so that tests can search its files. */
+export const keylessCases: Cases = {
 	async 'values come back as they were stored'(storage) {
 		const values = [
 			null,
@@ -48,7 +50,9 @@ export const storageCases: Record<string, (storage: Storage) => Promise<void>> =
 		const connection = await openNotes(storage, 'values');
 		await connection.runEach(INSERT, [...values.entries()]);
 		const rows = await connection.query('SELECT body FROM notes ORDER BY id', []);
-		assert.deepEqual([...rows.flat()], values);
+		// Node's bytes are a Buffer, which is a Uint8Array but never equals one.
+		const plain = (value) => (value instanceof Uint8Array ? new Uint8Array(value) : value);
+		assert.deepEqual(Array.from(rows.flat(), plain), values);
 		await connection.close();
 	},
 
@@ -87,10 +91,17 @@ export const storageCases: Record<string, (storage: Storage) => Promise<void>> =
 		await connection.close();
 	},
 
-	async 'another key is refused, and harms nothing'(storage) {
-		await writeOneNote(storage, 'keyed');
-		await assert.rejects(storage.databases.open('keyed', OTHER_KEY), /UnreadableDatabaseError/);
-		assert.equal(await countOnReopening(storage, 'keyed'), 1);
+	async 'JSON, RETURNING and a vacuum work while statements stay prepared'(storage) {
+		const connection = await openNotes(storage, 'features');
+		const insert = `INSERT INTO notes (body) SELECT value FROM json_each('["海", "sea"]')
+			RETURNING octet_length(body)`;
+		assert.equal(await valueOf(connection, insert), 3);
+		assert.equal(await countNotes(connection), 2);
+		await connection.query('VACUUM', []);
+		assert.equal(await valueOf(connection, 'PRAGMA wal_checkpoint(TRUNCATE)'), 0);
+		await connection.query(insert, []);
+		assert.equal(await countNotes(connection), 4);
+		await connection.close();
 	},
 
 	async 'a database that was set aside starts afresh under a new key'(storage) {
@@ -134,5 +145,16 @@ export const storageCases: Record<string, (storage: Storage) => Promise<void>> =
 		assert.equal(await secrets.get('token'), 'sëcond');
 		await secrets.remove('token');
 		assert.equal(await secrets.get('token'), null);
+	},
+};
+
+/** What a phone's and a browser's storage must do. */
+export const storageCases: Cases = {
+	...keylessCases,
+
+	async 'another key is refused, and harms nothing'(storage) {
+		await writeOneNote(storage, 'keyed');
+		await assert.rejects(storage.databases.open('keyed', OTHER_KEY), /UnreadableDatabaseError/);
+		assert.equal(await countOnReopening(storage, 'keyed'), 1);
 	},
 };

@@ -8,7 +8,7 @@ import {
 } from '@testing-library/react-native';
 import { mapValues } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter } from 'react-native';
 
 import { createPorts } from '@/platform';
 import { type Server, UnreachableError } from '@/ports/server';
@@ -18,6 +18,11 @@ import { createMemoryServer } from '../../support/memory-server';
 import { ExpoNetwork } from './native/network';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+	// Sync, autosave and queries run on real timers, so they also render between a walk's steps.
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 export const EMAIL = 'writer@example.com';
 
@@ -67,6 +72,7 @@ export function createPhone({ cloud = createMemoryServer(), ports = {} } = {}) {
 			await fill('Code', cloud.lastCode(email));
 			await screen.findAllByRole('button', { name: 'New journal' });
 		},
+		pressAndroidBack: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
 		moveTo: (state: AppStateStatus) => act(async () => appState.emit('change', state)),
 		async setOnline(isConnected: boolean) {
 			isOnline = isConnected;

@@ -1,3 +1,5 @@
+import './native/networking';
+
 import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 
@@ -6,7 +8,7 @@ import { documentsPath, FileSystem } from './native/file-system';
 import { ExpoImageManipulator, ExponentImagePicker } from './native/images';
 import { ExpoNetwork } from './native/network';
 import { NOTIFICATION_MODULES, notificationCentre } from './native/notifications';
-import { ExpoSecureStore, keychain } from './native/secure-store';
+import { ExpoSecureStore, keychain, sensor } from './native/secure-store';
 import { ExpoSQLite } from './native/sqlite';
 
 /** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript halves run as they are. */
@@ -35,6 +37,8 @@ for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
 		name in NATIVE_MODULES ? NATIVE_MODULES[name] : findExpoMock(name);
 }
 
+jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('react-native-quick-crypto', () => require('./native/quick-crypto'));
 jest.mock('react-native-quick-base64', () => ({
 	fromByteArray: (bytes: Uint8Array) => Buffer.from(bytes).toString('base64'),
@@ -42,6 +46,7 @@ jest.mock('react-native-quick-base64', () => ({
 
 function erasePhone() {
 	keychain.clear();
+	sensor.recognises = true;
 	notificationCentre.erase();
 	rmSync(documentsPath, { recursive: true, force: true });
 }

@@ -42,17 +42,27 @@ const emitter = nativeModule({
 	clearLastNotificationResponse: () => void (notificationCentre.lastResponse = null),
 });
 
+/** Android reports "denied" until notifications are allowed, asked for or not. */
+function permission() {
+	const { status } = notificationCentre;
+	const canAskAgain = status === 'undetermined';
+	return {
+		status: canAskAgain && process.env.EXPO_OS === 'android' ? 'denied' : status,
+		canAskAgain,
+	};
+}
+
 export const NOTIFICATION_MODULES = {
 	ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
 	ExpoNotificationChannelGroupManager: {},
 	ExpoNotificationsEmitter: emitter,
 	ExpoNotificationsHandlerModule: handler,
 	ExpoNotificationPermissionsModule: {
-		getPermissionsAsync: async () => ({ status: notificationCentre.status }),
+		getPermissionsAsync: async () => permission(),
 		async requestPermissionsAsync() {
 			if (notificationCentre.status === 'undetermined')
 				notificationCentre.status = notificationCentre.answer;
-			return { status: notificationCentre.status };
+			return permission();
 		},
 	},
 	ExpoNotificationScheduler: {

@@ -1,8 +1,8 @@
-import { quickCryptography } from '../../../support/node-cryptography';
+import { nodeCryptography } from '../../../support/node-cryptography';
 
-export const { subtle } = quickCryptography;
+export const { subtle } = nodeCryptography;
 
 export function argon2(_algorithm, { message, nonce, memory, passes, parallelism }, callback) {
 	const kdf = { name: 'argon2id', memoryKiB: memory, passes, lanes: parallelism };
-	quickCryptography.argon2id(message, nonce, kdf).then((key) => callback(null, key), callback);
+	nodeCryptography.argon2id(message, nonce, kdf).then((key) => callback(null, key), callback);
 }

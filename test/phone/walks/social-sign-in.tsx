@@ -3,10 +3,8 @@ import { createHash } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-import { createMemoryServer } from '../support/memory-server';
-import { createPhone, EMAIL } from './support/phone';
-
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+import { createMemoryServer } from '../../support/memory-server';
+import { createPhone, EMAIL } from '../support/phone';
 
 test('a provider’s page can be closed, and its code is redeemed with the PKCE verifier', async () => {
 	const cloud = createMemoryServer();

@@ -2,8 +2,8 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { addMinutes, format } from 'date-fns';
 import { Linking } from 'react-native';
 
-import { notificationCentre } from './support/native/notifications';
-import { createPhone } from './support/phone';
+import { notificationCentre } from '../support/native/notifications';
+import { createPhone } from '../support/phone';
 
 const scheduled = () => [...notificationCentre.scheduled.values()];
 

@@ -9,8 +9,8 @@ import {
 	cachedPictures,
 	ExponentImagePicker as picker,
 	pickedAsset,
-} from './support/native/images';
-import { createPhone, EMAIL } from './support/phone';
+} from '../support/native/images';
+import { createPhone, EMAIL } from '../support/phone';
 
 const HEIC = readFileSync('test/fixtures/quarters.heic');
 

@@ -4,10 +4,8 @@ import { Platform } from 'react-native';
 
 import { systemClock } from '@/platform/common/clock';
 
-import { keychain, sensor } from './support/native/secure-store';
-import { createPhone } from './support/phone';
-
-jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
+import { keychain, sensor } from '../support/native/secure-store';
+import { createPhone } from '../support/phone';
 
 const LEAVING = Platform.OS === 'ios' ? ['inactive', 'background'] : ['background'];
 
@@ -95,6 +93,12 @@ test('a journal locks in the background, and its password returns to the typing'
 	await phone.press('Unlock');
 	expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 	expect(screen.getByRole('button', { name: 'Remove tag tid' })).toBeOnTheScreen();
+
+	await phone.leave();
+	await phone.returnAfter(1);
+	await screen.findByLabelText('Password');
+	await (Platform.OS === 'android' ? phone.pressAndroidBack() : phone.press('Back'));
+	expect(await screen.findByLabelText('New journal')).toBeOnTheScreen();
 });
 
 test('biometrics open the app, and when they stop working the PIN does', async () => {
@@ -104,6 +108,7 @@ test('biometrics open the app, and when they stop working the PIN does', async (
 	await phone.fill('PIN', '1234');
 	await screen.findByText('On');
 	await phone.leave();
+	expect(screen.getByTestId('switcher-cover')).toBeOnTheScreen();
 	expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 	await phone.returnAfter(1);
 	await screen.findByText('Change PIN');

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 
 import { systemClock } from '@/platform/common/clock';
 
-import { createPhone, EMAIL } from './support/phone';
+import { createPhone, EMAIL } from '../support/phone';
 
 const TEXT = 'The tide was out, so we walked to the island.';
 
