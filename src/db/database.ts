@@ -1,5 +1,6 @@
 import { fillPlaceholders, is, Param, Placeholder, type Query } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { chunk } from 'es-toolkit';
 
 import type { SqlConnection, SqlRow } from '@/ports/sql';
 
@@ -28,6 +29,9 @@ export class DatabaseClosedError extends Error {
 	override readonly name = 'DatabaseClosedError';
 }
 
+/** Encoding a whole page at once would hold up the screen, and keep a second copy of it in memory. */
+const ROWS_AT_ONCE = 250;
+
 type Filler = (values: Record<string, unknown>) => unknown;
 
 /** Tells once that a parameter is a column's value, where `fillPlaceholders` asks in every row. */
@@ -47,10 +51,10 @@ function queriesOn(connection: SqlConnection): Queries {
 		if (values.length === 0) return;
 		const { sql, params } = statement.toSQL();
 		const fillers = params.map(fillerFor);
-		await connection.runEach(
-			sql,
-			values.map((value) => fillers.map((fill) => fill(value)) as SqlRow),
-		);
+		for (const some of chunk(values, ROWS_AT_ONCE)) {
+			const rows = some.map((value) => fillers.map((fill) => fill(value)) as SqlRow);
+			await connection.runEach(sql, rows);
+		}
 	};
 	return Object.assign(orm, { runEach });
 }
