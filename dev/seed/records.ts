@@ -1,11 +1,12 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
-import type { PushedRecord } from '@clasp/contract';
+import type { Photo, PushedRecord } from '@clasp/contract';
 import { parse, subDays } from 'date-fns';
 
 import { systemClock } from '@/platform/common/clock';
 import { newJournalData } from '@/services/journals/journal-form';
 
+import { idFor } from './ids';
 import journals from './samples.json' with { type: 'json' };
 
 /** Entries beyond the samples repeat them, spread over the ten years before. */
@@ -15,29 +16,23 @@ export const SAMPLE_ENTRIES = journals.flatMap(({ title, entries }) =>
 	entries.map((entry) => ({ ...entry, journalId: idFor(title) })),
 );
 
-/** The same name always gives the same UUID, so that seeding twice adds nothing twice. */
-function idFor(name: string): string {
-	const digest = createHash('sha256').update(name).digest('hex');
-	return digest.replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
-}
+export type Sample = Omit<(typeof SAMPLE_ENTRIES)[number], 'photos'> & { readonly photos: Photo[] };
 
 function firstVersion(name: string): Omit<PushedRecord, 'kind' | 'data'> {
 	return { id: idFor(name), version: 1, baseVersion: 0, changeId: randomUUID(), deletedAt: null };
 }
 
-function entryRecord(
-	name: string,
-	{ daysAgo, time, ...content }: (typeof SAMPLE_ENTRIES)[number],
-): PushedRecord {
+function entryRecord(name: string, { daysAgo, time, ...content }: Sample): PushedRecord {
 	const date = parse(time, 'HH:mm', subDays(new Date(), daysAgo));
 	const entryDate = date.toISOString();
 	const dates = { entryDate, createdAt: entryDate, updatedAt: entryDate };
 	const utcOffsetMinutes = systemClock.utcOffsetMinutes(date.getTime());
-	const data = { ...content, ...dates, utcOffsetMinutes, keyId: null, mediaKeys: [], photos: [] };
+	const mediaKeys = content.photos.flatMap((photo) => [photo.remoteKey, photo.thumbnailKey]);
+	const data = { ...content, ...dates, utcOffsetMinutes, keyId: null, mediaKeys };
 	return { kind: 'entry', ...firstVersion(name), data };
 }
 
-export function* sampleRecords(entryCount: number): Generator<PushedRecord> {
+export function* journalRecords(): Generator<PushedRecord> {
 	for (const [index, { title, coverPreset }] of journals.entries()) {
 		const createdAt = subDays(new Date(), HISTORY_DAYS - index).toISOString();
 		yield {
@@ -46,9 +41,15 @@ export function* sampleRecords(entryCount: number): Generator<PushedRecord> {
 			data: newJournalData({ title, coverPreset }, createdAt),
 		};
 	}
-	for (let made = 0; made < entryCount; made += SAMPLE_ENTRIES.length) {
+}
+
+export function* entryRecords(
+	samples: readonly Sample[],
+	entryCount: number,
+): Generator<PushedRecord> {
+	for (let made = 0; made < entryCount; made += samples.length) {
 		const daysEarlier = Math.ceil((made / entryCount) * HISTORY_DAYS);
-		yield* SAMPLE_ENTRIES.slice(0, entryCount - made).map((sample, index) =>
+		yield* samples.slice(0, entryCount - made).map((sample, index) =>
 			entryRecord(`entry ${made + index}`, {
 				...sample,
 				daysAgo: sample.daysAgo + daysEarlier,
