@@ -1,4 +1,3 @@
-import { DELETION_WORD } from '@clasp/contract';
 import { useMutation } from '@tanstack/react-query';
 import { capitalize, sumBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
@@ -7,8 +6,8 @@ import { View } from 'react-native';
 import { usePinCheck } from '@/components/pin/use-pin-check';
 import { secretName } from '@/components/protection/protection-wording';
 import { Button } from '@/components/ui/button';
+import { DeletionField } from '@/components/ui/deletion-field';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { SecretField } from '@/components/ui/secret-field';
 import { counted } from '@/components/ui/wording';
@@ -40,6 +39,10 @@ export function DeletionForm({ journals }: { readonly journals: readonly Journal
 	const guarded = journals.filter(({ protection }) => protection !== 'none');
 	const isComplete = isDeletionWord(confirmation) && guarded.every(({ id }) => secrets[id]);
 
+	function submit(): void {
+		if (isComplete && !isPending) pinCheck.ask(mutate);
+	}
+
 	function typeSecret(journalId: string, secret: string): void {
 		if (refusal?.journalId === journalId) reset();
 		setSecrets({ ...secrets, [journalId]: secret });
@@ -57,12 +60,10 @@ export function DeletionForm({ journals }: { readonly journals: readonly Journal
 					onChangeText={(secret) => typeSecret(id, secret)}
 				/>
 			))}
-			<Field
-				label={`Type ${DELETION_WORD} to confirm`}
+			<DeletionField
 				value={confirmation}
 				onChangeText={setConfirmation}
-				autoCapitalize="characters"
-				autoCorrect={false}
+				onSubmitEditing={submit}
 			/>
 			{!refusal && <ErrorNotice error={error} />}
 			<Button
@@ -70,7 +71,7 @@ export function DeletionForm({ journals }: { readonly journals: readonly Journal
 				variant="danger"
 				isDisabled={!isComplete}
 				isBusy={isPending}
-				onPress={() => pinCheck.ask(mutate)}
+				onPress={submit}
 			/>
 			{pinCheck.prompt}
 		</View>

@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** The choice that loses no writing. */
-function safestFor({ mine, other }: Conflict): Resolution {
+export function safestFor({ mine, other }: Conflict): Resolution {
 	if ([mine, other].some(isDeletion)) return isDeletion(other) ? 'mine' : 'other';
 	if ([mine.unreadable, other.unreadable].includes('sealed')) return 'both';
 	if (!other.fields) return 'mine';

@@ -19,8 +19,16 @@ import { useResolution } from '@/hooks/use-resolution';
 import { type Conflict, getConflict, isDeletion } from '@/services/conflicts/conflicts';
 import type { EntryAddress } from '@/services/entries/read-entry';
 
-import { ResolutionBar } from './resolution-bar';
+import { ResolutionBar, safestFor } from './resolution-bar';
 import { Versions } from './versions';
+
+function describeChoice(conflict: Conflict): string {
+	if ([conflict.mine, conflict.other].some(isDeletion))
+		return 'This entry was edited in one place and deleted in another.';
+	return safestFor(conflict) === 'both'
+		? 'This entry was changed in two places. Keep one version, or both as two entries.'
+		: 'This entry was changed in two places, and a damaged version can’t be read.';
+}
 
 function Resolver({ conflict }: { readonly conflict: Conflict }): ReactNode {
 	const router = useRouter();
@@ -39,11 +47,7 @@ function Resolver({ conflict }: { readonly conflict: Conflict }): ReactNode {
 			<PageScroll isBroad className="gap-5">
 				<View className="gap-2">
 					<PageTitle>Resolve conflict</PageTitle>
-					<Text tone="muted">
-						{![mine, other].some(isDeletion)
-							? 'This entry was changed in two places. Keep one version, or both as two entries.'
-							: 'This entry was edited in one place and deleted in another.'}
-					</Text>
+					<Text tone="muted">{describeChoice(conflict)}</Text>
 				</View>
 				{[mine.unreadable, other.unreadable].includes('sealed') && (
 					<EarlierPassphraseNotice journalId={conflict.journalId} />

@@ -1,14 +1,13 @@
 import type { Device } from '@clasp/contract';
 import { partition } from 'es-toolkit';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useState } from 'react';
 
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
+import { StaleNotice } from '@/components/sync/stale-notice';
 import { Button } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/loaded';
-import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useAccountQuery } from '@/hooks/use-account-query';
 import { useFreshNews } from '@/hooks/use-fresh-news';
@@ -52,13 +51,7 @@ export function DevicesPage(): ReactNode {
 		<Page parent="/settings">
 			<PageScroll>
 				<PageTitle>Signed-in devices</PageTitle>
-				{isError && (
-					<Notice
-						icon={CloudOff}
-						message="The server can’t be reached, so this list may be out of date."
-						action={{ label: 'Retry', onPress: () => void refetch() }}
-					/>
-				)}
+				{isError && <StaleNotice onRetry={refetch} />}
 				<Loaded from={devices}>{(list) => <DeviceList devices={list} />}</Loaded>
 			</PageScroll>
 		</Page>

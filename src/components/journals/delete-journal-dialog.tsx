@@ -7,19 +7,17 @@ import { LockoutCountdown } from '@/components/locks/lockout-countdown';
 import { usePinCheck } from '@/components/pin/use-pin-check';
 import { secretName } from '@/components/protection/protection-wording';
 import { DangerDialog } from '@/components/ui/danger-dialog';
-import { Field } from '@/components/ui/field';
+import { DeletionField } from '@/components/ui/deletion-field';
 import { Progress } from '@/components/ui/progress';
 import { SecretField } from '@/components/ui/secret-field';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { useAccount } from '@/hooks/use-account';
 import { useLockout } from '@/hooks/use-locks';
+import { isDeletionWord } from '@/services/account/delete-account';
 import { deleteJournal } from '@/services/journals/delete-journal';
 import type { Journal } from '@/services/journals/journals';
 import type { Progress as WorkDone } from '@/services/progress';
-
-/** A word, not the title, which may hold characters that this keyboard lacks. */
-const CONFIRMATION = 'DELETE';
 
 interface Props {
 	readonly journal: Journal;
@@ -39,9 +37,7 @@ export function DeleteJournalDialog({ journal, onClose }: Props): ReactNode {
 		onSuccess: () => router.dismissTo('/journals'),
 	});
 	const isProtected = journal.protection !== 'none';
-	const isConfirmed =
-		typed.trim().toUpperCase() === CONFIRMATION &&
-		(!isProtected || (secret !== '' && lockout === 0));
+	const isConfirmed = isDeletionWord(typed) && (!isProtected || (secret !== '' && lockout === 0));
 	const confirm = (): unknown => isConfirmed && !isPending && pinCheck.ask(mutate);
 	const entries =
 		journal.entryCount > 0 ? ` and its ${counted(journal.entryCount, 'entry', 'entries')}` : '';
@@ -55,14 +51,7 @@ export function DeleteJournalDialog({ journal, onClose }: Props): ReactNode {
 			onClose={onClose}
 		>
 			<Text tone="muted">{`This deletes “${journal.title}”${entries} from all your devices. It can’t be undone.`}</Text>
-			<Field
-				label={`Type ${CONFIRMATION} to confirm`}
-				value={typed}
-				onChangeText={setTyped}
-				onSubmitEditing={confirm}
-				autoCapitalize="characters"
-				autoCorrect={false}
-			/>
+			<DeletionField value={typed} onChangeText={setTyped} onSubmitEditing={confirm} />
 			{isProtected && (
 				<SecretField
 					label={capitalize(secretName(journal.protection))}

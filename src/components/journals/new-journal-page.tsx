@@ -13,7 +13,10 @@ export function NewJournalPage(): ReactNode {
 	const account = useAccount();
 	const coverPhoto = useCoverPhoto();
 	// A shelf has some variety even if the writer never picks a cover.
-	const [initial] = useState(() => ({ title: '', coverPreset: randomInt(LIMITS.coverPresets) }));
+	const [initial] = useState(() => ({
+		title: '',
+		coverPreset: randomInt(LIMITS.freeCoverPresets),
+	}));
 	return (
 		<JournalFormPage
 			heading="New journal"

@@ -10,6 +10,7 @@ import { BookCover } from '@/components/covers/book-cover';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
+import { StaleNotice } from '@/components/sync/stale-notice';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
@@ -57,12 +58,7 @@ export function PlanPage(): ReactNode {
 		<Page parent="/settings">
 			<PageScroll>
 				<PageTitle>Plan</PageTitle>
-				{error && (
-					<Notice
-						message="Couldn’t reach the server, so this may be out of date."
-						action={{ label: 'Try again', onPress: refresh }}
-					/>
-				)}
+				{error && <StaleNotice onRetry={refresh} />}
 				<RowGroup title="Your plan">
 					<View aria-live="polite" className="gap-1 p-4">
 						<Text variant="title">{capitalize(plan)}</Text>

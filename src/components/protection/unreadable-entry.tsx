@@ -4,11 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { DangerDialog } from '@/components/ui/danger-dialog';
 import { Signpost } from '@/components/ui/signpost';
 import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
 import { journalPath } from '@/hooks/paths';
 import { useAccount } from '@/hooks/use-account';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { EntryAddress, UnreadableEntryError } from '@/services/entries/read-entry';
-import { deleteDamagedEntry } from '@/services/entries/save-entry';
+import { deleteUnreadableEntry } from '@/services/entries/save-entry';
 
 import { EarlierPassphraseSheet } from './earlier-passphrase';
 import { UNREADABLE } from './unreadable-wording';
@@ -23,15 +24,17 @@ interface Props {
 export function UnreadableEntry({ address, error, onRetry }: Props): ReactNode {
 	const account = useAccount();
 	const goBack = useGoBack(journalPath(address.journalId));
-	const [isAsking, setIsAsking] = useState(false);
+	const [sheet, setSheet] = useState<'passphrase' | 'deletion' | null>(null);
 	const removal = useMutation({
-		mutationFn: () => deleteDamagedEntry(account, address),
+		mutationFn: () => deleteUnreadableEntry(account, address),
 		onSuccess: goBack,
 	});
 	const isSealed = error.reason === 'sealed';
+	const enter = { label: 'Enter passphrase', onPress: (): void => setSheet('passphrase') };
+	const remove = { label: 'Delete entry', onPress: (): void => setSheet('deletion') };
 
 	function close(): void {
-		setIsAsking(false);
+		setSheet(null);
 		onRetry();
 	}
 
@@ -40,15 +43,14 @@ export function UnreadableEntry({ address, error, onRetry }: Props): ReactNode {
 			<Signpost
 				{...UNREADABLE[error.reason]}
 				detail={error.message}
-				action={{
-					label: isSealed ? 'Enter passphrase' : 'Delete entry',
-					onPress: () => setIsAsking(true),
-				}}
-			/>
-			{isAsking && isSealed && (
+				action={isSealed ? enter : remove}
+			>
+				{isSealed && <TextButton {...remove} tone="danger" />}
+			</Signpost>
+			{sheet === 'passphrase' && (
 				<EarlierPassphraseSheet journalId={address.journalId} onClose={close} />
 			)}
-			{isAsking && !isSealed && (
+			{sheet === 'deletion' && (
 				<DangerDialog
 					title="Delete entry?"
 					action={{ label: 'Delete', onPress: removal.mutate }}

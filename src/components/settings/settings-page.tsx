@@ -5,6 +5,7 @@ import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
 import { AwaitingUnlock } from '@/components/locks/awaiting-unlock';
 
+import { AboutGroup } from './about-group';
 import { AccountGroup } from './account-group';
 import { PinGroup } from './pin-group';
 import { SyncGroup } from './sync-group';
@@ -22,6 +23,7 @@ export function SettingsPage(): ReactNode {
 				<WritingGroup />
 				<ThemeGroup />
 				<AccountGroup />
+				<AboutGroup />
 			</PageScroll>
 		</Page>
 	);

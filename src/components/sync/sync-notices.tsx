@@ -35,7 +35,7 @@ export function SyncNotices(): ReactNode {
 				<Notice
 					icon={CloudAlert}
 					message={`Sync failed. ${lastError}`}
-					action={{ label: 'Retry', onPress: sync.start }}
+					action={{ label: 'Try again', onPress: sync.start }}
 				/>
 			)}
 			{conflicts > 0 && (

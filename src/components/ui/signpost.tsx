@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Action, Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
-interface Props {
+interface Props extends PropsWithChildren {
 	readonly icon: LucideIcon;
 	readonly title: string;
 	readonly detail?: string;
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Stands where content would be, when there is none or it failed, and says what to do next. */
-export function Signpost({ icon, title, detail, action }: Props): ReactNode {
+export function Signpost({ icon, title, detail, action, children }: Props): ReactNode {
 	return (
 		<View className="grow items-center justify-center gap-2 px-5 pt-8 pb-20">
 			<View className="mb-4 size-24 items-center justify-center rounded-full bg-default">
@@ -29,6 +29,7 @@ export function Signpost({ icon, title, detail, action }: Props): ReactNode {
 				</Text>
 			)}
 			{action && <Button {...action} className="mt-4" />}
+			{children}
 		</View>
 	);
 }

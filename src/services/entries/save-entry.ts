@@ -71,7 +71,7 @@ export async function saveEntry(context: Context, save: EntrySave): Promise<Entr
 }
 
 /** For an entry that can't be opened, which therefore has no editor to delete it from. */
-export async function deleteDamagedEntry(
+export async function deleteUnreadableEntry(
 	context: Context,
 	{ journalId, entryId: id }: EntryAddress,
 ): Promise<void> {

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 import { getConversionStatus } from '@/services/encryption/conversion-status';
 import { trustEntry } from '@/services/encryption/unsealed-arrivals';
-import { deleteDamagedEntry } from '@/services/entries/save-entry';
+import { deleteUnreadableEntry } from '@/services/entries/save-entry';
 import { NO_PROTECTION } from '@/services/journals/protection';
 import { listNotices } from '@/services/sync/notices';
 
@@ -108,7 +108,7 @@ test('swapped ciphertexts show as damaged, stop nothing else, and can be deleted
 		(await a.entries(journalId)).map((entry) => entry.unreadable ?? entry.excerpt).sort(),
 	).toEqual(['damaged', 'damaged', 'secret three']);
 	await expect(a.open(entries[0])).rejects.toMatchObject({ reason: 'damaged' });
-	for (const entry of entries) await deleteDamagedEntry(a.account, entry);
+	for (const entry of entries) await deleteUnreadableEntry(a.account, entry);
 	expect(await a.texts(journalId)).toEqual(['secret three']);
 });
 
@@ -159,7 +159,7 @@ test('a retired key that can’t be used doesn’t keep the passphrase from open
 	await a.unlock(journalId, 'first words');
 	expect(await a.texts(journalId)).toEqual(['', 'secret two']);
 
-	await deleteDamagedEntry(a.account, entries[0]);
+	await deleteUnreadableEntry(a.account, entries[0]);
 	await a.sync();
 	expect(await getConversionStatus(a.account, journalId)).toBeNull();
 });
