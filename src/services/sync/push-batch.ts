@@ -1,10 +1,10 @@
 import { LIMITS, type PushedRecord } from '@clasp/contract';
-import { and, asc, eq, sql } from 'drizzle-orm';
+import { and, asc, eq, notInArray, sql } from 'drizzle-orm';
 import { chunk, takeWhile } from 'es-toolkit';
 
 import type { Database, Queries } from '@/db/database';
 import { loadRecordsById } from '@/db/load-records';
-import { outbox, records } from '@/db/schema';
+import { outbox, records, unreadableRecords } from '@/db/schema';
 import { builtOnce, IDS, isAmong } from '@/db/statements';
 
 import { loadLocks } from '../locks/journal-lock';
@@ -52,6 +52,11 @@ const selectPending = builtOnce((queries) => {
 		.where(
 			and(
 				eq(outbox.state, 'pending'),
+				// It would only conflict with the server's copy, which can't be read.
+				notInArray(
+					id,
+					queries.select({ id: unreadableRecords.id }).from(unreadableRecords),
+				),
 				isPushable(sql.placeholder('keys')),
 				sql`(${stage}, ${position}) > (${sql.placeholder('stage')}, ${sql.placeholder('position')})`,
 			),

@@ -27,10 +27,15 @@ test('one malformed record among 100 is reported, until a good copy comes', asyn
 	expect(await b.entries(journalId)).toHaveLength(99);
 	expect(await b.summary()).toMatchObject({ unreadable: 1 });
 
+	await b.edit({ journalId, entryId }, 'again');
+	await b.sync();
+	expect(b.status.phase).toBe('idle');
+	expect(await b.summary()).toMatchObject({ pending: 1 });
+
 	await a.edit({ journalId, entryId }, 'again');
 	await syncInTurn(a, b);
 	expect(await b.entries(journalId)).toHaveLength(100);
-	expect(await b.summary()).toMatchObject({ unreadable: 0 });
+	expect(await b.summary()).toMatchObject({ unreadable: 0, unsynced: 0 });
 });
 
 test('a record that an older release set aside is read at the next launch', async () => {
