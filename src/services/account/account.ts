@@ -32,22 +32,7 @@ export interface Account extends Context {
 	close(): Promise<void>;
 }
 
-export async function openAccount(ports: Ports, user: User, api: AccountApi): Promise<Account> {
-	const storageId = await storageIdOf(ports, user.id);
-	const files = await openAccountFiles(ports, storageId);
-	const database = await openAccountDatabase(ports, storageId);
-	const context = {
-		user,
-		storageId,
-		ports,
-		api,
-		database,
-		files,
-		changes: createChanges(ports.tabs, user.id),
-		gate: createGate(),
-		presence: startPresence(ports),
-		tries: createJournalTries(ports, database),
-	};
+async function startAccount(context: Context): Promise<Account> {
 	const appLock = await startAppLock(context);
 	await reviewLocks(context);
 	const stopIndexing = startIndexer(context);
@@ -80,7 +65,30 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 			context.gate.close();
 			await drafts.stop();
 			await notifier.stop();
-			await database.close();
+			await context.database.close();
 		},
 	};
+}
+
+export async function openAccount(ports: Ports, user: User, api: AccountApi): Promise<Account> {
+	const storageId = await storageIdOf(ports, user.id);
+	const files = await openAccountFiles(ports, storageId);
+	const database = await openAccountDatabase(ports, storageId);
+	const context = {
+		user,
+		storageId,
+		ports,
+		api,
+		database,
+		files,
+		changes: createChanges(ports.tabs, user.id),
+		gate: createGate(),
+		presence: startPresence(ports),
+		tries: createJournalTries(ports, database),
+	};
+	return startAccount(context).catch(async (error: unknown) => {
+		context.presence.stop();
+		await database.close();
+		throw error;
+	});
 }
