@@ -39,4 +39,9 @@ function project(platform) {
 	};
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = {
+	projects: ['ios', 'android'].map(project),
+	testTimeout: 180_000,
+	// Each further worker would load and warm up Babel all over again.
+	maxWorkers: 1,
+};

@@ -1,28 +1,50 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { zip } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { runExpo } from '../../scripts/expo';
+import { callsBeyondHermes } from './hermes';
 
 const EXPORT_LIMIT_MS = 15 * 60_000;
 const output = await mkdtemp(join(tmpdir(), 'clasp-export-'));
 
-/** Every file that went into a platform's bundles, going by their source maps. */
-async function sourcesOf(platform: string): Promise<string[]> {
-	const folder = join(output, '_expo/static/js', platform);
+/** The path and text of every file in a platform's bundles, going by their source maps. */
+async function filesOf(platform: string): Promise<[string, string][]> {
+	const folder = join(output, platform === 'web' ? 'web' : 'phone', '_expo/static/js', platform);
 	const maps = (await readdir(folder)).filter((file) => file.endsWith('.map'));
 	const texts = await Promise.all(maps.map((file) => readFile(join(folder, file), 'utf8')));
-	return texts.flatMap((text) => JSON.parse(text).sources);
+	return texts
+		.map((text) => JSON.parse(text))
+		.flatMap((map) => zip(map.sources, map.sourcesContent));
+}
+
+const sourcesOf = async (platform: string) => (await filesOf(platform)).map(([path]) => path);
+
+function exportTo(folder: string, options: string[]) {
+	// Left to itself, Metro would use only one of two cores.
+	const workers = `--max-workers=${Math.min(availableParallelism(), 4)}`;
+	return runExpo(
+		['export', '--source-maps', workers, '--output-dir', join(output, folder), ...options],
+		{
+			env: { NODE_ENV: 'production' },
+			stdio: 'pipe',
+		},
+	);
 }
 
 beforeAll(async () => {
 	// Hermes's compiler has no build for Linux on Arm.
-	await runExpo(['export', '--source-maps', '--no-bytecode', '--output-dir', output], {
-		env: { NODE_ENV: 'production' },
-		stdio: 'pipe',
-	});
+	await exportTo('phone', [
+		'--platform=ios',
+		'--platform=android',
+		'--no-bytecode',
+		'--no-minify',
+	]);
+	// Minified as `npm run build` does it, so that Metro's cache has it all.
+	await exportTo('web', ['--platform=web']);
 }, EXPORT_LIMIT_MS);
 afterAll(() => rm(output, { recursive: true }));
 
@@ -42,4 +64,10 @@ describe.each([
 		expect(sources).toContain('/index.tsx');
 		expect(sources.filter((path) => /^\/(dev|test|scripts|server)\//.test(path))).toEqual([]);
 	});
+});
+
+test.each(['ios', 'android'])('the %s bundle calls nothing that Hermes lacks', async (platform) => {
+	expect(callsBeyondHermes('/a.ts', 'days.toSorted()')).toEqual(['/a.ts: .toSorted(']);
+	const files = await filesOf(platform);
+	expect(files.flatMap(([path, text]) => callsBeyondHermes(path, text ?? ''))).toEqual([]);
 });
