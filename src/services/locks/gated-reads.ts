@@ -28,8 +28,12 @@ export async function readOpenJournals<Result>(
 	read: (passes: readonly Pass[]) => Promise<Result>,
 ): Promise<Result> {
 	const { database, gate } = context;
-	const locks = await database.read((queries) => loadLocks(queries));
 	const unlocked = gate.unlocked.getState();
+	// A journal that had no protection leaves `unlocked` as it is when another device locks it.
+	const { lockings } = gate.locked.getState();
+	const locks = await database.read((queries) => loadLocks(queries));
 	const result = await read(locks.flatMap((lock) => gate.passFor(lock) ?? []));
-	return gate.unlocked.getState() === unlocked ? result : readOpenJournals(context, read);
+	const isCurrent =
+		gate.unlocked.getState() === unlocked && gate.locked.getState().lockings === lockings;
+	return isCurrent ? result : readOpenJournals(context, read);
 }

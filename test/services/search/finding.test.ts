@@ -24,6 +24,25 @@ test.each([password, encrypted])('a locked journal is left out and counted (%#)'
 	expect(await search({ journalId: secret })).toMatchObject({ hits: [], excluded: 1 });
 });
 
+test('a journal that another device locks during a search is left out of it', async () => {
+	const { a, b, journalId } = await beginStory();
+	await a.write(journalId, 'hidden beach');
+	await b.protect(journalId, password('first words'));
+	await b.sync();
+	const { database } = a.account;
+	const read = vi.fn(database.read).mockImplementationOnce(async (work) => {
+		const result = await database.read(work);
+		await a.sync();
+		return result;
+	});
+	const overtaken = { ...a.account, database: { ...database, read } };
+
+	expect(await searchEntries(overtaken, { query: 'beach' })).toMatchObject({
+		hits: [],
+		excluded: 1,
+	});
+});
+
 test('filters work with no query, and a day is the day on the writer’s wall', async () => {
 	const { a, journalId } = await beginStory();
 	await fillJournal(a, journalId, [
