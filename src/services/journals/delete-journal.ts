@@ -5,7 +5,8 @@ import type { LocalEntry } from '@/db/record-types';
 import { records } from '@/db/schema';
 import { storeRecords } from '@/db/store-records';
 
-import { commitEdit, type Context, timestamp } from '../account/context';
+import type { Account } from '../account/account';
+import { commitEdit, timestamp } from '../account/context';
 import { withoutRivals } from '../conflicts/rivals';
 import { checkSecret, reloadLock } from '../locks/check-secret';
 import type { JournalLock } from '../locks/journal-lock';
@@ -26,26 +27,34 @@ export interface JournalDeletion {
  * nothing. An entry that it hasn't seen survives, and brings the journal back.
  */
 export async function deleteJournal(
-	context: Context,
+	account: Account,
 	id: string,
 	{ secret = '', onProgress }: JournalDeletion = {},
 ): Promise<void> {
-	await removeJournal(context, await checkSecret(context, id, secret), onProgress);
+	await removeJournal(account, await checkSecret(account, id, secret), onProgress);
+}
+
+/** A photo that was saved after the deletion would bring the journal back, with its entry's text. */
+async function stopAddingPhotos({ intake, drafts }: Account, journalId: string): Promise<void> {
+	for (const report of Object.values(intake.reports.getState()))
+		if (report.journalId === journalId) intake.cancel(report);
+	await drafts.flushAll();
 }
 
 /** The deletion itself, for a caller that has made sure of the writer's right to it. */
 export async function removeJournal(
-	context: Context,
+	account: Account,
 	proven: JournalLock,
 	onProgress?: OnProgress,
 ): Promise<void> {
 	const { id } = proven.journal;
-	const { random } = context.ports;
-	const deletedAt = timestamp(context);
+	const { random } = account.ports;
+	const deletedAt = timestamp(account);
 	const tombstone = (entry: LocalEntry): LocalEntry =>
 		revise(withoutRivals(entry), { changeId: random.uuid(), data: null, deletedAt });
 
-	await commitEdit(context, async (queries) => {
+	await stopAddingPhotos(account, id);
+	await commitEdit(account, async (queries) => {
 		const { journal } = await reloadLock(queries, proven);
 		const total = (await countEntries(queries)).get(id) ?? 0;
 		for (let done = 0; done < total; done += ENTRIES_AT_ONCE) {
@@ -58,5 +67,5 @@ export async function removeJournal(
 			revise(journal, { changeId: random.uuid(), data: journal.data, deletedAt }),
 		]);
 	});
-	context.gate.close((pass) => pass.journalId === id);
+	account.gate.close((pass) => pass.journalId === id);
 }

@@ -90,8 +90,12 @@ export function startPhotoIntake(context: Context, drafts: Drafts): PhotoIntake 
 	): Promise<void> {
 		if (files.length === 0) return;
 		const address = { journalId, entryId };
-		update(address, ({ total }) => ({ total: total + files.length, isRecovered }));
 		const running = batches.get(entryId);
+		update(address, ({ done, total }) => ({
+			done: running ? done : 0,
+			total: (running ? total : 0) + files.length,
+			isRecovered,
+		}));
 		if (running) running.waiting.push(...files);
 		else
 			await run({

@@ -4,6 +4,7 @@ import { noop, range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
 import { describeError } from '@/services/errors';
+import { deleteJournal } from '@/services/journals/delete-journal';
 import { placePhoto, removePhoto } from '@/services/photo-intake/entry-photos';
 import { preparePhoto } from '@/services/photo-intake/prepare-photo';
 import { setPin } from '@/services/pin/pin-settings';
@@ -118,6 +119,33 @@ test('photos still on their way don’t bring back a deleted entry', async () =>
 
 	expect(await a.entries(journalId)).toEqual([]);
 	for (const { discard } of files) expect(discard).toHaveBeenCalledOnce();
+});
+
+test('photos still on their way don’t bring back a deleted journal', async () => {
+	const { a, journalId } = await beginStory();
+	const address = await a.write(journalId, 'Never mind');
+	const files = filesOf(3);
+	files[1].render.mockImplementation(async () => {
+		await deleteJournal(a.account, journalId);
+		return pictureOf('late');
+	});
+	await a.account.intake.add(address, files);
+
+	expect(await a.journals()).toEqual([]);
+	expect(await a.entries(journalId)).toEqual([]);
+	for (const { discard } of files) expect(discard).toHaveBeenCalledOnce();
+});
+
+test('a paste is counted from one, while the problems of the last are still on show', async () => {
+	const { a, journalId } = await beginStory();
+	const draft = await a.openNew(journalId);
+	const { intake } = a.account;
+	await intake.add(draft, [fileOf('notes.jpg', Buffer.from('Shopping')), ...filesOf(2)]);
+	const adding = intake.add(draft, filesOf(2));
+
+	expect(intake.reports.getState()[draft.entryId]).toMatchObject({ done: 0, total: 2 });
+	await adding;
+	expect(problemsOf(a, draft)).toHaveLength(1);
 });
 
 test('a photo can be moved, and Undo puts a removed one back even after leaving', async () => {
