@@ -2,7 +2,6 @@
 const UNCOMPILED = [
 	'@?react-native',
 	'@?expo',
-	'@lodev09',
 	'@scure',
 	'@shopify',
 	'axios',

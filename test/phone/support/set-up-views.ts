@@ -1,8 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('@lodev09/react-native-true-sheet', () =>
-	require('@lodev09/react-native-true-sheet/mock'),
-);
 jest.mock('react-native-keyboard-controller', () =>
 	require('react-native-keyboard-controller/jest'),
 );
