@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+import { API_PATH } from '@clasp/contract';
 import { generateSW } from 'workbox-build';
 
 import { REPOSITORY, runExpo } from './expo';
 
 const WEB_ROOT = join(REPOSITORY, 'dist/web');
-const API_PATHS = /^\/(auth|sync|media|account|health)(\/|\?|$)/;
 const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm|webmanifest)$/;
 /** One step below the best, which takes over twice as long to save about 2%. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
@@ -27,7 +27,7 @@ async function writeServiceWorker(): Promise<void> {
 		maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
 		dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
 		navigateFallback: '/index.html',
-		navigateFallbackDenylist: [API_PATHS],
+		navigateFallbackDenylist: [API_PATH],
 		importScripts: ['/reminder-taps.js'],
 		clientsClaim: true,
 		cleanupOutdatedCaches: true,

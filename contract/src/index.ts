@@ -6,6 +6,7 @@ export * from './fields';
 export * from './journal';
 export * from './limits';
 export * from './media';
+export * from './paths';
 export * from './plan';
 export * from './social';
 export * from './sync';

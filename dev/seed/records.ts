@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Photo, PushedRecord } from '@clasp/contract';
 import { parse, subDays } from 'date-fns';
 
+import { mediaKeysOf } from '@/db/named-blobs';
 import { systemClock } from '@/platform/common/clock';
 import { newJournalData } from '@/services/journals/journal-form';
 
@@ -27,7 +28,7 @@ function entryRecord(name: string, { daysAgo, time, ...content }: Sample): Pushe
 	const entryDate = date.toISOString();
 	const dates = { entryDate, createdAt: entryDate, updatedAt: entryDate };
 	const utcOffsetMinutes = systemClock.utcOffsetMinutes(date.getTime());
-	const mediaKeys = content.photos.flatMap((photo) => [photo.remoteKey, photo.thumbnailKey]);
+	const mediaKeys = mediaKeysOf(content.photos);
 	const data = { ...content, ...dates, utcOffsetMinutes, keyId: null, mediaKeys };
 	return { kind: 'entry', ...firstVersion(name), data };
 }

@@ -1,11 +1,11 @@
 import { basename, extname } from 'node:path';
 
+import { API_PATH } from '@clasp/contract';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { notFound } from './errors';
 
-const API_PATH = /^\/(auth|sync|media|account|health)(\/|$)/;
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 function setHeaders(reply: FastifyReply, path: string): void {

@@ -2,16 +2,15 @@ import type { Photo } from '@clasp/contract';
 import { compact, sortBy } from 'es-toolkit';
 
 import { type SyncState, syncStateOf } from '@/db/record-types';
-import { storeRecords } from '@/db/store-records';
 
 import { commitEdit, type Context, timestamp } from '../account/context';
 import { storeUnlocked } from '../locks/change-protection';
-import { loadLocks, requireLock, writeGuard } from '../locks/journal-lock';
+import { loadLocks, writeGuard } from '../locks/journal-lock';
 import { prepareProtection, type ProtectionChoice } from '../locks/protection-choice';
 import { shownCover } from '../photos/cover-photo';
 import { unsentPhotoIds, withPhotos } from '../photos/upload-state';
 import { newRecord } from '../records/revise';
-import { editJournal } from './edit-journal';
+import { commitJournalEdit } from './edit-journal';
 import { countEntries } from './entry-counts';
 import { type JournalForm, journalFormSchema, newJournalData } from './journal-form';
 import type { ProtectionKind } from './protection';
@@ -87,9 +86,5 @@ export async function updateJournal(
 	changes: Partial<JournalForm>,
 ): Promise<void> {
 	const fields = journalFormSchema.partial().parse(changes);
-	await commitEdit(context, async (queries) => {
-		const lock = await requireLock(queries, id);
-		context.gate.admit(lock);
-		await storeRecords(queries, [editJournal(context, lock.journal, fields)]);
-	});
+	await commitJournalEdit(context, id, fields);
 }

@@ -13,7 +13,12 @@ import { editJournal } from '../journals/edit-journal';
 import { keysToKeep } from '../journals/protection';
 import { checkSecret, type ProvenLock, reloadLock } from './check-secret';
 import { lockOf, writeGuard } from './journal-lock';
-import { type NewProtection, prepareProtection, type ProtectionChoice } from './protection-choice';
+import {
+	isSameSecret,
+	type NewProtection,
+	prepareProtection,
+	type ProtectionChoice,
+} from './protection-choice';
 import { reviewLocks } from './relock';
 
 export interface ProtectionChange {
@@ -80,7 +85,7 @@ export async function changeProtection(
 	const isPasswordReused =
 		proven.protection.protection === 'password' &&
 		next.kind === 'encrypted' &&
-		next.secret.normalize('NFKC') === current.normalize('NFKC');
+		isSameSecret(next.secret, current);
 	if (isPasswordReused)
 		throw new ClaspError('Choose a passphrase that differs from this journal’s password.');
 	await replaceProtection(context, proven, next);

@@ -10,10 +10,10 @@ import { encryptedWith, NO_PROTECTION } from '../journals/protection';
 /** Measured as it is used, so that the same secret passes from any keyboard. */
 const secretSchema = z.string().normalize('NFKC');
 
-export const passwordSchema = secretSchema
+const passwordSchema = secretSchema
 	.min(6, 'Use at least 6 characters')
 	.max(64, 'Use at most 64 characters');
-export const passphraseSchema = secretSchema.min(8, 'Use at least 8 characters');
+const passphraseSchema = secretSchema.min(8, 'Use at least 8 characters');
 
 export const protectionChoiceSchema = z.discriminatedUnion('kind', [
 	z.object({ kind: z.literal('none') }),
@@ -21,6 +21,10 @@ export const protectionChoiceSchema = z.discriminatedUnion('kind', [
 	z.object({ kind: z.literal('encrypted'), secret: passphraseSchema }),
 ]);
 export type ProtectionChoice = z.infer<typeof protectionChoiceSchema>;
+
+export function isSameSecret(one: string, other: string): boolean {
+	return secretSchema.parse(one) === secretSchema.parse(other);
+}
 
 export interface NewProtection {
 	readonly protection: Protection;

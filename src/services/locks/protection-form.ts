@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { ProtectionKind } from '../journals/protection';
 import type { ProtectionChange } from './change-protection';
-import { protectionChoiceSchema } from './protection-choice';
+import { isSameSecret, protectionChoiceSchema } from './protection-choice';
 
 const fieldsSchema = z.object({
 	kind: protectionSchema.shape.protection,
@@ -27,7 +27,7 @@ export function protectionFormSchema(
 		if (from !== 'none' && current === '') refuse('current', 'Enter it to make this change');
 		const choice = protectionChoiceSchema.safeParse(fields);
 		for (const issue of choice.error?.issues ?? []) refuse('secret', issue.message);
-		if (kind !== 'none' && repeat.normalize('NFKC') !== secret.normalize('NFKC'))
+		if (kind !== 'none' && !isSameSecret(repeat, secret))
 			refuse('repeat', 'The two don’t match');
 		if (kind === 'encrypted' && !isAcknowledged) refuse('isAcknowledged', 'Tick this to go on');
 		return choice.success ? { current, next: choice.data } : z.NEVER;

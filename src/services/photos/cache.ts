@@ -1,11 +1,12 @@
 import { LIMITS } from '@clasp/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, asc, eq, isNotNull, isNull, lte, not, type SQL, sql, sum } from 'drizzle-orm';
-import { difference, takeWhile } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 
 import { blobs, UNKNOWN_KEY } from '@/db/schema';
 
 import type { Context } from '../account/context';
+import { takeBytes } from '../take-bytes';
 import { keysOf } from './blob-keys';
 import { dropBlobs, findHeld, IS_SHOWN } from './held-blobs';
 
@@ -33,7 +34,7 @@ export async function heldBytes({ database }: Context, where?: SQL): Promise<num
 /** Drops what can be fetched again, until the rest fits: full photos first, the longest unseen first. */
 export async function trimCache(context: Context, limit = CACHE_BYTES): Promise<void> {
 	const isUploaded = eq(blobs.state, 'uploaded');
-	let excess = (await heldBytes(context, isUploaded)) - limit;
+	const excess = (await heldBytes(context, isUploaded)) - limit;
 	if (excess <= 0) return;
 	const spare = await context.database.read((queries) =>
 		queries
@@ -42,12 +43,7 @@ export async function trimCache(context: Context, limit = CACHE_BYTES): Promise<
 			.where(and(isUploaded, not(IS_NAMED_BY_UNSYNCED)))
 			.orderBy(asc(blobs.size), asc(blobs.usedAt)),
 	);
-	const dropped = takeWhile(spare, ({ bytes }) => {
-		const isOver = excess > 0;
-		excess -= bytes;
-		return isOver;
-	});
-	await dropBlobs(context, keysOf(dropped));
+	await dropBlobs(context, keysOf(takeBytes(spare, excess)));
 }
 
 /** Undo, an open editor or another device's edit can bring a photo back, so it is given time. */

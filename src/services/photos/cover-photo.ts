@@ -1,12 +1,11 @@
 import { type JournalData, type Photo, photoSchema } from '@clasp/contract';
 
 import { mediaKeysOf } from '@/db/named-blobs';
-import { storeRecords } from '@/db/store-records';
 
-import { commitEdit, type Context } from '../account/context';
-import { editJournal } from '../journals/edit-journal';
+import type { Context } from '../account/context';
+import { commitJournalEdit } from '../journals/edit-journal';
 import type { Gate } from '../locks/gate';
-import { type JournalLock, requireLock } from '../locks/journal-lock';
+import type { JournalLock } from '../locks/journal-lock';
 import { PADDING_BYTES } from './blob-seal';
 
 /** The server reads a journal's record, and encryption may be on by the time that it is sent. */
@@ -33,9 +32,5 @@ export async function setCoverPhoto(
 ): Promise<void> {
 	const fields = coverFields(photoSchema.nullable().parse(photo));
 	const coverType = photo ? 'photo' : 'preset';
-	await commitEdit(context, async (queries) => {
-		const lock = await requireLock(queries, journalId);
-		context.gate.admit(lock);
-		await storeRecords(queries, [editJournal(context, lock.journal, { ...fields, coverType })]);
-	});
+	await commitJournalEdit(context, journalId, { ...fields, coverType });
 }

@@ -2,7 +2,7 @@ import { LIMITS, type Photo, photoSchema } from '@clasp/contract';
 
 import { blobsOf } from '@/db/named-blobs';
 import { UNSEALED } from '@/db/schema';
-import type { Bytes } from '@/ports/cryptography';
+import type { Rendering } from '@/ports/images';
 
 import type { Context } from '../account/context';
 import { ClaspError, StorageError } from '../errors';
@@ -11,13 +11,6 @@ import { photoUnder } from './blob-keys';
 import { PADDING_BYTES, sealBlob } from './blob-seal';
 import { holdBlob } from './held-blobs';
 
-export interface PreparedPhoto {
-	readonly jpeg: Bytes;
-	readonly thumbnail: Bytes;
-	readonly width: number;
-	readonly height: number;
-}
-
 /** Leaves room for sealing, which may come long after the photo was added. */
 const MOST_BYTES = LIMITS.blobBytes - PADDING_BYTES;
 
@@ -25,7 +18,7 @@ const MOST_BYTES = LIMITS.blobBytes - PADDING_BYTES;
 export async function storePhoto(
 	context: Context,
 	journalId: string,
-	{ jpeg, thumbnail, width, height }: PreparedPhoto,
+	{ jpeg, thumbnail, width, height }: Rendering,
 ): Promise<Photo> {
 	if (Math.max(jpeg.length, thumbnail.length) > MOST_BYTES)
 		throw new ClaspError('This photo is too large to add.');

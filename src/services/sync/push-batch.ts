@@ -1,6 +1,6 @@
 import { LIMITS, type PushedRecord } from '@clasp/contract';
 import { and, asc, eq, notInArray, sql } from 'drizzle-orm';
-import { chunk, takeWhile } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
 import type { Database, Queries } from '@/db/database';
 import { loadRecordsById } from '@/db/load-records';
@@ -8,6 +8,7 @@ import { outbox, records, unreadableRecords } from '@/db/schema';
 import { builtOnce, IDS, isAmong } from '@/db/statements';
 
 import { loadLocks } from '../locks/journal-lock';
+import { takeBytes } from '../take-bytes';
 import { isPushable, pushableKeys } from './pushable';
 import { toWire } from './wire';
 
@@ -71,12 +72,7 @@ const markSent = builtOnce((queries) =>
 
 async function nextPending(queries: Queries, after: OutboxPlace): Promise<Pending[]> {
 	const keys = pushableKeys(await loadLocks(queries));
-	let room = BATCH_BYTES;
-	return takeWhile(await selectPending(queries).all({ keys, ...after }), ({ bytes }) => {
-		const hasRoom = room > 0;
-		room -= bytes;
-		return hasRoom;
-	});
+	return takeBytes(await selectPending(queries).all({ keys, ...after }), BATCH_BYTES);
 }
 
 async function load(queries: Queries, rows: readonly Pending[]): Promise<[number, PushedRecord][]> {
