@@ -1,4 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Clock } from '@/ports/clock';
 
@@ -6,8 +7,6 @@ export interface EntryMoment {
 	readonly entryDate: string;
 	readonly utcOffsetMinutes: number;
 }
-
-const MINUTE = 60_000;
 
 export function currentMoment(clock: Clock): EntryMoment {
 	const now = clock.now();
@@ -19,15 +18,17 @@ export function currentMoment(clock: Clock): EntryMoment {
 
 /** The time on the writer's wall, as a date that date-fns formats the same in every time zone. */
 export function wallClockOf({ entryDate, utcOffsetMinutes }: EntryMoment): UTCDate {
-	return new UTCDate(Date.parse(entryDate) + utcOffsetMinutes * MINUTE);
+	return new UTCDate(Date.parse(entryDate) + utcOffsetMinutes * millisecondsInMinute);
 }
 
 /** The moment at which the wall shows this time in this device's zone. */
 export function momentAt(clock: Clock, wallClock: UTCDate): EntryMoment {
 	const wall = wallClock.getTime();
-	const utcOffsetMinutes = clock.utcOffsetMinutes(wall - clock.utcOffsetMinutes(wall) * MINUTE);
+	const utcOffsetMinutes = clock.utcOffsetMinutes(
+		wall - clock.utcOffsetMinutes(wall) * millisecondsInMinute,
+	);
 	return {
-		entryDate: new Date(wall - utcOffsetMinutes * MINUTE).toISOString(),
+		entryDate: new Date(wall - utcOffsetMinutes * millisecondsInMinute).toISOString(),
 		utcOffsetMinutes,
 	};
 }

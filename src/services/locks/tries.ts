@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
@@ -33,7 +34,6 @@ export class LockedOutError extends ClaspError {
 
 const TRIES_PER_LOCKOUT = 5;
 const FIRST_LOCKOUT_SECONDS = 30;
-const SECOND = 1000;
 const CLEAN: TryCount = { failures: 0, secondsLeft: 0 };
 
 function afterFailure(count: TryCount): TryCount {
@@ -54,7 +54,8 @@ export function createTries({ clock, tabs }: Ports, record: TryRecord): Tries {
 	function show(next: TryCount): void {
 		count.setState(next);
 		cancelTick?.();
-		if (next.secondsLeft > 0 && !isStopped) cancelTick = clock.after(SECOND, tick);
+		if (next.secondsLeft > 0 && !isStopped)
+			cancelTick = clock.after(millisecondsInSecond, tick);
 	}
 
 	function withStored<Result>(

@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { isSameMinute } from 'date-fns/isSameMinute';
 
 import type { Context } from '../account/context';
 import { completeConversions } from '../encryption/complete-conversions';
@@ -41,9 +41,8 @@ async function runRound(context: Context, onProgress: OnSyncProgress): Promise<b
 /** The time shows to the minute, so syncs within one minute are spared a write. */
 async function recordSuccess({ database, ports }: Context): Promise<void> {
 	const now = ports.clock.now();
-	const minuteOf = (time: number): number => Math.floor(time / millisecondsInMinute);
 	const { lastSyncedAt } = await database.read(readCursor);
-	if (lastSyncedAt !== null && minuteOf(lastSyncedAt) === minuteOf(now)) return;
+	if (lastSyncedAt !== null && isSameMinute(lastSyncedAt, now)) return;
 	await database.write(async (queries) => {
 		await purgeTombstones(queries, now);
 		await writeCursor(queries, { lastSyncedAt: now });
