@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { codeSchema } from './auth';
 import { idSchema, timeSchema } from './fields';
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
 	id: idSchema,
 	name: z.string(),
 	signedInAt: timeSchema,
@@ -20,7 +20,7 @@ export type LockName = z.infer<typeof lockNameSchema>;
 
 export const resetRequestSchema = lockNameSchema.extend({ code: codeSchema });
 
-export const resetSchema = lockNameSchema.extend({
+const resetSchema = lockNameSchema.extend({
 	id: idSchema,
 	requestedAt: timeSchema,
 	readyAt: timeSchema,

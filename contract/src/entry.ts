@@ -8,7 +8,7 @@ const MINUTES_IN_DAY = 24 * 60;
 
 const bodySchema = z.string().max(LIMITS.bodyCharacters, BODY_MESSAGE);
 
-export const tagSchema = z
+const tagSchema = z
 	.string()
 	.max(LIMITS.tagCharacters, `A tag can have up to ${LIMITS.tagCharacters} characters`)
 	.min(1);

@@ -5,7 +5,7 @@ import { LIMITS } from './limits';
 
 const shortBase64 = z.base64().max(256);
 
-export const kdfSchema = z.object({
+const kdfSchema = z.object({
 	name: z.literal('argon2id'),
 	memoryKiB: z.int().positive(),
 	passes: z.int().positive(),
@@ -21,7 +21,7 @@ export const wrappedKeySchema = z.object({
 });
 export type WrappedKey = z.infer<typeof wrappedKeySchema>;
 
-export const retiredKeySchema = wrappedKeySchema.extend({
+const retiredKeySchema = wrappedKeySchema.extend({
 	offProof: shortBase64.nullable(),
 	/** This key sealed under the key that replaced it. */
 	link: z.object({ keyId: idSchema, wrappedKey: shortBase64 }).optional(),

@@ -12,7 +12,7 @@ export interface Selection {
 }
 
 /** A literal, because SQLite won't use a partial index for a bound parameter. */
-export const IS_JOURNAL = sql`${records.kind} = 'journal'`;
+const IS_JOURNAL = sql`${records.kind} = 'journal'`;
 
 const NO_LIMIT = -1;
 

@@ -30,7 +30,7 @@ function excerptOf(body: string): string {
 	return start.replace(/\s+/g, ' ').trimEnd() + (start.length < text.length ? '…' : '');
 }
 
-export function countWords(text: string): number {
+function countWords(text: string): number {
 	return text.match(WORDS)?.length ?? 0;
 }
 

@@ -58,11 +58,6 @@ export async function listUploadStates({
 	);
 }
 
-/** A photo that another device added counts as uploaded: `readPhoto` says if it isn't. */
-export async function getUploadState(account: Account, photoId: string): Promise<UploadState> {
-	return (await listUploadStates(account))[photoId] ?? 'uploaded';
-}
-
 /** A reply's word may be older than an upload that crossed it, so the queue asks again first. */
 export async function doubtUploads(
 	queries: Queries,

@@ -3,13 +3,17 @@ import { expect, test } from 'vitest';
 
 import { lockJournal } from '@/services/locks/relock';
 import { setCoverPhoto } from '@/services/photos/cover-photo';
-import { getUploadState } from '@/services/photos/upload-state';
+import { listUploadStates } from '@/services/photos/upload-state';
 
 import { loseNextReply, onNext, recordCalls } from '../../support/faults';
 import { passThrough } from '../../support/hardware';
 import { addPhoto, look, photosIn, syncPhotos, writeWithPhoto } from '../../support/photos';
 import { encrypted, password } from '../../support/protection';
 import { beginStory, onBothServers, syncInTurn } from '../../support/story';
+
+async function getUploadState(account, photoId) {
+	return (await listUploadStates(account))[photoId] ?? 'uploaded';
+}
 
 function refuseUploads(device) {
 	device.hardware.intercept = (call, proceed) =>
