@@ -90,3 +90,17 @@ test('in a browser, 21:00 stays 21:00 after a flight and after a clock change', 
 	clock.advance(72 * HOUR);
 	expect(rung).toEqual(['15T21:00', '16T15:15', '17T15:15']);
 });
+
+test('in a browser, a time in the hour that summer time repeats rings once', () => {
+	const clock = createManualClock(Date.parse('2026-10-25T00:00:00Z'));
+	clock.offsetMinutes = 120;
+	const ring = vi.fn();
+	createAlarmClock(
+		clock,
+		ring,
+	)([{ id: '', title: '', body: '', weekday: null, hour: 2, minute: 30 }]);
+	clock.advance(HOUR - 1);
+	clock.offsetMinutes = 60;
+	clock.advance(2 * HOUR);
+	expect(ring).toHaveBeenCalledOnce();
+});

@@ -1,5 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { CameraProblem } from '@/ports/images';
 
+/** Shorter than the idle time after which the app locks. */
+const LONGEST_OPEN_MS = 5 * millisecondsInMinute;
 const SHARPEST = { width: { ideal: 2048 }, height: { ideal: 1536 } };
 
 function element<Tag extends keyof HTMLElementTagNameMap>(
@@ -38,12 +42,18 @@ async function showViewfinder(stream: MediaStream): Promise<File[]> {
 		shutter.disabled = false;
 		shutter.focus();
 	});
+	// It lies above every screen, so it must be gone, and the camera off, before a lock screen shows.
+	const cancel = (): void => dialog.close();
+	const timer = setTimeout(cancel, LONGEST_OPEN_MS);
+	document.addEventListener('visibilitychange', cancel);
 	document.body.append(dialog);
 	try {
 		dialog.showModal();
 		await new Promise((resolve) => dialog.addEventListener('close', resolve));
 		return dialog.returnValue === shutter.value ? [await snapshot(video)] : [];
 	} finally {
+		clearTimeout(timer);
+		document.removeEventListener('visibilitychange', cancel);
 		dialog.remove();
 		stream.getTracks().forEach((track) => track.stop());
 	}
