@@ -25,7 +25,11 @@ export function useAccountQuery<Value>(
 	const queryKey = [...key, lockings];
 	return useQuery({
 		queryKey,
-		queryFn: ({ client }) => read(account, client.getQueryData(queryKey)),
+		queryFn({ client }) {
+			const previous = client.getQueryData<Value>(queryKey);
+			const reading = read(account, previous);
+			return previous === undefined ? account.precedence.claim(reading) : reading;
+		},
 		enabled: useIsFocused(),
 		placeholderData: (previous, query) =>
 			keepsPrevious && query?.queryKey.at(-1) === lockings ? previous : undefined,

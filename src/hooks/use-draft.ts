@@ -11,10 +11,10 @@ import { useShowToast } from './use-toast';
 
 /** If the save on leaving fails, a toast leads back to the text, which the draft still holds. */
 export function useDraft({ journalId, entryId }: EntryAddress): Loadable<OpenDraft> {
-	const { drafts } = useAccount();
+	const { drafts, precedence } = useAccount();
 	const showToast = useShowToast();
 	const open = useCallback(async () => {
-		const draft = await drafts.open({ journalId, entryId });
+		const draft = await precedence.claim(drafts.open({ journalId, entryId }));
 		async function close(): Promise<void> {
 			await draft.close();
 			if (draft.state.getState().saveError === null) return;
@@ -24,6 +24,6 @@ export function useDraft({ journalId, entryId }: EntryAddress): Loadable<OpenDra
 			});
 		}
 		return { ...draft, close };
-	}, [drafts, journalId, entryId, showToast]);
+	}, [drafts, precedence, journalId, entryId, showToast]);
 	return useOpened(open);
 }

@@ -1,9 +1,10 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { noop, uniqBy } from 'es-toolkit';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { isEmptyRequest, type SearchRequest } from '@/services/search/criteria';
+import { prepareSealed } from '@/services/search/find-sealed';
 import type { Place } from '@/services/search/place';
 import { type Hit, searchEntries } from '@/services/search/search';
 
@@ -34,20 +35,37 @@ function useRepeatIfOvertaken(isFetching: boolean): void {
 	}, [isFetching, changes, queries]);
 }
 
+function usePreparation(): void {
+	const account = useAccount();
+	useFocusEffect(
+		useCallback(() => {
+			const leaving = new AbortController();
+			// A search does whatever this left undone, and shows the error if there is one.
+			prepareSealed(account, leaving.signal).catch(noop);
+			return () => leaving.abort();
+		}, [account]),
+	);
+}
+
 export function useSearch(request: SearchRequest): Search {
 	const account = useAccount();
 	const isAsked = !isEmptyRequest(request);
 	const { data, error, isPending, isPlaceholderData, isFetching, hasNextPage, fetchNextPage } =
 		useInfiniteQuery({
 			queryKey: ['search', useLockings(), request],
-			queryFn: ({ pageParam: after, signal }) =>
-				searchEntries(account, request, { after, signal }),
+			queryFn({ client, queryKey, pageParam: after, signal }) {
+				const searching = searchEntries(account, request, { after, signal });
+				return client.getQueryData(queryKey)
+					? searching
+					: account.precedence.claim(searching);
+			},
 			initialPageParam: null as Place | null,
 			getNextPageParam: (page) => page.next,
 			enabled: useIsFocused() && isAsked,
 			placeholderData: isAsked ? keepPreviousData : undefined,
 		});
 	useRepeatIfOvertaken(isFetching);
+	usePreparation();
 	const hits = useMemo(
 		() => uniqBy(data?.pages.flatMap((page) => page.hits) ?? [], (hit) => hit.entry.id),
 		[data],

@@ -8,8 +8,8 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
-import { DayPicker } from '@/components/ui/day-picker';
 import { FormField } from '@/components/ui/form-field';
+import { LazyDayPicker } from '@/components/ui/lazy-day-picker';
 import { typedTimeSchema } from '@/components/ui/typed-time';
 
 const formSchema = z.object({ day: z.string(), time: typedTimeSchema });
@@ -37,7 +37,7 @@ export function DateForm({ wallClock, onChange, onDone }: Props): ReactNode {
 
 	return (
 		<>
-			<DayPicker day={day.value} onChange={day.onChange} />
+			<LazyDayPicker day={day.value} onChange={day.onChange} />
 			<View className="flex-row items-start gap-3">
 				<FormField
 					control={control}

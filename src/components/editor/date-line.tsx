@@ -1,4 +1,3 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
@@ -6,26 +5,19 @@ import { Keyboard, Pressable } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
-import { Loaded } from '@/components/ui/loaded';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import type { OpenDraft } from '@/services/entries/drafts';
 import { momentAt, wallClockOf } from '@/services/entries/entry-date';
 
-/** The calendar is too large for the first screen's bundle, so it loads once an editor is open. */
-const DATE_FORM = queryOptions({
-	queryKey: ['date-form'],
-	queryFn: async () => (await import('./date-form')).DateForm,
-	staleTime: 'static',
-});
+import { DateForm } from './date-form';
 
 export function DateLine({ draft }: { readonly draft: OpenDraft }): ReactNode {
 	const { clock } = useAccount().ports;
 	const entryDate = useStore(draft.state, (state) => state.fields.entryDate);
 	const utcOffsetMinutes = useStore(draft.state, (state) => state.fields.utcOffsetMinutes);
 	const [isOpen, setIsOpen] = useState(false);
-	const form = useQuery(DATE_FORM);
 	const wallClock = wallClockOf({ entryDate, utcOffsetMinutes });
 	const words = format(wallClock, 'EEEE d MMMM yyyy, HH:mm');
 
@@ -52,15 +44,11 @@ export function DateLine({ draft }: { readonly draft: OpenDraft }): ReactNode {
 			</Pressable>
 			{isOpen && (
 				<Sheet title="Date and time" onClose={close}>
-					<Loaded from={form}>
-						{(DateForm) => (
-							<DateForm
-								wallClock={wallClock}
-								onChange={(picked) => draft.edit(momentAt(clock, picked))}
-								onDone={close}
-							/>
-						)}
-					</Loaded>
+					<DateForm
+						wallClock={wallClock}
+						onChange={(picked) => draft.edit(momentAt(clock, picked))}
+						onDone={close}
+					/>
 				</Sheet>
 			)}
 		</>

@@ -26,7 +26,8 @@ export function SecretPrompt({ journalId, label, open }: Props): ReactNode {
 	const lockout = useLockout(account.tries.of(journalId));
 	const [secret, setSecret] = useState('');
 	const { mutate, isPending, error } = useMutation({
-		mutationFn: () => whilePresent(account, () => open(account, journalId, secret)),
+		mutationFn: () =>
+			account.precedence.claim(whilePresent(account, () => open(account, journalId, secret))),
 		onError: feelRefusal,
 	});
 	useOnAbsence(() => setSecret(''));

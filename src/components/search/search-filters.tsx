@@ -4,14 +4,13 @@ import Book from 'lucide-react-native/icons/book';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DayPicker } from '@/components/ui/day-picker';
+import { LazyDayPicker } from '@/components/ui/lazy-day-picker';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useAccountQuery } from '@/hooks/use-account-query';
 import { listJournals } from '@/services/journals/journals';
 import type { SearchRequest } from '@/services/search/criteria';
-import { countTags } from '@/services/tags/suggest-tags';
 
 import { FilterChip } from './filter-chip';
 import { TagOptions } from './tag-options';
@@ -35,12 +34,10 @@ export function SearchFilters({ request, onChange }: Props): ReactNode {
 	const { clock } = useAccount().ports;
 	const journals =
 		useAccountQuery(['journals'], listJournals, { outlastsLocks: true }).data ?? [];
-	// Read before it is asked for, since that also decrypts unlocked journals ahead of the first letter.
-	const tagCounts = useAccountQuery(['tag-counts'], countTags);
 	return (
 		<View role="group" aria-label="Filters" className="flex-row flex-wrap gap-x-2">
 			<FilterChip name="Tag" chosen={request.tag} onChange={(tag) => onChange({ tag })}>
-				{(choose) => <TagOptions counts={tagCounts} onChoose={choose} />}
+				{(choose) => <TagOptions onChoose={choose} />}
 			</FilterChip>
 			<FilterChip
 				name="Journal"
@@ -72,7 +69,7 @@ export function SearchFilters({ request, onChange }: Props): ReactNode {
 					onChange={(day) => onChange(rangeOf({ ...request, [end]: day }))}
 				>
 					{(choose) => (
-						<DayPicker
+						<LazyDayPicker
 							day={request[end] ?? format(clock.now(), 'yyyy-MM-dd')}
 							onChange={choose}
 						/>

@@ -7,18 +7,19 @@ import { Field } from '@/components/ui/field';
 import { Unloaded } from '@/components/ui/loaded';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import type { Loadable } from '@/hooks/use-opened';
+import { useAccountQuery } from '@/hooks/use-account-query';
 import { tagName } from '@/services/tags/add-tags';
+import { countTags } from '@/services/tags/suggest-tags';
 
 const LISTED = 12;
 
 interface Props {
-	readonly counts: Loadable<ReadonlyMap<string, number>>;
 	readonly onChoose: (tag: string) => void;
 }
 
 /** The most used tags, and a field to find the rest if there are more. */
-export function TagOptions({ counts, onChoose }: Props): ReactNode {
+export function TagOptions({ onChoose }: Props): ReactNode {
+	const counts = useAccountQuery(['tag-counts'], countTags);
 	const [typed, setTyped] = useState('');
 	if (!counts.data) return <Unloaded from={counts} />;
 

@@ -18,6 +18,7 @@ import { startSync, type Sync } from '../sync/sync';
 import { openAccountDatabase, openAccountFiles } from './account-storage';
 import { createChanges } from './changes';
 import type { Context } from './context';
+import { createPrecedence } from './precedence';
 import { storageIdOf } from './storage-id';
 
 /** A signed-in writer's journals on this device, with the work that runs beside them. */
@@ -82,6 +83,7 @@ export async function openAccount(ports: Ports, user: User, api: AccountApi): Pr
 		database,
 		files,
 		changes: createChanges(ports.tabs, user.id),
+		precedence: createPrecedence(ports.clock),
 		gate: createGate(),
 		presence: startPresence(ports),
 		tries: createJournalTries(ports, database),

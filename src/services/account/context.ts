@@ -10,6 +10,7 @@ import type { JournalTries } from '../locks/journal-tries';
 import type { Presence } from '../presence/presence';
 import type { AccountFiles } from './account-files';
 import type { Changes } from './changes';
+import type { Precedence } from './precedence';
 
 /** What a service is handed to do its work for the signed-in writer. */
 export interface Context {
@@ -19,6 +20,7 @@ export interface Context {
 	readonly ports: Ports;
 	readonly api: AccountApi;
 	readonly database: Database;
+	readonly precedence: Precedence;
 	readonly files: AccountFiles;
 	readonly changes: Changes;
 	readonly gate: Gate;

@@ -1,4 +1,5 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 
 import type { Queries } from '@/db/database';
 import { loadEntries } from '@/db/load-records';
@@ -14,6 +15,9 @@ import { requireLock } from '../locks/journal-lock';
 import { revise } from '../records/revise';
 import { settleAgain } from '../sync/settle-sealed';
 import { resealEntry } from './entry-seal';
+
+/** Small enough that the screen stays live where AES runs on its thread. */
+const SEALED_AT_ONCE = 200;
 
 const selectWaiting = builtOnce((queries) =>
 	queries
@@ -72,12 +76,17 @@ export async function convertEntries(
 	ids: readonly string[],
 ): Promise<number> {
 	const converted = await context.database.write(async (queries) => {
-		const pass = context.gate.admit(await requireLock(queries, journalId));
-		const found = await loadEntries(queries, { where: isAmong(records.id, ids) });
-		const results = await Promise.all(found.map((entry) => convert(context, pass, entry)));
-		const changed = results.filter((entry, index) => entry !== found[index]);
-		await storeRecords(queries, changed);
-		return changed.length;
+		const lock = await requireLock(queries, journalId);
+		let count = 0;
+		for (const some of chunk(ids, SEALED_AT_ONCE)) {
+			const pass = context.gate.admit(lock);
+			const found = await loadEntries(queries, { where: isAmong(records.id, some) });
+			const results = await Promise.all(found.map((entry) => convert(context, pass, entry)));
+			const changed = results.filter((entry, index) => entry !== found[index]);
+			await storeRecords(queries, changed);
+			count += changed.length;
+		}
+		return count;
 	});
 	if (converted > 0) context.changes.emit('edit');
 	return converted;

@@ -11,8 +11,8 @@ import type { Sync } from '../sync/sync';
 import { coalesce, createTurns } from '../turns';
 import { convertEntries, idsToConvert } from './convert-entries';
 
-/** Small enough that the screen stays live where AES runs on its thread. */
-const ENTRIES_AT_ONCE = 200;
+/** Ids are random, so every commit rewrites most of their indexes: fewer commits cost far less. */
+const ENTRIES_AT_ONCE = 600;
 
 export type ConversionRun = Progress | { readonly error: string };
 
@@ -36,6 +36,7 @@ export function startConverter(context: Context, sync: Sync): Converter {
 				runs.setState({
 					[journalId]: { done: index * ENTRIES_AT_ONCE, total: ids.length },
 				});
+			await context.precedence.giveWay();
 			converted += await convertEntries(context, journalId, some);
 		}
 		if (converted > 0) void sync.now();

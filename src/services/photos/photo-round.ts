@@ -74,6 +74,7 @@ async function fetchAhead(
 	const missing = new Set(await context.api.media.missing(keysOf(wanted)));
 	const uploaded = wanted.filter(({ key }) => !missing.has(key));
 	for (const some of chunk(uploaded, DOWNLOADS_AT_ONCE)) {
+		await context.precedence.giveWay();
 		await Promise.all(some.map((blob) => prefetch(context, blob)));
 		if (isOvertaken()) break;
 	}

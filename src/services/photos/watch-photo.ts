@@ -24,7 +24,7 @@ async function inRowTurn(account: Account, work: () => Promise<void>): Promise<v
 	await turns.acquire();
 	const release = once(() => turns.release());
 	const cancel = account.ports.clock.after(LONGEST_TURN_MS, release);
-	await work().finally(cancel).finally(release);
+	await account.precedence.claim(work()).finally(cancel).finally(release);
 }
 
 export interface PhotoRequest {

@@ -47,8 +47,8 @@ export function criteriaOf({ query, tag, from, to }: SearchRequest): Criteria {
 }
 
 export function satisfies(fields: EntryFields, { terms, tag, start, end }: Criteria): boolean {
-	const written = wallClockOf(fields).getTime();
-	if (written < start || written >= end) return false;
 	if (tag !== undefined && !fields.tags.includes(tag)) return false;
-	return terms.every(({ pattern }) => foldedText(fields).search(pattern) >= 0);
+	if (!terms.every(({ pattern }) => foldedText(fields).search(pattern) >= 0)) return false;
+	const written = wallClockOf(fields).getTime();
+	return written >= start && written < end;
 }

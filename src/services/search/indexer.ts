@@ -15,6 +15,7 @@ import { minuteOf } from './place';
 
 /** Longer than the gap between autosaves, so that nothing is indexed while the writer types. */
 const IDLE_MS = 3000;
+const AFTER_INPUT_MS = 1000;
 const PAUSE_MS = 20;
 const SLICE = { records: 100, bytes: 64 * 1024 };
 
@@ -70,8 +71,11 @@ export function startIndexer(context: Context): Cancel {
 
 	workAfter(IDLE_MS);
 	const stopWatching = context.changes.subscribe(() => workAfter(IDLE_MS));
+	// A slice takes long enough to be felt in a tap or a scroll.
+	const stopListening = context.ports.lifecycle.onInput?.(() => workAfter(AFTER_INPUT_MS));
 	return () => {
 		stopWatching();
+		stopListening?.();
 		cancelTimer();
 		cancelTimer = noop;
 	};

@@ -19,10 +19,14 @@ export function newestFirst(one: Place, other: Place): number {
 	);
 }
 
+export function isAfter(after: Place | null, place: Place): boolean {
+	return !after || newestFirst(after, place) < 0;
+}
+
 /** Those that come after a place, in order. */
 export function placedAfter<Item extends Place>(
 	after: Place | null,
 	items: readonly Item[],
 ): Item[] {
-	return items.filter((item) => !after || newestFirst(after, item) < 0).sort(newestFirst);
+	return items.filter((item) => isAfter(after, item)).sort(newestFirst);
 }

@@ -11,9 +11,12 @@ import { listJournals } from '../journals/journals';
 import { readOpenJournals } from '../locks/gated-reads';
 import { type Run, tidyLine } from '../text';
 import { criteriaOf, type SearchRequest } from './criteria';
+import { findIndexed } from './find-indexed';
+import { findSealed } from './find-sealed';
+import { findUnindexed } from './find-unindexed';
 import { highlight } from './highlight';
+import type { Found, Hunt } from './hunt';
 import { newestFirst, type Place } from './place';
-import { findIndexed, findSealed, findUnindexed, type Found, type Hunt } from './sources';
 
 export interface Hit {
 	readonly entry: EntrySummary;

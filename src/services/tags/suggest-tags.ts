@@ -4,7 +4,7 @@ import { tags } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
-import { decryptedEntries } from '../encryption/decrypted-entries';
+import { readerFor } from '../encryption/decrypted-entries';
 import { readOpenJournals } from '../locks/gated-reads';
 import { tagName } from './add-tags';
 
@@ -25,7 +25,7 @@ export function countTags(context: Context): Promise<ReadonlyMap<string, number>
 		);
 		for (const { name, uses } of stored) add(name, uses);
 		for (const pass of passes) {
-			for (const fields of (await decryptedEntries(context, pass)).values()) {
+			for (const fields of (await readerFor(context, pass).all()).values()) {
 				for (const name of fields.tags) add(name, 1);
 			}
 		}

@@ -131,7 +131,7 @@ async function killedMidway(from, next) {
 	await fillJournal(
 		a,
 		journalId,
-		range(500).map(() => ({ body: 'secret' })),
+		range(900).map(() => ({ body: 'secret' })),
 	);
 	a.account.converter.runs.subscribe((runs) => runs[journalId] && a.run.kill());
 	await changeProtection(a.account, journalId, { current: from.secret, next });
@@ -149,7 +149,7 @@ test.each([
 	expect(await a.summary()).toMatchObject({ pending: 300, awaitingUnlock: [{ title: 'Daily' }] });
 	await a.unlock(journalId, 'other words');
 	await a.sync();
-	expect(await a.texts(journalId)).toEqual(Array(500).fill('secret'));
+	expect(await a.texts(journalId)).toEqual(Array(900).fill('secret'));
 	expect(await getConversionStatus(a.account, journalId)).toBeNull();
 });
 
@@ -165,6 +165,6 @@ test('turning it off resumes after a kill, once the passphrase is entered', asyn
 	);
 	await enterEarlierPassphrase(a.account, journalId, 'first words');
 	await a.account.converter.now();
-	expect(await a.texts(journalId)).toEqual(Array(500).fill('secret'));
+	expect(await a.texts(journalId)).toEqual(Array(900).fill('secret'));
 	expect(await getConversionStatus(a.account, journalId)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
+import { prepareSealed } from '@/services/search/find-sealed';
 import { searchEntries } from '@/services/search/search';
 
 import { fillJournal } from '../../support/fill-journal';
@@ -118,3 +119,26 @@ test('the index catches up when writing pauses, and search is right before it do
 	await a.relaunch();
 	await settlesOn(['final']);
 });
+
+test.each([password, encrypted])(
+	'a common word is paged from the newest entries alone (%#)',
+	async (lock) => {
+		const { a, journalId } = await beginStory();
+		await a.protect(journalId, lock('first words'));
+		// Saved out of order, and seven to a minute.
+		const entries = range(450).map((n) => ({
+			body: n % 3 ? 'rain' : 'beach',
+			entryDate: new Date(((n * 7) % 450) * 8500).toISOString(),
+		}));
+		await fillJournal(a, journalId, entries);
+		const dates = async () =>
+			(await allHits(a, { query: 'beach' }, 9)).map((hit) => hit.entry.entryDate);
+		const found = await dates();
+		const written = entries.filter(({ body }) => body === 'beach');
+		expect(found.toSorted()).toEqual(written.map(({ entryDate }) => entryDate).toSorted());
+
+		await buildIndex(a);
+		await prepareSealed(a.account, new AbortController().signal);
+		expect(await dates()).toEqual(found);
+	},
+);

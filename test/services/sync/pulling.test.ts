@@ -3,6 +3,7 @@ import { range, sum } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
 import { unreadableRecords } from '@/db/schema';
+import { getJournal } from '@/services/journals/journals';
 
 import { onNext } from '../../support/faults';
 import { fillJournal } from '../../support/fill-journal';
@@ -84,4 +85,33 @@ test('a first sync of 10,000 entries shows progress, allows writing, and resumes
 	await c.sync();
 	expect(await c.journals()).toMatchObject([{ entryCount: 10_001 }]);
 	expect(sum(pageSizes)).toBeLessThanOrEqual(10_001 + LIMITS.pageRecords);
+});
+
+test('a long pull stops within a page for what a screen awaits, and skips nothing if killed there', async () => {
+	const { a, b, journalId } = await beginStory();
+	const total = LIMITS.pageRecords + 600;
+	await fillJournal(
+		a,
+		journalId,
+		range(total).map(() => ({ body: 'fine' })),
+	);
+	await a.sync();
+	const count = async () => (await getJournal(b.account, journalId)).entryCount;
+	const { database, precedence } = b.account;
+	const { write } = database;
+	vi.spyOn(database, 'write').mockImplementation((work) => {
+		if (b.account.sync.status.getState().progress) precedence.claim(Promise.resolve());
+		return write(work);
+	});
+	const syncing = b.account.sync.now();
+	await vi.waitFor(async () => expect(await count()).toBeGreaterThan(LIMITS.pageRecords), 10_000);
+	expect(await count()).toBeLessThan(total);
+
+	database.write.mockRejectedValueOnce(new Error('Killed'));
+	b.hardware.clock.advance(100);
+	await syncing;
+	expect(await count()).toBeLessThan(total);
+	await b.relaunch();
+	await b.sync();
+	expect(await count()).toBe(total);
 });
