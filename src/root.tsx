@@ -4,8 +4,8 @@ import { ExpoRoot } from 'expo-router';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { KeyboardProvider } from '@/components/layout/keyboard';
 import { StartUp } from '@/components/layout/start-up';
 import type { Ports } from '@/ports';
 import { PaletteProvider } from '@/providers/palette-provider';

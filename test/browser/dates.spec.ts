@@ -1,11 +1,21 @@
+import type { Page } from '@playwright/test';
+
 import { button, card, field, openNewJournal, writeEntry } from './steps';
 import { expect, test } from './support/fixtures';
+
+/** From a journal's list. Playwright's `Date` can't be extended, so the editor loads `UTCDate` first. */
+async function setTime(page: Page, time: string) {
+	await button(page, 'New entry').click();
+	await button(page, /^Entry date/).waitFor();
+	await button(page, 'Back').click();
+	await page.clock.setSystemTime(time);
+}
 
 for (const timezoneId of ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Kiritimati']) {
 	test(`3 November picked in ${timezoneId} stays 3 November`, async ({ openDevice }) => {
 		const { page } = await openDevice('A', { timezoneId });
 		await openNewJournal(page);
-		await page.clock.setSystemTime('2024-10-15T12:00:00Z');
+		await setTime(page, '2024-10-15T12:00:00Z');
 		await button(page, 'New entry').click();
 		await field(page, 'Entry title').fill('Bonfire');
 		await button(page, /^Entry date/).click();
@@ -22,7 +32,7 @@ for (const timezoneId of ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Kirit
 test('00:30 on 1 January in Auckland reads the same in Kathmandu', async ({ openDevice }) => {
 	const { page: a } = await openDevice('A', { timezoneId: 'Pacific/Auckland' });
 	await openNewJournal(a);
-	await a.clock.setSystemTime('2025-01-01T00:30:00+13:00');
+	await setTime(a, '2025-01-01T00:30:00+13:00');
 	await writeEntry(a, 'New year', 'Fireworks.');
 	await expect(card(a, 'New year')).toContainText('synced');
 

@@ -2,11 +2,11 @@ import { without } from 'es-toolkit';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Column } from '@/components/layout/column';
+import { KeyboardStickyView } from '@/components/layout/keyboard';
 import { PhotoTools } from '@/components/photos/photo-tools';
 import { FieldMessage } from '@/components/ui/field-message';
 import { Icon } from '@/components/ui/icon';

@@ -1,9 +1,9 @@
 import { cn } from 'heroui-native/utils';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Column } from './column';
+import { KeyboardAwareScrollView } from './keyboard';
 
 /** Leaves room under the caret for the next line, or a field's error. */
 const CARET_CLEARANCE = 56;

@@ -3,8 +3,8 @@ import { cn } from 'heroui-native/utils';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { useIsWide } from '@/hooks/use-is-wide';
 
 import { IconButton } from './icon-button';

@@ -11,7 +11,7 @@ import {
 	manageDatabaseFiles,
 } from '../common/database-files';
 import type { OpenInWorker } from './sqlite-worker';
-import { superviseWorker } from './worker-calls';
+import { superviseWorker, type WorkerCalls } from './worker-calls';
 
 /** A stopped worker's files stay locked for up to a few seconds. */
 const UNTIL_RELEASED = { retries: 100, delay: 50 };
@@ -20,10 +20,23 @@ function releaseTopic(file: string): string {
 	return `release-file:${file}`;
 }
 
-/** Each connection has a worker of its own, so closing it also drops its key and cached pages. */
-async function openInWorker(file: string, key: Uint8Array, tabs: Tabs): Promise<SqlConnection> {
+interface SqliteWorker {
+	readonly worker: Worker;
+	readonly calls: WorkerCalls;
+}
+
+function startWorker(): SqliteWorker {
 	const worker = new Worker(new URL('./sqlite-worker', window.location.href));
-	const calls = superviseWorker(worker);
+	return { worker, calls: superviseWorker(worker) };
+}
+
+/** Each connection has a worker of its own, so closing it also drops its key and cached pages. */
+async function openInWorker(
+	{ worker, calls }: SqliteWorker,
+	file: string,
+	key: Uint8Array,
+	tabs: Tabs,
+): Promise<SqlConnection> {
 	const stopListening = tabs.onAnnounce(releaseTopic(file), stop);
 
 	function stop(): void {
@@ -67,12 +80,16 @@ function createPrivateFolder(tabs: Tabs): DatabaseFolder {
 }
 
 export function createDatabases(tabs: Tabs): Databases {
+	// SQLite loads while the app starts, or while the writer signs in.
+	const spares = [startWorker()];
 	return {
 		...manageDatabaseFiles(createPrivateFolder(tabs)),
 		open(name, key) {
 			// Otherwise the browser may evict unsynced writing. Firefox asks the writer, so don't wait.
 			void navigator.storage.persist();
-			return openInWorker(databaseFileName(name), key, tabs);
+			const spare = spares.pop();
+			const own = spare?.calls.isRunning() ? spare : startWorker();
+			return openInWorker(own, databaseFileName(name), key, tabs);
 		},
 	};
 }

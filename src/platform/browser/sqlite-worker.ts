@@ -26,8 +26,15 @@ interface WasmModule {
 	ccall(name: string, returns: string, types: string[], values: unknown[]): number;
 }
 
+function loadWasm(): Promise<WasmModule> {
+	return loadModule({ locateFile: () => wasmUrl }) as Promise<WasmModule>;
+}
+
+/** If this fails, the network may be back by the time there is a database to open. */
+const loadedEarly = loadWasm().catch(() => null);
+
 async function loadSqlite(): Promise<SQLiteAPI> {
-	const wasm = (await loadModule({ locateFile: () => wasmUrl })) as WasmModule;
+	const wasm = (await loadedEarly) ?? (await loadWasm());
 	const sqlite = Factory(wasm);
 	sqlite.vfs_register(await createDurableVfs(VFS_NAME, wasm), true);
 	const code = wasm.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [VFS_NAME, 1]);
