@@ -11,6 +11,7 @@ import type { Loadable } from './use-opened';
 const STEP = 10;
 const BEHIND = 2 * STEP;
 const AHEAD = 6 * STEP;
+const LEAST_AHEAD = AHEAD / 2;
 
 interface Listing {
 	readonly entries: readonly EntrySummary[];
@@ -19,7 +20,7 @@ interface Listing {
 	readonly hasMore: boolean;
 }
 
-interface EntryList extends Loadable<readonly EntrySummary[]> {
+export interface ListedEntries extends Loadable<readonly EntrySummary[]> {
 	readonly isNearTop: boolean;
 	readonly setFirstVisible: (index: number) => void;
 }
@@ -31,7 +32,7 @@ async function readAround(
 	place: number,
 ): Promise<Listing> {
 	const above = known.slice(0, Math.max(0, place - BEHIND));
-	const limit = Math.min(place, BEHIND) + AHEAD;
+	const limit = Math.min(place, BEHIND) + (known.length === 0 ? LEAST_AHEAD : AHEAD);
 	const page = await listEntries(account, journalId, { after: above.at(-1), limit });
 	// A new date can have moved an entry from above into this page.
 	const ids = new Set(page.entries.map((entry) => entry.id));
@@ -44,14 +45,16 @@ async function readAround(
 }
 
 function isNearEdge({ entries, freshFrom, hasMore }: Listing, place: number): boolean {
-	return Math.max(0, place - STEP) < freshFrom || (hasMore && place + AHEAD / 2 > entries.length);
+	return (
+		Math.max(0, place - STEP) < freshFrom || (hasMore && place + LEAST_AHEAD > entries.length)
+	);
 }
 
 /**
  * Every read, for a change or for scrolling, is one page around the reader's place. What lies above
  * is kept to hold that place, and is read again on the way back up.
  */
-export function useEntryList(journalId: string): EntryList {
+export function useEntryList(journalId: string): ListedEntries {
 	const [place, setPlace] = useState(0);
 	const { data, error, isFetching, refetch } = useAccountQuery<Listing>(
 		['entries', journalId],

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Unloaded } from '@/components/ui/loaded';
 import { entryPath, journalPath } from '@/hooks/paths';
 import { useAccount } from '@/hooks/use-account';
+import { useEntryList } from '@/hooks/use-entry-list';
 import { useJournal } from '@/hooks/use-journal';
 import { useSyncNow } from '@/hooks/use-sync';
 import { newEntryId } from '@/services/entries/drafts';
@@ -22,6 +23,8 @@ export function EntryListPage({ journalId }: { readonly journalId: string }): Re
 	const account = useAccount();
 	const router = useRouter();
 	const journal = useJournal(journalId);
+	// Here, so that it doesn't wait for the journal to be read and drawn.
+	const list = useEntryList(journalId);
 	const sync = useSyncNow();
 	if (!journal.data)
 		return (
@@ -61,7 +64,7 @@ export function EntryListPage({ journalId }: { readonly journalId: string }): Re
 	);
 	return (
 		<Page parent="/journals" tools={tools} add={{ label: 'New entry', onPress: write }}>
-			<EntryList journal={journal.data} onWrite={write} />
+			<EntryList journal={journal.data} list={list} onWrite={write} />
 		</Page>
 	);
 }

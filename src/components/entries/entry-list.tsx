@@ -7,7 +7,7 @@ import { Column } from '@/components/layout/column';
 import { Loaded } from '@/components/ui/loaded';
 import { Signpost } from '@/components/ui/signpost';
 import { Text } from '@/components/ui/text';
-import { useEntryList } from '@/hooks/use-entry-list';
+import type { ListedEntries } from '@/hooks/use-entry-list';
 import { useSyncNow } from '@/hooks/use-sync';
 import { wallClockOf } from '@/services/entries/entry-date';
 import type { EntrySummary } from '@/services/entries/entry-summary';
@@ -25,11 +25,11 @@ function monthOf(entry: EntrySummary | undefined): string | undefined {
 
 interface Props {
 	readonly journal: Journal;
+	readonly list: ListedEntries;
 	readonly onWrite: () => void;
 }
 
-export function EntryList({ journal, onWrite }: Props): ReactNode {
-	const list = useEntryList(journal.id);
+export function EntryList({ journal, list, onWrite }: Props): ReactNode {
 	const sync = useSyncNow();
 	const entries = list.error ? undefined : list.data;
 	return (
