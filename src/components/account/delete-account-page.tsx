@@ -6,14 +6,13 @@ import { PageTitle } from '@/components/layout/page-title';
 import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
-import { useAccountQuery } from '@/hooks/use-account-query';
-import { listJournals } from '@/services/journals/journals';
+import { useShelf } from '@/hooks/use-shelf';
 
 import { DeletionForm } from './deletion-form';
 
 export function DeleteAccountPage(): ReactNode {
 	const { user } = useAccount();
-	const journals = useAccountQuery(['journals'], listJournals, { outlastsLocks: true });
+	const journals = useShelf();
 	return (
 		<Page parent="/settings">
 			<PageScroll>

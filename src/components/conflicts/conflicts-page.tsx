@@ -13,11 +13,13 @@ import { Loaded } from '@/components/ui/loaded';
 import { Signpost } from '@/components/ui/signpost';
 import { Text } from '@/components/ui/text';
 import { useAccountQuery } from '@/hooks/use-account-query';
+import { useJournalTitles } from '@/hooks/use-shelf';
 import { useSyncSummary } from '@/hooks/use-sync';
 import { listConflicts } from '@/services/conflicts/conflicts';
 import type { EntrySummary } from '@/services/entries/entry-summary';
 
 function ConflictList({ entries }: { readonly entries: readonly EntrySummary[] }): ReactNode {
+	const titleOf = useJournalTitles();
 	// Those of locked journals are counted, but not listed.
 	const total = Math.max(entries.length, useSyncSummary()?.conflicts ?? 0);
 	if (total === 0)
@@ -34,7 +36,7 @@ function ConflictList({ entries }: { readonly entries: readonly EntrySummary[] }
 			keyExtractor={(entry) => entry.id}
 			renderItem={({ item }) => (
 				<Column className="pb-3">
-					<EntryPreview entry={item} />
+					<EntryPreview entry={item} journalTitle={titleOf(item.journalId)} />
 				</Column>
 			)}
 			ListHeaderComponent={

@@ -16,14 +16,28 @@ import type { Hit } from '@/services/search/search';
 
 import { TagChips } from './tag-chips';
 
+const TAGS_SHOWN = 6;
+
+function captionOf(entry: EntrySummary, journalTitle?: string): string {
+	const date = wallClockOf(entry);
+	if (journalTitle !== undefined) return `${format(date, 'd MMMM yyyy')} · ${journalTitle}`;
+	const when = format(date, 'EEE d MMMM, HH:mm');
+	return entry.unreadable
+		? when
+		: `${when} · ${counted(entry.wordCount, 'word').replace(' ', '\u00A0')}`;
+}
+
 /** An entry's card. It opens the editor, or the Conflict Resolver if there are two versions. */
 export const EntryPreview = memo(function EntryPreview({
 	entry,
 	marked,
+	journalTitle,
 }: {
 	readonly entry: EntrySummary;
 	/** What a search found, shown in place of the title and the opening words. */
 	readonly marked?: Pick<Hit, 'title' | 'excerpt'>;
+	/** For a list that mixes journals and has no month headings. */
+	readonly journalTitle?: string;
 }): ReactNode {
 	const router = useRouter();
 	const { id: entryId, journalId, photos, excerpt, syncState } = entry;
@@ -61,12 +75,10 @@ export const EntryPreview = memo(function EntryPreview({
 					<EntryThumbnail journalId={journalId} photo={photos[0]} count={photos.length} />
 				)}
 			</View>
-			<TagChips tags={entry.tags} />
+			<TagChips tags={entry.tags} most={TAGS_SHOWN} />
 			<View className="flex-row items-center gap-3">
 				<Text variant="caption" tone="muted" className="flex-1">
-					{format(wallClockOf(entry), 'EEE d MMMM, HH:mm')}
-					{!entry.unreadable &&
-						` · ${counted(entry.wordCount, 'word').replace(' ', '\u00A0')}`}
+					{captionOf(entry, journalTitle)}
 				</Text>
 				<SyncBadge state={syncState} />
 			</View>

@@ -7,13 +7,16 @@ import { Text } from '@/components/ui/text';
 interface Props {
 	readonly tags: readonly string[];
 	readonly marked?: readonly string[];
+	/** Any beyond this many are only counted. */
+	readonly most?: number;
 }
 
-export function TagChips({ tags, marked = [] }: Props): ReactNode {
+export function TagChips({ tags, marked = [], most = Infinity }: Props): ReactNode {
 	if (tags.length === 0) return null;
+	const shown = tags.length > most ? [...tags.slice(0, most), `+${tags.length - most}`] : tags;
 	return (
 		<View className="flex-row flex-wrap gap-1.5">
-			{tags.map((tag, index) => (
+			{shown.map((tag, index) => (
 				<View
 					key={index}
 					className={cn(

@@ -62,7 +62,7 @@ export function DeleteJournalDialog({ journal, onClose }: Props): ReactNode {
 			)}
 			<LockoutCountdown seconds={lockout} />
 			{pinCheck.prompt}
-			{isPending && progress && <Progress label="Deleting" {...progress} />}
+			{isPending && progress && <Progress label="Deleting…" {...progress} />}
 		</DangerDialog>
 	);
 }

@@ -18,7 +18,7 @@ export function EmptyShelf({ onCreate }: { readonly onCreate: () => void }): Rea
 			<Signpost
 				icon={CloudOff}
 				title="Not synced yet"
-				detail="Any journals that you already have arrive once Clasp can sync. You can start a new one meanwhile."
+				detail="Any journals you have will arrive once Clasp can sync."
 				action={action}
 			/>
 		);

@@ -9,16 +9,15 @@ import { ResetNotices } from '@/components/resets/reset-notices';
 import { OfflineMark } from '@/components/sync/offline-mark';
 import { SyncNotices } from '@/components/sync/sync-notices';
 import { Loaded } from '@/components/ui/loaded';
-import { useAccountQuery } from '@/hooks/use-account-query';
+import { useShelf } from '@/hooks/use-shelf';
 import { useSyncNow } from '@/hooks/use-sync';
-import { listJournals } from '@/services/journals/journals';
 
 import { EmptyShelf } from './empty-shelf';
 import { Shelf } from './shelf';
 
 export function JournalsPage(): ReactNode {
 	const router = useRouter();
-	const journals = useAccountQuery(['journals'], listJournals, { outlastsLocks: true });
+	const journals = useShelf();
 	const sync = useSyncNow();
 	const onPress = (): void => router.navigate('/journals/new');
 	return (

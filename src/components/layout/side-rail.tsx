@@ -1,9 +1,10 @@
-import { useRouter, useSegments } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Mark } from '@/components/ui/mark';
 import { Text } from '@/components/ui/text';
+import { useIsOnTab } from '@/hooks/use-is-on-tab';
 import { useIsWide } from '@/hooks/use-is-wide';
 
 import { DestinationButton } from './destination-button';
@@ -11,7 +12,7 @@ import { type Destination, DESTINATIONS } from './destinations';
 
 export function SideRail(): ReactNode {
 	const router = useRouter();
-	const isOnTab = useSegments().some((segment) => segment === '(tabs)');
+	const isOnTab = useIsOnTab();
 	if (!useIsWide()) return null;
 
 	function open({ href }: Destination): void {

@@ -27,7 +27,7 @@ export const PhotoGrid = memo(function PhotoGrid({
 	const photos = useStore(draft.state, (state) => state.fields.photos);
 	const { done = 0, total = 0 } = useIntakeReport(draft) ?? {};
 	const remove = usePhotoRemoval(draft);
-	const columns = useIsWide() ? 4 : 3;
+	const isWide = useIsWide();
 	const [width, setWidth] = useState(0);
 	const [viewed, setViewed] = useState<number | null>(null);
 	const [liftedId, setLiftedId] = useState<string>();
@@ -38,6 +38,8 @@ export const PhotoGrid = memo(function PhotoGrid({
 	if (count + coming === 0) return null;
 	const isOrdering = wantsOrdering && count > 1;
 
+	// A photo or two get more room each.
+	const columns = (isWide ? 4 : 3) - (count + coming <= 2 ? 1 : 0);
 	const cell = { width: `${Math.floor(10_000 / columns) / 100}%` } as const;
 	const orderingOf = (photo: Photo): Ordering => ({
 		columns,

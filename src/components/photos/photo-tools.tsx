@@ -44,7 +44,7 @@ export function PhotoTools({ draft, children }: Props): ReactNode {
 			)}
 			{done < total && (
 				<View className="pt-2 pb-1">
-					<Progress label="Adding photos:" done={done} total={total} />
+					<Progress label="Adding photos…" done={done} total={total} />
 				</View>
 			)}
 			<View className="-mr-2.5 flex-row items-end gap-1">

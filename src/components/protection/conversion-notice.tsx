@@ -22,8 +22,10 @@ function describeRemainder(status: ConversionStatus, isOffline: boolean): string
 	const { conflicts, unconverted, unconvertedPhotos, unsynced } = status;
 	if (conflicts > 0) return `Resolve ${counted(conflicts, 'conflict')} to finish.`;
 	if (isOffline) return 'The server keeps its older copy until you’re back online.';
-	if (unsynced > 0) return `${counted(unsynced, 'entry', 'entries')} left to send.`;
+	// Photos go first: each batch of them leaves a few entries to send, and that count would jump about.
 	if (unconvertedPhotos > 0) return `${counted(unconvertedPhotos, 'photo')} left.`;
+	if (unsynced > 0) return `${counted(unsynced, 'entry', 'entries')} left to send.`;
+
 	if (unconverted > 0)
 		return `${counted(unconverted, 'entry', 'entries')} left. Delete any damaged ones to finish.`;
 	return 'Clearing away the older copies.';

@@ -18,7 +18,7 @@ export function EncryptionWarning({ control, hasPlainPast }: Props): ReactNode {
 	return (
 		<View className="gap-2">
 			<View className="rounded-card bg-warning-wash p-1">
-				<View className="gap-2 px-3 pt-3">
+				<View className="gap-2 px-3 pt-3 pb-2">
 					<View className="flex-row items-center gap-2">
 						<Icon as={TriangleAlert} size={18} tone="warning" />
 						<Text variant="label" className="flex-1">

@@ -19,6 +19,7 @@ import { Notice } from '@/components/ui/notice';
 import { Signpost } from '@/components/ui/signpost';
 import { counted } from '@/components/ui/wording';
 import { useSearch } from '@/hooks/use-search';
+import { useJournalTitles } from '@/hooks/use-shelf';
 import { isEmptyRequest, type SearchRequest } from '@/services/search/criteria';
 import type { Hit } from '@/services/search/search';
 
@@ -47,6 +48,7 @@ function NoHits({ request }: Pick<Props, 'request'>): ReactNode {
 /** Its children head the list, and scroll away with it. */
 export function HitList({ request, children }: Props): ReactNode {
 	const { hits, excluded, isSearching, error, loadMore } = useSearch(request);
+	const titleOf = useJournalTitles();
 	const list = useRef<ComponentRef<typeof FlashList<Hit>>>(null);
 	useEffect(() => list.current?.scrollToTop({ animated: false }), [request]);
 	return (
@@ -56,7 +58,11 @@ export function HitList({ request, children }: Props): ReactNode {
 			keyExtractor={(hit) => hit.entry.id}
 			renderItem={({ item }) => (
 				<Column className="pb-3">
-					<EntryPreview entry={item.entry} marked={item} />
+					<EntryPreview
+						entry={item.entry}
+						marked={item}
+						journalTitle={titleOf(item.entry.journalId)}
+					/>
 				</Column>
 			)}
 			ListHeaderComponent={

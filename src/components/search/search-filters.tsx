@@ -8,8 +8,7 @@ import { LazyDayPicker } from '@/components/ui/lazy-day-picker';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
-import { useAccountQuery } from '@/hooks/use-account-query';
-import { listJournals } from '@/services/journals/journals';
+import { useShelf } from '@/hooks/use-shelf';
 import type { SearchRequest } from '@/services/search/criteria';
 
 import { FilterChip } from './filter-chip';
@@ -32,10 +31,9 @@ function rangeOf({ from, to }: SearchRequest): Partial<SearchRequest> {
 
 export function SearchFilters({ request, onChange }: Props): ReactNode {
 	const { clock } = useAccount().ports;
-	const journals =
-		useAccountQuery(['journals'], listJournals, { outlastsLocks: true }).data ?? [];
+	const journals = useShelf().data ?? [];
 	return (
-		<View role="group" aria-label="Filters" className="flex-row flex-wrap gap-x-2">
+		<View role="group" aria-label="Filters" className="flex-row flex-wrap gap-x-1.5">
 			<FilterChip name="Tag" chosen={request.tag} onChange={(tag) => onChange({ tag })}>
 				{(choose) => <TagOptions onChoose={choose} />}
 			</FilterChip>

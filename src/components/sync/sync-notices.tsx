@@ -31,7 +31,7 @@ export function SyncNotices(): ReactNode {
 	return (
 		<View className="gap-3 pt-4">
 			{progress && <SyncProgress {...progress} />}
-			{lastError !== null && (
+			{lastError !== null && !progress && (
 				<Notice
 					icon={CloudAlert}
 					message={`Sync failed. ${lastError}`}

@@ -6,7 +6,7 @@ import type { SyncProgress as Transfer } from '@/services/sync/run-sync';
 export function SyncProgress({ direction, done, total }: Transfer): ReactNode {
 	return (
 		<Progress
-			label={direction === 'download' ? 'Downloading' : 'Uploading'}
+			label={direction === 'download' ? 'Downloading…' : 'Uploading…'}
 			done={done}
 			total={total}
 		/>

@@ -2,7 +2,7 @@ import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Action } from './button';
 import { Icon } from './icon';
@@ -10,6 +10,9 @@ import { Text } from './text';
 import { TextButton } from './text-button';
 
 const GROUNDS = { muted: 'bg-default', warning: 'bg-warning-wash', danger: 'bg-danger-wash' };
+
+/** With less room than this beside it, the action goes under the message. */
+const NARROWEST_MESSAGE = 112;
 
 interface Props {
 	readonly message: string;
@@ -19,10 +22,11 @@ interface Props {
 }
 
 export function Notice({ message, tone = 'muted', icon = CircleAlert, action }: Props): ReactNode {
+	const { fontScale } = useWindowDimensions();
 	return (
 		<View
 			className={cn(
-				'flex-row items-center gap-3 rounded-control pl-4',
+				'flex-row flex-wrap items-center justify-end gap-x-3 rounded-control pl-4',
 				action ? 'pr-1' : 'pr-4',
 				GROUNDS[tone],
 			)}
@@ -32,7 +36,8 @@ export function Notice({ message, tone = 'muted', icon = CircleAlert, action }: 
 				role={tone === 'danger' ? 'alert' : 'status'}
 				aria-live="polite"
 				variant="detail"
-				className="flex-1 py-3"
+				className="grow py-3"
+				style={{ width: NARROWEST_MESSAGE * Math.min(fontScale, 2) }}
 			>
 				{message}
 			</Text>

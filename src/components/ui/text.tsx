@@ -28,8 +28,17 @@ export const textStyles = tv({
 	defaultVariants: { variant: 'body', tone: 'ink' },
 });
 
+/** Titles are large already, and at twice the size a phone would break them in mid-word. */
+const MOST_GROWTH: Partial<Record<string, number>> = { display: 1.2, title: 1.5 };
+
 type Props = Readonly<TextProps & VariantProps<typeof textStyles>>;
 
 export function Text({ variant, tone, className, ...props }: Props): ReactNode {
-	return <NativeText className={textStyles({ variant, tone, className })} {...props} />;
+	return (
+		<NativeText
+			maxFontSizeMultiplier={variant && MOST_GROWTH[variant]}
+			className={textStyles({ variant, tone, className })}
+			{...props}
+		/>
+	);
 }

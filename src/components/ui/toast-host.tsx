@@ -1,6 +1,8 @@
+import { cn } from 'heroui-native/utils';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
+import { useIsOnTab } from '@/hooks/use-is-on-tab';
 import { useCurrentToast, useShowToast } from '@/hooks/use-toast';
 
 import { Text } from './text';
@@ -9,11 +11,15 @@ import { TextButton } from './text-button';
 const TIME_TO_READ_MS = 4000;
 const TIME_TO_ACT_MS = 10_000;
 
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+	passThrough: { pointerEvents: 'box-none' },
+	untouchable: { pointerEvents: 'none' },
+});
 
 export function ToastHost(): ReactNode {
 	const toast = useCurrentToast();
 	const show = useShowToast();
+	const isOnTab = useIsOnTab();
 
 	useEffect(() => {
 		if (!toast) return undefined;
@@ -31,8 +37,11 @@ export function ToastHost(): ReactNode {
 	return (
 		<View
 			aria-live="polite"
-			style={styles.passThrough}
-			className="absolute inset-x-5 bottom-safe-offset-24 items-center md:bottom-9"
+			style={toast?.action ? styles.passThrough : styles.untouchable}
+			className={cn(
+				'absolute inset-x-5 items-center md:bottom-9',
+				isOnTab ? 'bottom-safe-offset-40' : 'bottom-safe-offset-24',
+			)}
 		>
 			{toast && (
 				<View className="w-full max-w-sm flex-row items-center gap-2 rounded-control bg-accent pr-2 pl-5 shadow-overlay">

@@ -29,7 +29,7 @@ function toRefusal({ status, data }: Reply): ApiError {
 	if (refusal && isErrorCode(refusal.code) && ERROR_STATUS[refusal.code] === status) {
 		return new ApiError(refusal.code, refusal.message);
 	}
-	return new ApiError('unavailable', `The server gave an unexpected reply (HTTP ${status})`);
+	return new ApiError('unavailable', 'The server isn’t answering as it should.');
 }
 
 /** Only a body of the blob's type is a blob. Any other is a refusal, or a captive portal's page. */

@@ -1,0 +1,13 @@
+import { type Journal, listJournals } from '@/services/journals/journals';
+
+import { useAccountQuery } from './use-account-query';
+import type { Loadable } from './use-opened';
+
+export function useShelf(): Loadable<Journal[]> {
+	return useAccountQuery(['journals'], listJournals, { outlastsLocks: true });
+}
+
+export function useJournalTitles(): (journalId: string | undefined) => string | undefined {
+	const { data } = useShelf();
+	return (journalId) => data?.find(({ id }) => id === journalId)?.title;
+}
