@@ -42,7 +42,11 @@ export function UnreadableEntry({ address, error, onRetry }: Props): ReactNode {
 		<>
 			<Signpost
 				{...UNREADABLE[error.reason]}
-				detail={error.message}
+				detail={
+					isSealed
+						? 'Enter the one that this journal had when you wrote it.'
+						: error.message
+				}
 				action={isSealed ? enter : remove}
 			>
 				{isSealed && <TextButton {...remove} tone="danger" />}
