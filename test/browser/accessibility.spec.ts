@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
 import { cameraJpeg } from '../support/pictures';
-import { chooseProtection, turnOnPin } from './lock-steps';
+import { chooseProtection, openProtection, turnOnPin } from './lock-steps';
 import { button, card, field, nudgeSync, shown } from './steps';
 import { connectToApi } from './support/api';
 import { expect, test } from './support/fixtures';
@@ -17,8 +17,14 @@ async function audit(landmark: Locator) {
 	const page = landmark.page();
 	await page.emulateMedia({ colorScheme: audits++ % 2 ? 'dark' : 'light' });
 	await expect(landmark).toBeVisible();
+	// Contrast would be wrong in mid-fade. Spinners never end.
 	await page.waitForFunction(() =>
-		document.getAnimations().every(({ playState }) => playState !== 'running'),
+		document
+			.getAnimations()
+			.every(
+				({ playState, effect }) =>
+					playState !== 'running' || effect.getTiming().iterations === Infinity,
+			),
 	);
 	const { violations } = await new AxeBuilder({ page })
 		.options({ resultTypes: ['violations'] })
@@ -97,8 +103,8 @@ async function auditProtection(page: Page) {
 	// A browser's own Back, which Playwright would wait for in vain.
 	void page.goBack().catch(noop);
 	await audit(page.getByRole('dialog', { name: 'Discard changes?' }));
-	await button(page, 'Cancel').click();
-	await card(page, 'Protection').click();
+	await button(page, 'Discard').click();
+	await openProtection(page);
 	await chooseProtection(page, 'Encrypted', 'rosemary along the lock');
 	await audit(button(page, 'Encrypt journal'));
 	await button(page, 'Encrypt journal').click();
