@@ -8,7 +8,7 @@ import { useSyncOutcome } from '@/hooks/use-sync';
 
 export function EmptyShelf({ onCreate }: { readonly onCreate: () => void }): ReactNode {
 	const { phase, lastSyncedAt } = useSyncOutcome();
-	const action = { label: 'Create a journal', onPress: onCreate };
+
 	// A writer on a new device shouldn't be told, even for a moment, that they have no journals.
 	if (phase === 'syncing' && lastSyncedAt === null) {
 		return <Signpost icon={CloudDownload} title="Looking for your journals…" />;
@@ -19,7 +19,6 @@ export function EmptyShelf({ onCreate }: { readonly onCreate: () => void }): Rea
 				icon={CloudOff}
 				title="Not synced yet"
 				detail="Any journals you have will arrive once Clasp can sync."
-				action={action}
 			/>
 		);
 	}
@@ -27,7 +26,7 @@ export function EmptyShelf({ onCreate }: { readonly onCreate: () => void }): Rea
 		<Signpost
 			icon={NotebookPen}
 			title={'No journals yet.\nCreate your first journal.'}
-			action={action}
+			action={{ label: 'Create a journal', onPress: onCreate }}
 		/>
 	);
 }

@@ -37,7 +37,7 @@ export function FilterChip({ name, chosen, onChange, children }: Props): ReactNo
 			>
 				<View
 					className={cn(
-						'flex-row items-center gap-0.5 rounded-full py-2 pr-2 pl-3',
+						'flex-row items-center gap-0.5 rounded-full py-2 pr-1.5 pl-3',
 						isSet ? 'bg-accent' : 'bg-default',
 					)}
 				>
