@@ -31,6 +31,10 @@ export const systemRandom: Random = {
 
 export const passThrough: Interceptor = (_call, proceed) => proceed();
 
+function isRollback({ name, args }: Call) {
+	return name === 'sql.query' && /^rollback$/i.test(String(args[0]));
+}
+
 function intercepted<Port extends object>(prefix: string, port: Port, interceptor: Interceptor) {
 	const methods = Object.entries(port).map(([method, run]) => [
 		method,
@@ -59,8 +63,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 		const local: Interceptor = (call, proceed) =>
 			hardware.intercept(call, () => {
 				// A dead process's open transaction is rolled back for it.
-				const isAllowed =
-					!isKilled || call.args[0] === 'ROLLBACK' || call.name === 'sql.close';
+				const isAllowed = !isKilled || isRollback(call) || call.name === 'sql.close';
 				return isAllowed ? proceed() : Promise.reject(new Error('The app was killed'));
 			});
 		const remote: Interceptor = (call, proceed) =>
