@@ -41,8 +41,8 @@ async function copiesIn({ device }: Tab, journalId: string) {
 }
 
 async function remove(tab: Tab, choice: number) {
-	// Going from the editor to the journal's menu saves. Only a writer in two places skips that.
-	if (tab.world.history.hasOneWriter) await tab.save();
+	// Going from the editor to the journal's menu saves. Other tabs and devices keep their typing.
+	await tab.save();
 	const journal = choose(await tab.device.journals(), choice);
 	if (!journal) return;
 	await unlockAll(tab);
