@@ -18,7 +18,7 @@ async function upload(tab: Tab, losesReply: boolean) {
 	const push = await world.sync(machine, (exchange) => losesReply && isAcceptedWhole(exchange));
 	if (push) link.drop(push);
 	await world.rest(machine);
-	if (!machine.hasUnsentWriting()) return;
+	if (!machine.hasWritingBesides(push ? pushReplyOf(push).accepted : [])) return;
 	if ((await unlockAll(machine.tabs[0])) || push) await upload(tab, false);
 }
 

@@ -85,12 +85,10 @@ export class Machine {
 		return this.outbox.all(state) as string[];
 	}
 
-	hasUnsentWriting() {
-		return this.sqlite
-			.prepare(
-				"select 1 from outbox where not is_sent or state = 'waiting' or rejection is not null",
-			)
-			.get();
+	/** A record marked as sent may never have arrived, so only the server's answer counts. */
+	hasWritingBesides(accepted: readonly { id: string }[]) {
+		const rows = this.sqlite.prepare('select id, is_sent as isSent from outbox').all();
+		return rows.some(({ id, isSent }) => !isSent || !accepted.some((one) => one.id === id));
 	}
 
 	private knowsEncrypted(journalId: string) {
