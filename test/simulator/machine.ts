@@ -1,24 +1,15 @@
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 import { difference } from 'es-toolkit';
-
-import type { Databases } from '@/ports/sql';
 
 import { Device } from '../support/device';
 import { createHardware, type Hardware } from '../support/hardware';
-import { connectionTo } from '../support/node-databases';
+import { borrowDisk } from './disks';
 import { instantCryptography } from './instant-cryptography';
 import { Link } from './network';
 import { journalsExposedBy } from './privacy-checks';
 import { createSeededRandom } from './seeded-random';
 import { Tab } from './tab';
 import type { World } from './world';
-
-/** One database that outlasts each run of the app, with its statements kept prepared. */
-function lastingDatabases(sqlite: Sqlite.Database): Databases {
-	const connection = { ...connectionTo(sqlite), close: async () => undefined };
-	const refuse = () => Promise.reject(new Error('No history gives up a database'));
-	return { open: async () => connection, setAside: refuse, remove: refuse };
-}
 
 /** A device: its storage, its connection and the tabs that run on it. */
 export class Machine {
@@ -28,7 +19,8 @@ export class Machine {
 	/** How many more port calls the app gets to make before it is killed. */
 	callsLeft = Infinity;
 	isKilled = false;
-	private readonly sqlite = new Sqlite(':memory:');
+	private readonly disk = borrowDisk();
+	private readonly sqlite = this.disk.sqlite;
 	private outbox?: Sqlite.Statement;
 	private conflictIds: string[] = [];
 
@@ -39,7 +31,7 @@ export class Machine {
 		this.link = new Link(name, world.chronicle);
 		this.hardware = createHardware(
 			this.link.to(world.backend.server),
-			lastingDatabases(this.sqlite),
+			this.disk.databases,
 			createSeededRandom(`${world.history.salt}/${name}`),
 		);
 		this.hardware.cryptography = instantCryptography;
@@ -111,6 +103,6 @@ export class Machine {
 	}
 
 	discard() {
-		this.sqlite.close();
+		this.disk.giveBack();
 	}
 }
