@@ -15,7 +15,9 @@ export async function connectToApi({ url, mail }: BuiltBackend, email: string) {
 
 	async function records(since = null) {
 		const page = await sync.pull(since);
-		return page.hasMore ? [...page.records, ...(await records(page.cursor))] : page.records;
+		return page.remaining > 0
+			? [...page.records, ...(await records(page.cursor))]
+			: page.records;
 	}
 
 	async function writeEntries(entries) {
