@@ -36,11 +36,11 @@ async function wrappingCipher(
 ): Promise<Cipher> {
 	if (!isReasonable(kdf))
 		throw new ClaspError('This journal’s key has settings that Clasp can’t use.');
-	await checkCryptography(ports);
-	return createCipher(
-		ports,
-		await ports.cryptography.argon2id(secretBytes(text), fromBase64(kdfSalt), kdf),
-	);
+	const [, raw] = await Promise.all([
+		checkCryptography(ports),
+		ports.cryptography.argon2id(secretBytes(text), fromBase64(kdfSalt), kdf),
+	]);
+	return createCipher(ports, raw);
 }
 
 /** The key that a `key` or `link` item holds. */
