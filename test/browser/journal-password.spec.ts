@@ -17,6 +17,8 @@ test('acceptance 6: a password is asked for to open, change and delete its journ
 	openDevice,
 }) => {
 	const { page, context } = await openDevice('A');
+	// Only a finished first sync says this.
+	await expect(shown(page, 'No journals yet')).toBeVisible();
 	await context.setOffline(true);
 	await button(page, 'New journal').click();
 	await field(page, 'Journal title').fill('Daily');
