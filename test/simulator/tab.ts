@@ -55,13 +55,14 @@ export class Tab {
 		this.editor = null;
 	}
 
-	/** A journal that locks takes its editor off the screen. */
+	/** A journal that locks takes its editor off the screen, as does a copy that can't be opened. */
 	async followLock() {
 		const journalId = this.editor?.draft.journalId;
 		if (!this.world.passphrases.has(journalId)) return;
 		const { database, gate } = this.device.account;
 		const lock = await database.read((queries) => requireLock(queries, journalId));
-		if (!gate.passFor(lock)) await this.leaveEditor();
+		if (!gate.passFor(lock) || this.editor.draft.state.getState().sealedError)
+			await this.leaveEditor();
 	}
 
 	async enterEditor(open: () => Promise<OpenDraft>) {

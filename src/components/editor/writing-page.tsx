@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
@@ -29,12 +30,21 @@ function OpenPage({ draft }: { readonly draft: OpenDraft }): ReactNode {
 	const [tagBarHeight, setTagBarHeight] = useState(0);
 	const tagField = useTagField(draft);
 	const removeEntry = useEntryRemoval(draft);
+	const sealedError = useStore(draft.state, (state) => state.sealedError);
 
 	function remove(): void {
 		// Left in the field, it would be added on leaving, and that would bring the entry back.
 		tagField.add();
 		tagField.type('');
 		removeEntry();
+	}
+
+	if (sealedError) {
+		return (
+			<Page parent={journalPath(draft.journalId)}>
+				<UnreadableEntry address={draft} error={sealedError} />
+			</Page>
+		);
 	}
 
 	const tools = (

@@ -17,7 +17,7 @@ import { UNREADABLE } from './unreadable-wording';
 interface Props {
 	readonly address: EntryAddress;
 	readonly error: UnreadableEntryError;
-	readonly onRetry: () => void;
+	readonly onRetry?: () => void;
 }
 
 /** Stands in for the editor, so that nothing can be typed over what couldn't be read. */
@@ -35,7 +35,7 @@ export function UnreadableEntry({ address, error, onRetry }: Props): ReactNode {
 
 	function close(): void {
 		setSheet(null);
-		onRetry();
+		onRetry?.();
 	}
 
 	return (

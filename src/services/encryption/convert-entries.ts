@@ -12,7 +12,7 @@ import type { Context } from '../account/context';
 import { countByKey } from '../journals/entry-counts';
 import type { Pass } from '../locks/gate';
 import { requireLock } from '../locks/journal-lock';
-import { revise } from '../records/revise';
+import { recast } from '../records/revise';
 import { settleAgain } from '../sync/settle-sealed';
 import { resealEntry } from './entry-seal';
 
@@ -63,7 +63,7 @@ async function convert(context: Context, pass: Pass, found: LocalEntry): Promise
 	const entry = await settleAgain(found, pass.keys, context.ports.random);
 	const data = await resealEntry(entry.id, entry.data, pass);
 	if (data === entry.data) return entry;
-	return revise(entry, { changeId: context.ports.random.uuid(), data, deletedAt: null });
+	return recast(entry, data, context.ports.random.uuid());
 }
 
 /**

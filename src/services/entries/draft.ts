@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { SyncState } from '@/db/record-types';
@@ -15,7 +14,12 @@ import {
 	isBlank,
 	sameFields,
 } from './entry-fields';
-import { type EntryAddress, type EntrySnapshot, readEntry } from './read-entry';
+import {
+	type EntryAddress,
+	type EntrySnapshot,
+	readEntry,
+	UnreadableEntryError,
+} from './read-entry';
 import { saveEntry } from './save-entry';
 
 export interface DraftState {
@@ -28,6 +32,8 @@ export interface DraftState {
 	readonly isDeleted: boolean;
 	/** Why the latest typing isn't saved. It stays in `fields`, and saving is tried again. */
 	readonly saveError: string | null;
+	/** A newer copy has come under a key that isn't open, so `fields` may be out of date. */
+	readonly sealedError: UnreadableEntryError | null;
 }
 
 export type Undo = () => Promise<void>;
@@ -56,6 +62,7 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 		fields: first.fields ?? blankFields(context.ports.clock),
 		revision: 0,
 		saveError: null,
+		sealedError: null,
 		...statusOf(first),
 	}));
 	const inTurn = createTurns();
@@ -102,6 +109,7 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 	async function follow(): Promise<void> {
 		isFollowDue = false;
 		const snapshot = await readEntry(context, address);
+		state.setState({ sealedError: null });
 		showSyncState(snapshot.syncState);
 		// A save at locking seals with this pass, so it keeps up even while the text doesn't.
 		loaded = { ...snapshot, fields: loaded.fields };
@@ -116,11 +124,16 @@ export function createDraft(context: Context, address: EntryAddress, first: Entr
 		}));
 	}
 
+	/** A failed read leaves the text as it is, and the next save still notices what it missed. */
+	function noteIfSealed(error: unknown): void {
+		if (error instanceof UnreadableEntryError && error.reason === 'sealed' && !hasTyping())
+			state.setState({ sealedError: error });
+	}
+
 	function followSoon(): void {
 		if (isFollowDue) return;
 		isFollowDue = true;
-		// A failed read leaves the text as it is, and the next save still notices what it missed.
-		inTurn(follow).catch(noop);
+		inTurn(follow).catch(noteIfSealed);
 	}
 
 	function flush(): Promise<boolean> {

@@ -13,7 +13,7 @@ import type { Keyring } from '../crypto/journal-key';
 import { editJournal } from '../journals/edit-journal';
 import { reloadLock } from '../locks/check-secret';
 import { type JournalLock, writeGuard } from '../locks/journal-lock';
-import { revise } from '../records/revise';
+import { recast } from '../records/revise';
 import { blobUnder, currentKeyId, keysOf, photoUnder } from './blob-keys';
 import { sealBlob } from './blob-seal';
 import { coverFields } from './cover-photo';
@@ -77,7 +77,7 @@ async function renamed(
 	}
 	const data = await replacePhotos(record, keys, replace);
 	if (data === record.data) return record;
-	return revise(record, { changeId: context.ports.random.uuid(), data, deletedAt: null });
+	return recast(record, data, context.ports.random.uuid());
 }
 
 function renameBlobs(

@@ -1,7 +1,7 @@
-import { LIMITS, type RecordKind } from '@clasp/contract';
-import { pick } from 'es-toolkit';
+import { type EntryData, LIMITS, type RecordKind } from '@clasp/contract';
+import { isEqual, pick } from 'es-toolkit';
 
-import type { LocalRecord, Revision, Unsynced, Versioned } from '@/db/record-types';
+import type { LocalEntry, LocalRecord, Revision, Unsynced, Versioned } from '@/db/record-types';
 
 export type UnsyncedRecord<Kind extends RecordKind> = LocalRecord<Kind> & {
 	readonly unsynced: Unsynced<Kind>;
@@ -61,4 +61,16 @@ export function revise<Kind extends RecordKind>(
 			rejection: null,
 		},
 	};
+}
+
+/**
+ * An entry with the same writing under another key, or with other blobs. Copies that matched it go
+ * along, so that it takes no key to see that nothing has been written since them.
+ */
+export function recast(entry: LocalEntry, data: EntryData | null, changeId: string): LocalEntry {
+	const { unsynced, ...revised } = revise(entry, { changeId, data, deletedAt: null });
+	const along = (copy: Revision<'entry'>): Revision<'entry'> =>
+		isEqual(copy.data, entry.data) ? { ...copy, data } : copy;
+	const base = unsynced.base && along(unsynced.base);
+	return { ...revised, unsynced: { ...unsynced, base, sent: unsynced.sent.map(along) } };
 }

@@ -5,7 +5,7 @@ import { deleteJournal } from '@/services/journals/delete-journal';
 import { lockJournal } from '@/services/locks/relock';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
 
-import { duringNextPush, recordCalls } from '../../support/faults';
+import { duringNextPush, loseNextReply, recordCalls } from '../../support/faults';
 import { encrypted, NONE } from '../../support/protection';
 import { onBothServers, syncInTurn } from '../../support/story';
 
@@ -47,6 +47,42 @@ onBothServers('encryption between devices', (beginEmpty) => {
 		await b.resolve(entry, 'other');
 		await b.sync();
 		expect(await b.summary()).toMatchObject({ unsynced: 0 });
+	});
+
+	test.for(['arrived', 'was lost'])(
+		'an entry that was only converted gives way with no key open, if its last reply %s',
+		async (reply) => {
+			const { a, b, journalId, entry } = await begin(encrypted('first words'));
+			await b.edit(entry, 'from B');
+			if (reply === 'was lost') loseNextReply(b);
+			await syncInTurn(b, a);
+			await a.edit(entry, 'from A');
+			await a.sync();
+			b.hardware.setOnline(false);
+			await b.protect(journalId, NONE, 'first words');
+			lockJournal(b.account);
+			b.hardware.setOnline(true);
+			await b.sync();
+			await expect(b.read(entry)).rejects.toMatchObject({ reason: 'sealed' });
+			await enterEarlierPassphrase(b.account, journalId, 'first words');
+			expect(await b.texts(journalId)).toEqual(['from A']);
+		},
+	);
+
+	test('an open editor asks for the passphrase of a newer copy, and then shows it', async () => {
+		const { a, b, journalId, entry } = await begin(encrypted('first words'));
+		await a.edit(entry, 'from A');
+		await a.sync();
+		b.hardware.setOnline(false);
+		await b.protect(journalId, NONE, 'first words');
+		lockJournal(b.account);
+		const { state } = await b.open(entry);
+		b.hardware.setOnline(true);
+		await expect.poll(state.getState).toMatchObject({ sealedError: { reason: 'sealed' } });
+		await enterEarlierPassphrase(b.account, journalId, 'first words');
+		await expect
+			.poll(state.getState)
+			.toMatchObject({ sealedError: null, fields: { body: 'from A' } });
 	});
 
 	async function expectAgreed({ a, b, journalId }, texts) {
