@@ -5,7 +5,11 @@ import { lastUsedJournal } from '@/db/schema';
 import type { Context } from '../account/context';
 import { type Journal, listJournals } from './journals';
 
-export async function noteJournalUsed({ database }: Context, journalId: string): Promise<void> {
+export async function noteJournalUsed(
+	{ database, precedence }: Context,
+	journalId: string,
+): Promise<void> {
+	await precedence.giveWay();
 	await database.write((queries) =>
 		queries
 			.insert(lastUsedJournal)

@@ -88,9 +88,8 @@ export function createTries({ clock, tabs }: Ports, record: TryRecord): Tries {
 			withStored(async (stored) => {
 				show(stored);
 				if (stored.secondsLeft > 0) throw new LockedOutError();
-				// Counted first, so that ending the app during the check doesn't make a try free.
-				await record.write(afterFailure(stored));
-				const result = await check();
+				// Counted before the answer is looked at, so that ending the app doesn't make a try free.
+				const [, result] = await Promise.all([record.write(afterFailure(stored)), check()]);
 				if (result !== null) await record.write(CLEAN);
 				show(result === null ? afterFailure(stored) : CLEAN);
 				return result;
