@@ -40,7 +40,7 @@ function fillerFor(param: unknown): Filler {
 		return (values) => fillPlaceholders([param], values)[0];
 	}
 	const { name } = param.value;
-	return (values) => param.encoder.mapToDriverValue(values[name]) as unknown;
+	return (values) => param.encoder.mapToDriverValue(values[name]);
 }
 
 function queriesOn(connection: SqlConnection): Queries {
