@@ -42,7 +42,10 @@ test('tags are tidied, limited, suggested, and kept when left in the field', asy
 	await expect(field(page, 'Add tag')).toHaveValue('n19');
 	await button(page, 'Remove tag n18').click();
 	await button(page, 'Back').click();
-	await expect(card(page, 'Untitled')).toContainText('n17n19');
+	await expect(card(page, 'Untitled')).toContainText('+14');
+	await card(page, 'Untitled').click();
+	await expect(button(page, /^Remove tag/).last()).toHaveText('n19');
+	await button(page, 'Back').click();
 
 	await button(page, 'New entry').click();
 	await field(page, 'Add tag').fill('TR');
