@@ -2,7 +2,7 @@ import type { PulledRecord, PushedRecord, PushReply } from '@clasp/contract';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
-import { outbox } from '@/db/schema';
+import { outbox, records } from '@/db/schema';
 import { builtOnce, IDS, isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
@@ -11,12 +11,12 @@ import { applyRecords } from './apply-records';
 import { writeCursor } from './cursor';
 import { screenRecords } from './screen-records';
 
-const IS_SENT = eq(outbox.isSent, true);
+const LAST_CHANGE = sql`(select ${records.changeId} from ${records} where ${records.id} = ${outbox.id})`;
 
 const deleteSent = builtOnce((queries) =>
 	queries
 		.delete(outbox)
-		.where(and(isAmong(outbox.id, IDS), IS_SENT))
+		.where(and(isAmong(outbox.id, IDS), isAmong(LAST_CHANGE, sql.placeholder('changeIds'))))
 		.returning({ id: outbox.id })
 		.prepare(),
 );
@@ -24,7 +24,7 @@ const markRejected = builtOnce((queries) =>
 	queries
 		.update(outbox)
 		.set({ rejection: sql`${sql.placeholder('message')}` })
-		.where(and(eq(outbox.id, sql.placeholder('id')), IS_SENT)),
+		.where(and(eq(outbox.id, sql.placeholder('id')), eq(outbox.isSent, true))),
 );
 
 /**
@@ -38,7 +38,10 @@ async function acknowledge(
 ): Promise<PulledRecord[]> {
 	const versions = new Map(accepted.map(({ id, version }) => [id, version]));
 	const storedAsSent = pushed.filter(({ id, version }) => versions.get(id) === version);
-	const synced = await deleteSent(queries).all({ ids: storedAsSent.map(({ id }) => id) });
+	const synced = await deleteSent(queries).all({
+		ids: storedAsSent.map(({ id }) => id),
+		changeIds: storedAsSent.map(({ changeId }) => changeId),
+	});
 	for (const { id } of synced) versions.delete(id);
 
 	return pushed.flatMap((record) => {

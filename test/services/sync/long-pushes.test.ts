@@ -7,11 +7,11 @@ import { expect, test } from 'vitest';
 import type { EntryAddress } from '@/services/entries/read-entry';
 import { changeProtection } from '@/services/locks/change-protection';
 
-import { duringNextPush, recordCalls } from '../../support/faults';
+import { duringNextPush, loseNextReply, recordCalls } from '../../support/faults';
 import { fillJournal } from '../../support/fill-journal';
 import type { Call } from '../../support/hardware';
 import { encrypted } from '../../support/protection';
-import { beginStory, type Story } from '../../support/story';
+import { beginStory, type Story, syncInTurn } from '../../support/story';
 
 /** Gives what is sent of an entry that had been read for the second batch when `meanwhile` ran. */
 async function sentAfter(meanwhile: (story: Story, entry: EntryAddress) => Promise<unknown>) {
@@ -51,4 +51,20 @@ test('no plaintext follows a batch during which encryption was turned on', async
 	);
 	// If it is sealed in time to overtake its journal's new key, it is refused and sent again.
 	expect(uniq(sent.map((data) => data?.keyId))).toEqual([expect.any(String)]);
+});
+
+test('a reply lost in the middle of a long push loses nothing and raises no conflict', async () => {
+	const { a, b, journalId } = await beginStory();
+	await fillJournal(
+		a,
+		journalId,
+		range(2300).map(() => ({ body: 'one of many' })),
+	);
+	duringNextPush(a, async () => loseNextReply(a));
+	await a.sync();
+	expect(await a.summary()).toMatchObject({ pending: 2100 });
+	await a.relaunch();
+	await syncInTurn(a, b);
+	expect(await a.summary()).toMatchObject({ unsynced: 0 });
+	expect(await b.journals()).toMatchObject([{ entryCount: 2300 }]);
 });
