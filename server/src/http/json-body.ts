@@ -25,8 +25,9 @@ function hasTooManyValues(json: string): boolean {
 
 /** Counts before it parses, because 16 MiB of brackets would take seconds and a gigabyte. */
 export function parseJsonBodies(app: FastifyInstance): void {
-	// Refusing `__proto__` or `constructor` would fail a whole push for one record.
-	const parse = app.getDefaultJsonParser('remove', 'remove');
+	// Refusing `__proto__` or `constructor` would fail a whole push for one record, and
+	// removing them takes two more passes over it. Every schema drops unknown keys anyway.
+	const parse = app.getDefaultJsonParser('ignore', 'ignore');
 	app.addContentTypeParser<string>(
 		'application/json',
 		{ parseAs: 'string' },
