@@ -8,7 +8,11 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { useConflictNews } from '@/hooks/use-conflict-news';
 import { type Conflict, isDeletion } from '@/services/conflicts/conflicts';
-import { ConflictChangedError, type Resolution } from '@/services/conflicts/resolve-conflict';
+import {
+	canChoose,
+	ConflictChangedError,
+	type Resolution,
+} from '@/services/conflicts/resolve-conflict';
 
 const LABELS = { mine: 'Keep this device', other: 'Keep other', both: 'Keep both' };
 
@@ -30,6 +34,9 @@ export function safestFor({ mine, other }: Conflict): Resolution {
 export function ResolutionBar({ conflict, isBusy, error, onChoose }: Props): ReactNode {
 	const { hasChanged, isUnread } = useConflictNews(conflict);
 	const safest = safestFor(conflict);
+	const choices = uniq<Resolution>(['mine', 'other', safest]).filter((one) =>
+		canChoose(conflict, one),
+	);
 	return (
 		<View className="border-t border-border pb-safe">
 			<Column isBroad className="gap-3 py-3 md:py-5">
@@ -38,7 +45,7 @@ export function ResolutionBar({ conflict, isBusy, error, onChoose }: Props): Rea
 				)}
 				{!(error instanceof ConflictChangedError) && <ErrorNotice error={error} />}
 				<View className="flex-row flex-wrap gap-2.5 md:gap-4">
-					{uniq<Resolution>(['mine', 'other', safest]).map((resolution) => (
+					{choices.map((resolution) => (
 						<Button
 							key={resolution}
 							label={LABELS[resolution]}

@@ -42,7 +42,7 @@ function Resolver({ conflict }: { readonly conflict: Conflict }): ReactNode {
 		/>
 	);
 	return (
-		<Page isBroad parent={journalPath(conflict.journalId)} tools={mine.fields && edit}>
+		<Page isBroad parent={journalPath(conflict.journalId)} tools={!isDeletion(mine) && edit}>
 			<SuspectNotice isBroad entryId={conflict.entryId} />
 			<PageScroll isBroad className="gap-5">
 				<View className="gap-2">

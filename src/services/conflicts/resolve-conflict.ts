@@ -23,11 +23,20 @@ export class ConflictChangedError extends ClaspError {
 	}
 }
 
-async function duplicate(context: Context, entry: LocalEntry, pass: Pass): Promise<LocalEntry> {
+async function duplicate(
+	context: Context,
+	entry: Pick<LocalEntry, 'id' | 'data'>,
+	pass: Pass,
+): Promise<LocalEntry> {
 	const fields = await readFields(entry.id, entry.data, pass.keys);
 	if (typeof fields === 'string') throw new UnreadableEntryError(fields);
 	const id = context.ports.random.uuid();
 	return reviseEntry(context, { id }, await copyOf(context, { id, pass, fields }));
+}
+
+/** A version that only waits for a passphrase can't be given up unread. */
+export function canChoose({ mine, other }: Conflict, resolution: Resolution): boolean {
+	return { mine: other, other: mine, both: null }[resolution]?.unreadable !== 'sealed';
 }
 
 /** Applies a choice only to the two sides that the writer was shown. */
@@ -44,18 +53,17 @@ export function resolveConflict(
 			throw new ConflictChangedError();
 		}
 		const mine = { ...stored, data: await withBlobsOf(other.data, stored, pass.keys) };
+		if (!canChoose(shown, resolution)) throw new UnreadableEntryError('sealed');
 		// The other side keeps the entry's id, so that a device still typing in it sees no conflict.
-		const kept = { mine, other, both: other.data ? other : mine }[resolution];
-		const data = await resealEntry(mine.id, kept.data, pass);
+		// A side that can't be read can't be sealed under a new id either, so that one keeps it instead.
+		const both = other.data && !shown.mine.unreadable ? [other, mine] : [mine, other];
+		const [kept = mine, second] = { mine: [mine], other: [other], both }[resolution];
+		const { id } = mine;
+		const data = await resealEntry(id, kept.data, pass);
 		const results = [
-			reviseEntry(
-				context,
-				{ id: mine.id, stored: withoutFirstRival(mine) },
-				{ ...kept, data },
-			),
+			reviseEntry(context, { id, stored: withoutFirstRival(mine) }, { ...kept, data }),
 		];
-		if (resolution === 'both' && mine.data && other.data)
-			results.push(await duplicate(context, mine, pass));
+		if (second?.data) results.push(await duplicate(context, { id, data: second.data }, pass));
 		await storeRecords(queries, results);
 	});
 }

@@ -206,6 +206,19 @@ onBothServers('encryption between devices', (beginEmpty) => {
 		expect(JSON.stringify(await backend.records(email))).not.toContain('secret');
 	});
 
+	test('a version under a closed key cannot be given up unread, but can be kept', async () => {
+		const { a, b, journalId, entry } = await begin(encrypted('first words'));
+		await a.edit(entry, 'secret of A');
+		await b.edit(entry, 'secret of B');
+		await syncInTurn(a, b);
+		await b.protect(journalId, NONE, 'first words');
+		lockJournal(b.account, journalId);
+		await expect(b.resolve(entry, 'mine')).rejects.toMatchObject({ reason: 'sealed' });
+		await b.resolve(entry, 'both');
+		await enterEarlierPassphrase(b.account, journalId, 'first words');
+		expect(await b.texts(journalId)).toEqual(['secret of A', 'secret of B']);
+	});
+
 	test('a journal that was encrypted and deleted comes back encrypted', async () => {
 		const { a, b, journalId, backend, email } = await begin();
 		await b.write(journalId, 'secret new');
