@@ -26,10 +26,11 @@ export default defineConfig({
 					// Loading the client and the server afresh for each file takes as long as the tests.
 					isolate: false,
 					include: ['test/**/*.test.ts'],
-					exclude: ['test/phone/**', ...MOCKING],
+					exclude: ['test/{phone,build}/**', ...MOCKING],
 				},
 			},
 			{ extends: true, test: { name: 'isolated', include: MOCKING } },
+			{ extends: true, test: { name: 'build', include: ['test/build/*.test.ts'] } },
 		],
 	},
 });
