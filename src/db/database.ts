@@ -76,7 +76,7 @@ async function inTransaction<Result>(
 }
 
 /** Transactions on one connection corrupt each other if they overlap, so all work takes turns. */
-export function createDatabase(connection: SqlConnection, queue: Queue): Database {
+export function wrapConnection(connection: SqlConnection, queue: Queue): Database {
 	const queries = queriesOn(connection);
 	let isClosed = false;
 

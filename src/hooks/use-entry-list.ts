@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Account } from '@/services/account/account';
-import type { EntrySummary } from '@/services/entries/entry-summary';
+import type { EntryOverview } from '@/services/entries/entry-overview';
 import { listEntries } from '@/services/entries/list-entries';
 
 import { useAccountQuery } from './use-account-query';
@@ -14,13 +14,13 @@ const AHEAD = 6 * STEP;
 const LEAST_AHEAD = AHEAD / 2;
 
 interface Listing {
-	readonly entries: readonly EntrySummary[];
+	readonly entries: readonly EntryOverview[];
 	/** Entries above this index are from earlier reads. */
 	readonly freshFrom: number;
 	readonly hasMore: boolean;
 }
 
-export interface ListedEntries extends Loadable<readonly EntrySummary[]> {
+export interface ListedEntries extends Loadable<readonly EntryOverview[]> {
 	readonly isNearTop: boolean;
 	readonly setFirstVisible: (index: number) => void;
 }
@@ -28,7 +28,7 @@ export interface ListedEntries extends Loadable<readonly EntrySummary[]> {
 async function readAround(
 	account: Account,
 	journalId: string,
-	known: readonly EntrySummary[],
+	known: readonly EntryOverview[],
 	place: number,
 ): Promise<Listing> {
 	const above = known.slice(0, Math.max(0, place - BEHIND));

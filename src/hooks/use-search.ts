@@ -6,7 +6,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { isEmptyRequest, type SearchRequest } from '@/services/search/criteria';
 import { prepareSealed } from '@/services/search/find-sealed';
 import type { Place } from '@/services/search/place';
-import { type Hit, searchEntries } from '@/services/search/search';
+import { type Hit, findEntries } from '@/services/search/search';
 
 import { useAccount } from './use-account';
 import { useLockings } from './use-locks';
@@ -54,7 +54,7 @@ export function useSearch(request: SearchRequest): Search {
 		useInfiniteQuery({
 			queryKey: ['search', useLockings(), request],
 			queryFn({ client, queryKey, pageParam: after, signal }) {
-				const searching = searchEntries(account, request, { after, signal });
+				const searching = findEntries(account, request, { after, signal });
 				return client.getQueryData(queryKey)
 					? searching
 					: account.precedence.claim(searching);

@@ -1,10 +1,10 @@
-import { type Journal, listJournals } from '@/services/journals/journals';
+import { type Journal, readShelf } from '@/services/journals/journals';
 
 import { useAccountQuery } from './use-account-query';
 import type { Loadable } from './use-opened';
 
 export function useShelf(): Loadable<Journal[]> {
-	return useAccountQuery(['journals'], listJournals, { outlastsLocks: true });
+	return useAccountQuery(['journals'], readShelf, { outlastsLocks: true });
 }
 
 export function useJournalTitles(): (journalId: string | undefined) => string | undefined {

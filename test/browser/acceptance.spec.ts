@@ -1,7 +1,7 @@
 import {
 	button,
 	card,
-	createJournal,
+	startJournal,
 	field,
 	openNewJournal,
 	rewriteEntry,
@@ -16,7 +16,7 @@ test('acceptance 1: the first journal shows as one card with no entries', async 
 }) => {
 	const { page } = await openDevice('A');
 	await expect(shown(page, 'No journals yet. Create your first journal.')).toBeVisible();
-	await createJournal(page, 'Daily');
+	await startJournal(page, 'Daily');
 	await expect(card(page, 'Daily')).toHaveAccessibleName('Daily, 0 entries');
 });
 

@@ -2,7 +2,7 @@ import pg from 'pg';
 
 import { createHttpServer } from '@/platform/http';
 
-import { button, card, createJournal, field, nudgeSync, shareEntry, shown } from './steps';
+import { button, card, startJournal, field, nudgeSync, shareEntry, shown } from './steps';
 import type { BuiltBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { requestCode } from './support/sign-in';
@@ -80,7 +80,7 @@ test('a forgotten password takes a code and a wait to remove', async ({
 	email,
 }) => {
 	const { page } = await openDevice('A');
-	await createJournal(page, 'Daily');
+	await startJournal(page, 'Daily');
 	await lockElsewhere(backend, email);
 	await nudgeSync(page);
 	await card(page, 'Daily').click();

@@ -1,5 +1,5 @@
 import { leaveAndReturn, setVisibility, turnOnPin, typePin } from './lock-steps';
-import { button, card, createJournal, deleteEntry, field, shown } from './steps';
+import { button, card, startJournal, deleteEntry, field, shown } from './steps';
 import { expect, test } from './support/fixtures';
 import { MARKER, watchForMarker } from './support/marker-watch';
 import { signIn } from './support/sign-in';
@@ -10,7 +10,7 @@ test('acceptance 5: the PIN is asked for after its timeout, and five wrong tries
 	email,
 }) => {
 	const { page } = await openDevice('A');
-	await createJournal(page, 'Daily');
+	await startJournal(page, 'Daily');
 	await button(page, 'Settings').click();
 	await turnOnPin(page);
 	await button(page, /^Lock timeout/).click();

@@ -2,7 +2,7 @@ import { chooseProtection, leaveAndReturn, openProtection, protect, unlock } fro
 import {
 	button,
 	card,
-	createJournal,
+	startJournal,
 	field,
 	nudgeSync,
 	rewriteEntry,
@@ -58,7 +58,7 @@ test('no route ever draws a locked journal’s writing', async ({ openDevice }) 
 	const { page, context } = await openDevice('B');
 	const sightings = await watchForMarker(context);
 	await page.reload();
-	await createJournal(page, 'Open');
+	await startJournal(page, 'Open');
 	await shareEntry(other, page);
 	await context.setOffline(true);
 	await writeEntry(page, MARKER, MARKER, [MARKER]);

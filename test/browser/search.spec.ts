@@ -1,5 +1,5 @@
 import { leaveAndReturn, protect } from './lock-steps';
-import { button, card, createJournal, field, openNewJournal, shown, writeEntry } from './steps';
+import { button, card, startJournal, field, openNewJournal, shown, writeEntry } from './steps';
 import { expect, test } from './support/fixtures';
 
 test('search follows the typing, filters by tag, and keeps the query out of the address', async ({
@@ -34,7 +34,7 @@ test('acceptance 8: a journal’s hits go as it locks, even out of sight, and it
 	openDevice,
 }) => {
 	const { page } = await openDevice('A');
-	await createJournal(page, 'Secret');
+	await startJournal(page, 'Secret');
 	await openNewJournal(page);
 	await writeEntry(page, 'Walk', 'An open beach');
 	await button(page, 'Back').click();

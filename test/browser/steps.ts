@@ -8,14 +8,14 @@ export const card = (page: Page, title: string) => button(page, new RegExp(`^${t
 export const shown = (page: Page, text: string | RegExp) =>
 	page.getByText(text).filter({ visible: true });
 
-export async function createJournal(page: Page, title: string) {
+export async function startJournal(page: Page, title: string) {
 	await button(page, 'New journal').click();
 	await field(page, 'Journal title').fill(title);
 	await button(page, 'Save').click();
 }
 
 export async function openNewJournal(page: Page) {
-	await createJournal(page, 'Daily');
+	await startJournal(page, 'Daily');
 	await card(page, 'Daily').click();
 }
 

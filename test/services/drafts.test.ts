@@ -122,7 +122,7 @@ test('two tabs that type in one entry keep both texts', async () => {
 
 test('a link with a garbled id, or to an entry of another journal, opens no editor', async () => {
 	const { a, journalId } = await beginStory();
-	const { entryId } = await a.write(await a.createJournal('Other'), 'one');
+	const { entryId } = await a.write(await a.startJournal('Other'), 'one');
 	await expect(a.open({ journalId, entryId })).rejects.toThrow(NotFoundError);
 	await expect(a.open({ journalId, entryId: 'new' })).rejects.toThrow(NotFoundError);
 });

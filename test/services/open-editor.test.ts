@@ -3,7 +3,7 @@ import { delay } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { loadEntry, loadJournal } from '@/db/load-records';
-import { deleteJournal } from '@/services/journals/delete-journal';
+import { discardJournal } from '@/services/journals/discard-journal';
 import { lockJournal } from '@/services/locks/relock';
 
 import { fillDisk } from '../support/faults';
@@ -37,7 +37,7 @@ test.each([
 		await b.protect(journalId, choice);
 		const draft = await b.open(await b.write(journalId, 'one'));
 		await syncInTurn(b, a);
-		await deleteJournal(a.account, journalId, choice);
+		await discardJournal(a.account, journalId, choice);
 		await syncInTurn(a, b);
 		for (const days of [1, 31]) {
 			b.hardware.clock.jump(days * millisecondsInDay);

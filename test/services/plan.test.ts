@@ -1,7 +1,7 @@
 import { differenceInHours } from 'date-fns';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { updateJournal } from '@/services/journals/journals';
+import { amendJournal } from '@/services/journals/journals';
 import { knownPlan, refreshPlan } from '@/services/plan/plan';
 
 import { startShop } from '../../dev/billing/shop';
@@ -38,7 +38,7 @@ test('only paying gives Pro, which reaches other devices and leaves its cover be
 	expect(await knownPlan(b.account)).toEqual(pro);
 	b.hardware.setOnline(true);
 
-	await updateJournal(a.account, journalId, { coverPreset: 15 });
+	await amendJournal(a.account, journalId, { coverPreset: 15 });
 	await choose('end');
 	await syncInTurn(a, b);
 	expect(await refreshPlan(b.account)).toEqual(FREE);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { execa } from 'execa';
 
-import { setPin } from '@/services/pin/pin-settings';
+import { choosePin } from '@/services/pin/pin-settings';
 import { saveReminder } from '@/services/reminders/reminders';
 
 import { recordCalls } from '../support/faults';
@@ -31,7 +31,7 @@ const protections = {
 };
 for (const [title, protection] of Object.entries(protections)) {
 	kept.hardware.clock.jump(1000);
-	const journalId = await kept.createJournal(title);
+	const journalId = await kept.startJournal(title);
 	await kept.protect(journalId, protection);
 	const entry = await writeWithPhoto(kept, journalId, title);
 	await kept.edit(entry, `${title} 海边 🌊`, { title, tags: ['sea'], utcOffsetMinutes: 345 });
@@ -52,7 +52,7 @@ await saveReminder(kept.account, {
 	message: 'Write',
 	enabled: true,
 });
-await setPin(kept.account, WRITER.pin);
+await choosePin(kept.account, WRITER.pin);
 await buildIndex(kept);
 for (const device of [kept, other]) await device.client.close();
 

@@ -6,7 +6,7 @@ import { blankFields, type EntryFields } from '@/services/entries/entry-fields';
 import { listEntries } from '@/services/entries/list-entries';
 import { type EntryAddress, readEntry } from '@/services/entries/read-entry';
 import { saveEntry } from '@/services/entries/save-entry';
-import { createJournal, listJournals } from '@/services/journals/journals';
+import { startJournal, readShelf } from '@/services/journals/journals';
 import { changeProtection } from '@/services/locks/change-protection';
 import type { ProtectionChoice } from '@/services/locks/protection-choice';
 import { unlockJournal } from '@/services/locks/unlock';
@@ -68,12 +68,12 @@ export class Device {
 		return summarizeSync(this.account);
 	}
 
-	createJournal(title = 'Daily') {
-		return createJournal(this.account, { title, coverPreset: 0 });
+	startJournal(title = 'Daily') {
+		return startJournal(this.account, { title, coverPreset: 0 });
 	}
 
 	journals() {
-		return listJournals(this.account);
+		return readShelf(this.account);
 	}
 
 	/** Waits for the entries to be converted too, as does `unlock`. */

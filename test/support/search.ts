@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { SearchRequest } from '@/services/search/criteria';
 import { indexSlice } from '@/services/search/indexer';
-import { searchEntries } from '@/services/search/search';
+import { findEntries } from '@/services/search/search';
 
 import type { Device } from './device';
 
@@ -26,7 +26,7 @@ export async function allHits({ account }: Device, request: SearchRequest, limit
 	const hits = [];
 	let after = null;
 	do {
-		const page = await searchEntries(account, request, { after, limit });
+		const page = await findEntries(account, request, { after, limit });
 		hits.push(...page.hits);
 		after = page.next;
 	} while (after);

@@ -46,7 +46,7 @@ export async function beginStory(backend: Backend = createMemoryServer()) {
 
 	const a = await addDevice();
 	const b = await addDevice();
-	const journalId = await a.createJournal();
+	const journalId = await a.startJournal();
 	await syncInTurn(a, b);
 	// A has been told that B signed in.
 	for (const { id } of await listNotices(a.account)) await dismissNotice(a.account, id);

@@ -16,9 +16,9 @@ import { useAccountQuery } from '@/hooks/use-account-query';
 import { useJournalTitles } from '@/hooks/use-shelf';
 import { useSyncSummary } from '@/hooks/use-sync';
 import { listConflicts } from '@/services/conflicts/conflicts';
-import type { EntrySummary } from '@/services/entries/entry-summary';
+import type { EntryOverview } from '@/services/entries/entry-overview';
 
-function ConflictList({ entries }: { readonly entries: readonly EntrySummary[] }): ReactNode {
+function ConflictList({ entries }: { readonly entries: readonly EntryOverview[] }): ReactNode {
 	const titleOf = useJournalTitles();
 	// Those of locked journals are counted, but not listed.
 	const total = Math.max(entries.length, useSyncSummary()?.conflicts ?? 0);

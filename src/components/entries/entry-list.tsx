@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { ListedEntries } from '@/hooks/use-entry-list';
 import { useSyncNow } from '@/hooks/use-sync';
 import { wallClockOf } from '@/services/entries/entry-date';
-import type { EntrySummary } from '@/services/entries/entry-summary';
+import type { EntryOverview } from '@/services/entries/entry-overview';
 import type { Journal } from '@/services/journals/journals';
 
 import { EntryPreview } from './entry-preview';
@@ -19,7 +19,7 @@ import { JournalHeading } from './journal-heading';
 /** By default a row must rest in view before it counts, which none does in a long fling. */
 const AT_ONCE = { minimumViewTime: 0 };
 
-function monthOf(entry: EntrySummary | undefined): string | undefined {
+function monthOf(entry: EntryOverview | undefined): string | undefined {
 	return entry && format(wallClockOf(entry), 'MMMM yyyy');
 }
 

@@ -11,14 +11,14 @@ import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { conflictPath, entryPath } from '@/hooks/paths';
 import { wallClockOf } from '@/services/entries/entry-date';
-import type { EntrySummary } from '@/services/entries/entry-summary';
+import type { EntryOverview } from '@/services/entries/entry-overview';
 import type { Hit } from '@/services/search/search';
 
 import { TagChips } from './tag-chips';
 
 const TAGS_SHOWN = 6;
 
-function captionOf(entry: EntrySummary, journalTitle?: string): string {
+function captionOf(entry: EntryOverview, journalTitle?: string): string {
 	const date = wallClockOf(entry);
 	if (journalTitle !== undefined) return `${format(date, 'd MMMM yyyy')} · ${journalTitle}`;
 	const when = format(date, 'EEE d MMMM, HH:mm');
@@ -33,7 +33,7 @@ export const EntryPreview = memo(function EntryPreview({
 	marked,
 	journalTitle,
 }: {
-	readonly entry: EntrySummary;
+	readonly entry: EntryOverview;
 	/** What a search found, shown in place of the title and the opening words. */
 	readonly marked?: Pick<Hit, 'title' | 'excerpt'>;
 	/** For a list that mixes journals and has no month headings. */

@@ -15,7 +15,7 @@ import { counted } from '@/components/ui/wording';
 import { useAccount } from '@/hooks/use-account';
 import { useLockout } from '@/hooks/use-locks';
 import { isDeletionWord } from '@/services/account/delete-account';
-import { deleteJournal } from '@/services/journals/delete-journal';
+import { discardJournal } from '@/services/journals/discard-journal';
 import type { Journal } from '@/services/journals/journals';
 import type { Progress as WorkDone } from '@/services/progress';
 
@@ -33,7 +33,7 @@ export function DeleteJournalDialog({ journal, onClose }: Props): ReactNode {
 	const [typed, setTyped] = useState('');
 	const [progress, setProgress] = useState<WorkDone | null>(null);
 	const { mutate, isPending, error } = useMutation({
-		mutationFn: () => deleteJournal(account, journal.id, { secret, onProgress: setProgress }),
+		mutationFn: () => discardJournal(account, journal.id, { secret, onProgress: setProgress }),
 		onSuccess: () => router.dismissTo('/journals'),
 	});
 	const isProtected = journal.protection !== 'none';

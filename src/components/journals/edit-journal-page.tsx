@@ -14,7 +14,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useCoverPhoto } from '@/hooks/use-cover-photo';
 import { useJournal } from '@/hooks/use-journal';
 import type { JournalForm } from '@/services/journals/journal-form';
-import { type Journal, updateJournal } from '@/services/journals/journals';
+import { type Journal, amendJournal } from '@/services/journals/journals';
 
 import { DeleteJournalDialog } from './delete-journal-dialog';
 import { JournalFormPage } from './journal-form-page';
@@ -29,7 +29,7 @@ function EditJournal({ journal }: { readonly journal: Journal }): ReactNode {
 
 	function save(form: JournalForm): Promise<void> {
 		const changes = pickBy(form, (value, name) => value !== initial[name]);
-		return updateJournal(account, journal.id, changes).then(() => coverPhoto.save(journal.id));
+		return amendJournal(account, journal.id, changes).then(() => coverPhoto.save(journal.id));
 	}
 
 	return (

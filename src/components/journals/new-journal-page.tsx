@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '@/hooks/use-account';
 import { useCoverPhoto } from '@/hooks/use-cover-photo';
-import { createJournal } from '@/services/journals/journals';
+import { startJournal } from '@/services/journals/journals';
 import { whilePresent } from '@/services/locks/relock';
 
 import { JournalFormPage } from './journal-form-page';
@@ -25,7 +25,7 @@ export function NewJournalPage(): ReactNode {
 			coverPhoto={coverPhoto}
 			offersProtection
 			save={(form, protection) =>
-				whilePresent(account, () => createJournal(account, form, protection)).then(
+				whilePresent(account, () => startJournal(account, form, protection)).then(
 					coverPhoto.save,
 				)
 			}

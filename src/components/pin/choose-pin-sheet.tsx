@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useAccount } from '@/hooks/use-account';
 import { useShowToast } from '@/hooks/use-toast';
 import { ClaspError } from '@/services/errors';
-import { setPin } from '@/services/pin/pin-settings';
+import { choosePin } from '@/services/pin/pin-settings';
 
 import { Keypad } from './keypad';
 
@@ -25,7 +25,7 @@ export function ChoosePinSheet({ onClose }: { readonly onClose: () => void }): R
 			setChosen(null);
 			throw new ClaspError('The two didn’t match. Choose again.');
 		}
-		await setPin(account, digits);
+		await choosePin(account, digits);
 		onClose();
 		showToast({ message: 'Your PIN is set' });
 	}

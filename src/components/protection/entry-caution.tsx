@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { EntrySummary } from '@/services/entries/entry-summary';
+import type { EntryOverview } from '@/services/entries/entry-overview';
 
 import { UNREADABLE } from './unreadable-wording';
 
 const SUSPECT = { icon: ShieldAlert, title: 'Arrived unencrypted' };
 
 /** The line on an entry's card that says why it can't be read, or shouldn't be trusted. */
-export function EntryCaution({ entry }: { readonly entry: EntrySummary }): ReactNode {
+export function EntryCaution({ entry }: { readonly entry: EntryOverview }): ReactNode {
 	if (!entry.unreadable && !entry.isSuspect) return null;
 	const { icon, title } = entry.unreadable ? UNREADABLE[entry.unreadable] : SUSPECT;
 	return (

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { createDatabase, type Database } from '@/db/database';
+import { wrapConnection, type Database } from '@/db/database';
 import { migrate } from '@/db/migrate';
 import type { Ports } from '@/ports';
 import { type Bytes, KEY_BYTES } from '@/ports/cryptography';
@@ -49,7 +49,7 @@ async function connect(ports: Ports, storageId: string): Promise<SqlConnection> 
 export async function openAccountDatabase(ports: Ports, storageId: string): Promise<Database> {
 	const lock = `database.${storageId}`;
 	const connection = await ports.tabs.exclusively(lock, () => connect(ports, storageId));
-	const database = createDatabase(connection, (work) => ports.tabs.exclusively(lock, work));
+	const database = wrapConnection(connection, (work) => ports.tabs.exclusively(lock, work));
 	try {
 		await database.read((queries) => queries.run(sql`PRAGMA secure_delete = ON`));
 		await migrate(database);

@@ -3,7 +3,7 @@ import { DELETION_WORD } from '@clasp/contract';
 import { UnreachableError } from '@/ports/server';
 
 import { ClaspError, describeError } from '../errors';
-import { listJournals } from '../journals/journals';
+import { readShelf } from '../journals/journals';
 import { checkSecret } from '../locks/check-secret';
 import { isAccountDeleted } from '../session/credentials';
 import { syncOrFail } from '../sync/sync-or-fail';
@@ -32,7 +32,7 @@ export function isDeletionWord(typed: string): boolean {
 
 /** Without this, deleting the account would be a way to destroy a journal past its lock. */
 async function checkSecrets(account: Account, { secrets }: AccountDeletion): Promise<void> {
-	for (const { id } of await listJournals(account)) {
+	for (const { id } of await readShelf(account)) {
 		await checkSecret(account, id, secrets[id] ?? '').catch((error: unknown) => {
 			throw new SecretRefusedError(id, error);
 		});

@@ -7,7 +7,7 @@ import { outbox, records } from '@/db/schema';
 import type { Context } from '../account/context';
 import type { Unreadable } from '../encryption/entry-seal';
 import { type EntryFields, readFields } from '../entries/entry-fields';
-import { type EntrySummary, summarize } from '../entries/entry-summary';
+import { type EntryOverview, summarize } from '../entries/entry-overview';
 import { type EntryAddress, loadEntryAt } from '../entries/read-entry';
 import type { Pass } from '../locks/gate';
 import { readJournal, readOpenJournals } from '../locks/gated-reads';
@@ -62,7 +62,7 @@ export function getConflict(
 }
 
 /** Those of locked journals are left out. */
-export function listConflicts(context: Context): Promise<EntrySummary[]> {
+export function listConflicts(context: Context): Promise<EntryOverview[]> {
 	return readOpenJournals(context, (passes) =>
 		context.database.read(async (queries) => {
 			const where = eq(outbox.state, 'conflict');

@@ -5,7 +5,7 @@ import { records } from '@/db/schema';
 
 import type { Context } from '../account/context';
 import { readJournal } from '../locks/gated-reads';
-import { type EntrySummary, summarize } from './entry-summary';
+import { type EntryOverview, summarize } from './entry-overview';
 
 /** A place in a journal's list. It holds while entries come and go above it. */
 export interface EntryKey {
@@ -14,7 +14,7 @@ export interface EntryKey {
 }
 
 export interface EntryPage {
-	readonly entries: readonly EntrySummary[];
+	readonly entries: readonly EntryOverview[];
 	/** Where the next page starts, or null on the last. */
 	readonly next: EntryKey | null;
 }

@@ -28,7 +28,7 @@ export interface Journal {
 }
 
 /** Oldest first, so that a journal keeps its place on the shelf. */
-export function listJournals({ database, gate }: Context): Promise<Journal[]> {
+export function readShelf({ database, gate }: Context): Promise<Journal[]> {
 	return database.read(async (queries) => {
 		const counts = await countEntries(queries);
 		const unsentIds = await unsentPhotoIds(queries);
@@ -51,11 +51,11 @@ export function listJournals({ database, gate }: Context): Promise<Journal[]> {
 }
 
 export async function getJournal(context: Context, id: string): Promise<Journal | null> {
-	return (await listJournals(context)).find((journal) => journal.id === id) ?? null;
+	return (await readShelf(context)).find((journal) => journal.id === id) ?? null;
 }
 
 /** Gives the new journal's id. A protected one starts out unlocked. */
-export async function createJournal(
+export async function startJournal(
 	context: Context,
 	form: JournalForm,
 	choice: ProtectionChoice = { kind: 'none' },
@@ -80,7 +80,7 @@ export async function createJournal(
 }
 
 /** Pass only what the writer changed, so that a form left open undoes nothing pulled meanwhile. */
-export async function updateJournal(
+export async function amendJournal(
 	context: Context,
 	id: string,
 	changes: Partial<JournalForm>,

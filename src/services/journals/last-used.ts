@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import { lastUsedJournal } from '@/db/schema';
 
 import type { Context } from '../account/context';
-import { type Journal, listJournals } from './journals';
+import { type Journal, readShelf } from './journals';
 
 export async function noteJournalUsed(
 	{ database, precedence }: Context,
@@ -21,7 +21,7 @@ export async function noteJournalUsed(
 /** The journal that was last opened on this device. If there is none, the fullest. */
 export async function findLastUsedJournal(context: Context): Promise<Journal | undefined> {
 	const [last] = await context.database.read((queries) => queries.select().from(lastUsedJournal));
-	const journals = await listJournals(context);
+	const journals = await readShelf(context);
 	return (
 		journals.find(({ id }) => id === last?.journalId) ??
 		maxBy(journals, (journal) => journal.entryCount)

@@ -3,7 +3,7 @@ import { deriveVerifier, newSalt } from '../crypto/verifier';
 import { pinSchema, type PinTimeout } from './stored-pin';
 
 /** Sets the first PIN, or replaces one and keeps its other settings. */
-export async function setPin({ ports, appLock }: Account, digits: string): Promise<void> {
+export async function choosePin({ ports, appLock }: Account, digits: string): Promise<void> {
 	const pinSalt = newSalt(ports);
 	const pinHash = await deriveVerifier(ports, pinSchema.parse(digits), pinSalt);
 	await appLock.update((current) => ({

@@ -2,7 +2,7 @@ import { codeSchema, type LockName } from '@clasp/contract';
 
 import type { Account } from '../account/account';
 import { ClaspError } from '../errors';
-import { removeJournal } from '../journals/delete-journal';
+import { removeJournal } from '../journals/discard-journal';
 import { replaceProtection } from '../locks/change-protection';
 import { NO_KEYS } from '../locks/gate';
 import { type JournalLock, requireLock } from '../locks/journal-lock';

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { wallClockOf } from '../entries/entry-date';
 import type { EntryFields } from '../entries/entry-fields';
 import { tidyLine } from '../text';
@@ -22,8 +24,6 @@ export interface Criteria {
 	readonly end: number;
 }
 
-export const DAY_MS = 86_400_000;
-
 /** Decrypted entries stay in memory while they are unlocked, so each of them is folded once. */
 const foldedTexts = new WeakMap<object, string>();
 
@@ -42,7 +42,7 @@ export function criteriaOf({ query, tag, from, to }: SearchRequest): Criteria {
 		terms: termsOf(query),
 		tag,
 		start: Date.parse(from ?? '0000-01-01'),
-		end: Date.parse(to ?? '9999-12-31') + DAY_MS,
+		end: Date.parse(to ?? '9999-12-31') + millisecondsInDay,
 	};
 }
 

@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { type IndexPlace, lookUp, type Lookup } from '@/db/search-index';
 
-import { DAY_MS } from './criteria';
 import { type Found, glanceSize, type Hunt, matchesAmong, SCANNED_AT_ONCE, step } from './hunt';
 import { indexQueryOf } from './index-keys';
 import { minuteOf } from './place';
@@ -19,9 +20,9 @@ export async function findIndexed(hunt: Hunt): Promise<Found[]> {
 	};
 	const thorough = { match: indexQueryOf(criteria, journalIds), limit: SCANNED_AT_ONCE };
 	// The index goes by the instant, which is within a day of any wall clock.
-	const firstMinute = minuteOf(criteria.start - DAY_MS);
+	const firstMinute = minuteOf(criteria.start - millisecondsInDay);
 	let before: IndexPlace | undefined = after ?? {
-		minute: minuteOf(criteria.end + DAY_MS),
+		minute: minuteOf(criteria.end + millisecondsInDay),
 		sequence: 0,
 	};
 	const found: Found[] = [];

@@ -1,9 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { records } from '@/db/schema';
 import { builtOnce } from '@/db/statements';
 
-import { DAY_MS } from './criteria';
 import { type Found, glanceSize, type Hunt, matchesAmong, step } from './hunt';
 import { MINUTE_MS, minuteOf, newestFirst, type Place, placedAfter } from './place';
 
@@ -35,7 +35,7 @@ export async function findNewest(
 	const { after, criteria, wanted } = hunt;
 	const limit = glanceSize(hunt);
 	const found: Found[] = [];
-	const end = after ? (after.minute + 1) * MINUTE_MS : criteria.end + DAY_MS;
+	const end = after ? (after.minute + 1) * MINUTE_MS : criteria.end + millisecondsInDay;
 	let before: Pick<Listed, 'id' | 'entryTime'> = { id: '', entryTime: end };
 	for (let glance = 0; glance < GLANCES; glance += 1) {
 		const values = { ...before, journalId, limit };

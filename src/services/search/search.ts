@@ -6,8 +6,8 @@ import { indexedUpTo } from '@/db/search-index';
 import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
-import { type EntrySummary, summarize } from '../entries/entry-summary';
-import { listJournals } from '../journals/journals';
+import { type EntryOverview, summarize } from '../entries/entry-overview';
+import { readShelf } from '../journals/journals';
 import { readOpenJournals } from '../locks/gated-reads';
 import { type Run, tidyLine } from '../text';
 import { criteriaOf, type SearchRequest } from './criteria';
@@ -19,7 +19,7 @@ import type { Found, Hunt } from './hunt';
 import { newestFirst, type Place } from './place';
 
 export interface Hit {
-	readonly entry: EntrySummary;
+	readonly entry: EntryOverview;
 	readonly title: readonly Run[];
 	readonly excerpt: readonly Run[];
 }
@@ -70,14 +70,14 @@ async function hitsOf(
 }
 
 /** Searches the journals that aren't locked, newest entries first. */
-export function searchEntries(
+export function findEntries(
 	context: Context,
 	request: SearchRequest,
 	{ after = null, limit = 20, signal }: PageOptions = {},
 ): Promise<HitPage> {
 	return readOpenJournals(context, async (open) => {
 		const criteria = criteriaOf(request);
-		const journals = (await listJournals(context)).filter(
+		const journals = (await readShelf(context)).filter(
 			({ id }) => id === (request.journalId ?? id),
 		);
 		const passes = open.filter((pass) => journals.some(({ id }) => id === pass.journalId));

@@ -24,19 +24,19 @@ async function begin() {
 		skew += 1000 * seconds;
 		await phone.moveTo('active');
 	}
-	async function setPin() {
+	async function choosePin() {
 		await phone.press('Settings');
 		await phone.press(/^Turn on PIN/);
 		for (const key of ['1', '2', '3', '4', 'Continue']) await phone.press(key);
 		await phone.fill('PIN', '1234');
 		await screen.findByText('Change PIN');
 	}
-	return { ...phone, leave, returnAfter, setPin };
+	return { ...phone, leave, returnAfter, choosePin };
 }
 
 test('the PIN is asked for after its timeout, and five wrong tries lock out for 30 s', async () => {
 	const phone = await begin();
-	await phone.setPin();
+	await phone.choosePin();
 	await phone.press(/^Lock timeout/);
 	await phone.press('After 1 minute');
 	await phone.fill('PIN', '1234');
@@ -103,7 +103,7 @@ test('a journal locks in the background, and its password returns to the typing'
 
 test('biometrics open the app, and when they stop working the PIN does', async () => {
 	const phone = await begin();
-	await phone.setPin();
+	await phone.choosePin();
 	await phone.press(/^Unlock with face/);
 	await phone.fill('PIN', '1234');
 	await screen.findByText('On');

@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 
 import { UnreachableError } from '@/ports/server';
 import { signOutOtherDevices } from '@/services/devices/devices';
-import { setPin } from '@/services/pin/pin-settings';
+import { choosePin } from '@/services/pin/pin-settings';
 
 import { loseNextReply, onNext } from '../../support/faults';
 import { photosIn, syncPhotos, writeWithPhoto } from '../../support/photos';
@@ -25,7 +25,7 @@ const expectWiped = ({ folder, hardware }: StoryDevice) =>
 onBothServers('deleting the account', (begin) => {
 	test('it takes DELETE, a connection, and the secret of each journal protected anywhere', async () => {
 		const { a, b, journalId, backend, email } = await begin();
-		const sealedId = await b.createJournal('Sealed');
+		const sealedId = await b.startJournal('Sealed');
 		await b.protect(journalId, password('sesame'));
 		await b.protect(sealedId, encrypted('open sesame'));
 		await b.sync();
@@ -89,7 +89,7 @@ onBothServers('an address that comes back as another account', (begin) => {
 		const { a, b, journalId, email } = story;
 		await b.protect(journalId, encrypted('open sesame'));
 		const entry = await writeWithPhoto(b, journalId, 'synced');
-		await setPin(b.account, '1234');
+		await choosePin(b.account, '1234');
 		await syncPhotos(b);
 		await signOutOtherDevices(a.account);
 		await b.write(journalId, 'unsynced');

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getConversionStatus } from '@/services/encryption/conversion-status';
-import { deleteJournal } from '@/services/journals/delete-journal';
+import { discardJournal } from '@/services/journals/discard-journal';
 import { lockJournal } from '@/services/locks/relock';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
 
@@ -224,7 +224,7 @@ onBothServers('encryption between devices', (beginEmpty) => {
 		await b.write(journalId, 'secret new');
 		await a.protect(journalId, encrypted('first words'));
 		await a.sync();
-		await deleteJournal(a.account, journalId, { secret: 'first words' });
+		await discardJournal(a.account, journalId, { secret: 'first words' });
 		await syncInTurn(a, b);
 		await b.unlock(journalId, 'first words');
 		await b.sync();

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { unwrapJournalKey } from '@/services/crypto/journal-key';
 import { getConversionStatus } from '@/services/encryption/conversion-status';
-import { createJournal } from '@/services/journals/journals';
+import { startJournal } from '@/services/journals/journals';
 import { changeProtection } from '@/services/locks/change-protection';
 import { lockJournal } from '@/services/locks/relock';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
@@ -20,7 +20,7 @@ test('a journal made encrypted is ciphertext on the server, and opens on another
 	const story = await beginStory();
 	const { a, b } = story;
 	const calls = recordCalls(a, '');
-	const journalId = await createJournal(
+	const journalId = await startJournal(
 		a.account,
 		{ title: 'Dreams', coverPreset: 1 },
 		encrypted('first words'),

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { removePin, setPin } from '@/services/pin/pin-settings';
+import { removePin, choosePin } from '@/services/pin/pin-settings';
 
 import { beginStory } from '../../support/story';
 
@@ -16,14 +16,14 @@ async function guess(device, times) {
 
 async function begin() {
 	const story = await beginStory();
-	await setPin(story.a.account, '1234');
+	await choosePin(story.a.account, '1234');
 	return story;
 }
 
 test('a PIN is 4 to 6 digits', async () => {
 	const { a } = await beginStory();
 	for (const digits of ['123', '1234567', '12a4'])
-		await expect(setPin(a.account, digits)).rejects.toThrow('Use 4 to 6 digits');
+		await expect(choosePin(a.account, digits)).rejects.toThrow('Use 4 to 6 digits');
 });
 
 test('wrong tries and their lockout outlast a restart and a change of date', async () => {
@@ -48,11 +48,11 @@ test('wrong tries and their lockout outlast a restart and a change of date', asy
 test('tabs agree when the PIN is set, changed and removed', async () => {
 	const { a, addTab } = await beginStory();
 	const tab = await addTab(a);
-	await setPin(a.account, '1234');
+	await choosePin(a.account, '1234');
 	await expect.poll(() => isLocked(tab)).toBe(true);
 	await enter(tab, '1234');
 
-	await setPin(tab.account, '567890');
+	await choosePin(tab.account, '567890');
 	await expect.poll(() => isLocked(a)).toBe(true);
 	await expect(enter(a, '1234')).rejects.toThrow('Incorrect PIN');
 	expect(isLocked(tab)).toBe(false);

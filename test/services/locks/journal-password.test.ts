@@ -2,8 +2,8 @@ import { delay, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { listConflicts } from '@/services/conflicts/conflicts';
-import { deleteJournal } from '@/services/journals/delete-journal';
-import { updateJournal } from '@/services/journals/journals';
+import { discardJournal } from '@/services/journals/discard-journal';
+import { amendJournal } from '@/services/journals/journals';
 import { JournalLockedError } from '@/services/locks/gate';
 import { lockJournal } from '@/services/locks/relock';
 import { LockedOutError } from '@/services/locks/tries';
@@ -43,7 +43,7 @@ test('nothing of a locked journal can be read or changed, offline or not, until 
 	await expect(b.entries(journalId)).rejects.toThrow(JournalLockedError);
 	await expect(b.open(entry)).rejects.toThrow(JournalLockedError);
 	await expect(b.conflict(entry)).rejects.toThrow(JournalLockedError);
-	await expect(updateJournal(b.account, journalId, { title: 'x' })).rejects.toThrow(
+	await expect(amendJournal(b.account, journalId, { title: 'x' })).rejects.toThrow(
 		JournalLockedError,
 	);
 	expect(await suggestTags(b.account, '')).toEqual([]);
@@ -62,7 +62,7 @@ test('a conflict in a locked journal is listed nowhere, nor reached through anot
 	expect(await listConflicts(b.account)).toHaveLength(1);
 	lockJournal(b.account, journalId);
 	expect(await listConflicts(b.account)).toEqual([]);
-	await expect(b.conflict({ ...entry, journalId: await b.createJournal() })).rejects.toThrow();
+	await expect(b.conflict({ ...entry, journalId: await b.startJournal() })).rejects.toThrow();
 });
 
 test('a read that is under way when the journal locks gives nothing', async () => {
@@ -80,8 +80,8 @@ test('changing, removing and deleting need the password even while unlocked', as
 	await expect(a.protect(journalId, password('another'), 'wrong')).rejects.toThrow(
 		'Incorrect password',
 	);
-	await expect(deleteJournal(a.account, journalId)).rejects.toThrow('Incorrect password');
-	await deleteJournal(a.account, journalId, { secret: 'sesame' });
+	await expect(discardJournal(a.account, journalId)).rejects.toThrow('Incorrect password');
+	await discardJournal(a.account, journalId, { secret: 'sesame' });
 	expect(await a.journals()).toEqual([]);
 });
 
@@ -125,7 +125,7 @@ test('unlocking opens one tab, and "Lock now" closes them all', async () => {
 test('a password set on A survives a rename on B, and beats its removal', async () => {
 	const { a, b, journalId } = await beginLocked();
 	await b.unlock(journalId, 'sesame');
-	await updateJournal(b.account, journalId, { title: 'Days' });
+	await amendJournal(b.account, journalId, { title: 'Days' });
 	await b.protect(journalId, NONE, 'sesame');
 	await a.protect(journalId, password('another'), 'sesame');
 	await syncInTurn(b, a, b);

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { whilePresent } from '@/services/locks/relock';
-import { setPin, setPinTimeout } from '@/services/pin/pin-settings';
+import { choosePin, setPinTimeout } from '@/services/pin/pin-settings';
 
 import { encrypted, password } from '../../support/protection';
 import { beginStory, syncInTurn } from '../../support/story';
@@ -12,7 +12,7 @@ const MINUTE = 60_000;
 async function begin(timeout = 0) {
 	const { a, journalId } = await beginStory();
 	await a.protect(journalId, encrypted('first words'));
-	await setPin(a.account, '1234');
+	await choosePin(a.account, '1234');
 	await setPinTimeout(a.account, timeout);
 	const locked = () => ({
 		app: a.account.appLock.state.getState().isLocked,

@@ -4,10 +4,10 @@ import { noop, range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
 import { describeError } from '@/services/errors';
-import { deleteJournal } from '@/services/journals/delete-journal';
+import { discardJournal } from '@/services/journals/discard-journal';
 import { placePhoto, removePhoto } from '@/services/photo-intake/entry-photos';
 import { preparePhoto } from '@/services/photo-intake/prepare-photo';
-import { setPin } from '@/services/pin/pin-settings';
+import { choosePin } from '@/services/pin/pin-settings';
 
 import type { Device } from '../../support/device';
 import { countJpegs, openedFiles, photosIn, pictureOf } from '../../support/photos';
@@ -126,7 +126,7 @@ test('photos still on their way don’t bring back a deleted journal', async () 
 	const address = await a.write(journalId, 'Never mind');
 	const files = filesOf(3);
 	files[1].render.mockImplementation(async () => {
-		await deleteJournal(a.account, journalId);
+		await discardJournal(a.account, journalId);
 		return pictureOf('late');
 	});
 	await a.account.intake.add(address, files);
@@ -184,7 +184,7 @@ test.each([
 	'unsaved text and five photos are sealed after $seconds seconds in the picker',
 	async ({ seconds, isLocked }) => {
 		const { a, journalId } = await beginStory();
-		await setPin(a.account, '1234');
+		await choosePin(a.account, '1234');
 		await a.protect(journalId, encrypted(PASSPHRASE));
 		const draft = await a.openNew(journalId);
 		draft.edit({ body: 'Not saved yet' });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getConversionStatus } from '@/services/encryption/conversion-status';
-import { deleteJournal } from '@/services/journals/delete-journal';
+import { discardJournal } from '@/services/journals/discard-journal';
 import { lockJournal } from '@/services/locks/relock';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
 import { measureConversionDownload } from '@/services/photos/conversion-download';
@@ -159,7 +159,7 @@ test('a photo that waited for an unlock stops counting once its journal is delet
 	await writeWithPhoto(b, journalId, 'dune');
 	await a.protect(journalId, encrypted(WORDS));
 	await syncPhotos(a, b);
-	await deleteJournal(b.account, journalId, { secret: WORDS });
+	await discardJournal(b.account, journalId, { secret: WORDS });
 	await syncPhotos(b);
 	expect(await b.summary()).toMatchObject({ unsynced: 0, awaitingUnlock: [] });
 });

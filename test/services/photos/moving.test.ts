@@ -187,7 +187,7 @@ test('a device that had every thumbnail still fetches later ones, and those that
 	await a.protect(journalId, encrypted('first words'));
 	const sealed = await writeWithPhoto(a, journalId, 'pier');
 	await syncPhotos(a, b);
-	const later = await writeWithPhoto(a, await a.createJournal('Trips'), 'dune');
+	const later = await writeWithPhoto(a, await a.startJournal('Trips'), 'dune');
 	await syncPhotos(a, b, b);
 	expect(await b.account.files.list()).toEqual([later.photo.thumbnailKey]);
 	await b.unlock(journalId, 'first words');

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
 import { prepareSealed } from '@/services/search/find-sealed';
-import { searchEntries } from '@/services/search/search';
+import { findEntries } from '@/services/search/search';
 
 import { fillJournal } from '../../support/fill-journal';
 import { encrypted, password } from '../../support/protection';
@@ -11,12 +11,12 @@ import { beginStory } from '../../support/story';
 
 test.each([password, encrypted])('a locked journal is left out and counted (%#)', async (lock) => {
 	const { a, journalId } = await beginStory();
-	const secret = await a.createJournal('Secret');
+	const secret = await a.startJournal('Secret');
 	await a.write(journalId, 'open beach');
 	await a.write(secret, 'hidden beach');
 	await buildIndex(a);
 	await a.protect(secret, lock('first words'));
-	const search = (filters = {}) => searchEntries(a.account, { query: 'beach', ...filters });
+	const search = (filters = {}) => findEntries(a.account, { query: 'beach', ...filters });
 	expect(await search()).toMatchObject({ hits: [{}, {}], excluded: 0 });
 
 	a.run.setPhase('background');
@@ -38,7 +38,7 @@ test('a journal that another device locks during a search is left out of it', as
 	});
 	const overtaken = { ...a.account, database: { ...database, read } };
 
-	expect(await searchEntries(overtaken, { query: 'beach' })).toMatchObject({
+	expect(await findEntries(overtaken, { query: 'beach' })).toMatchObject({
 		hits: [],
 		excluded: 1,
 	});
@@ -78,7 +78,7 @@ test('filters work with no query, and a day is the day on the writer’s wall', 
 
 test('pages give each match once, newest first, wherever it is kept', async () => {
 	const { a, journalId } = await beginStory();
-	const sealed = await a.createJournal('Sealed');
+	const sealed = await a.startJournal('Sealed');
 	await a.protect(sealed, encrypted('first words'));
 	const entries = (count) =>
 		range(count).map((n) => ({
@@ -99,7 +99,7 @@ test('pages give each match once, newest first, wherever it is kept', async () =
 
 test('the index catches up when writing pauses, and search is right before it does', async () => {
 	const { a, journalId } = await beginStory();
-	const sealed = await a.createJournal('Sealed');
+	const sealed = await a.startJournal('Sealed');
 	await a.protect(sealed, encrypted('first words'));
 	await a.write(sealed, 'secret');
 	const edited = await a.write(journalId, 'draft');

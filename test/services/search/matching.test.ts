@@ -75,7 +75,7 @@ test('a match is the same before indexing, after it, and once encrypted', async 
 
 test('plain and encrypted search agree on any text', async () => {
 	const { a, journalId: plain } = await beginStory();
-	const sealed = await a.createJournal('Sealed');
+	const sealed = await a.startJournal('Sealed');
 	await a.protect(sealed, encrypted('first words'));
 
 	const unit = fc.oneof(

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { deleteJournal } from '@/services/journals/delete-journal';
-import { updateJournal } from '@/services/journals/journals';
+import { discardJournal } from '@/services/journals/discard-journal';
+import { amendJournal } from '@/services/journals/journals';
 import { dismissNotice, listNotices } from '@/services/sync/notices';
 
 import { duringNextPush } from '../../support/faults';
@@ -10,8 +10,8 @@ import { onBothServers, syncInTurn } from '../../support/story';
 onBothServers('journals', (begin) => {
 	test('a new title on A and a new cover on B both stand', async () => {
 		const { a, b, journalId } = await begin();
-		await updateJournal(a.account, journalId, { title: 'Days' });
-		await updateJournal(b.account, journalId, { coverPreset: 7 });
+		await amendJournal(a.account, journalId, { title: 'Days' });
+		await amendJournal(b.account, journalId, { coverPreset: 7 });
 		await syncInTurn(a, b, a);
 		expect(await a.journals()).toMatchObject([{ title: 'Days', coverPreset: 7 }]);
 		expect(await b.journals()).toEqual(await a.journals());
@@ -20,8 +20,8 @@ onBothServers('journals', (begin) => {
 
 	test('of two new titles the first to sync stands, and the other device is told', async () => {
 		const { a, b, journalId } = await begin();
-		await updateJournal(a.account, journalId, { title: 'Days' });
-		await updateJournal(b.account, journalId, { title: 'Nights' });
+		await amendJournal(a.account, journalId, { title: 'Days' });
+		await amendJournal(b.account, journalId, { title: 'Nights' });
 		await syncInTurn(a, b);
 		expect(await b.journals()).toMatchObject([{ title: 'Days', syncState: 'synced' }]);
 		const [notice] = await listNotices(b.account);
@@ -34,7 +34,7 @@ onBothServers('journals', (begin) => {
 		const { a, b, journalId, backend, email } = await begin();
 		await a.write(journalId, 'secret');
 		await syncInTurn(a, b);
-		await deleteJournal(a.account, journalId);
+		await discardJournal(a.account, journalId);
 		await syncInTurn(a, b);
 		expect(await b.journals()).toEqual([]);
 		expect(JSON.stringify(await backend.records(email))).not.toMatch(/secret|Daily/);
@@ -55,7 +55,7 @@ onBothServers('journals', (begin) => {
 		const { a, b, journalId } = story;
 		await a.write(journalId, 'seen');
 		await syncInTurn(a, b);
-		await deleteJournal(a.account, journalId);
+		await discardJournal(a.account, journalId);
 		await b.write(journalId, 'unseen');
 		await sync(story);
 		for (const device of [a, b]) {
@@ -69,7 +69,7 @@ onBothServers('journals', (begin) => {
 		const { a, b, journalId } = await begin();
 		const draft = await b.openNew(journalId);
 		draft.edit({ body: 'still here' });
-		await deleteJournal(a.account, journalId);
+		await discardJournal(a.account, journalId);
 		await syncInTurn(a, b);
 		await draft.close();
 		await syncInTurn(b, a);

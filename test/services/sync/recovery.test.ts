@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { loadEntry } from '@/db/load-records';
-import { deleteJournal } from '@/services/journals/delete-journal';
+import { discardJournal } from '@/services/journals/discard-journal';
 
 import { onBothServers, syncInTurn } from '../../support/story';
 
@@ -28,7 +28,7 @@ onBothServers('after tombstones are purged', (begin) => {
 		const { a, b, journalId, backend } = await begin();
 		const entry = await a.write(journalId, 'old');
 		await syncInTurn(a, b);
-		await deleteJournal(a.account, journalId);
+		await discardJournal(a.account, journalId);
 		await a.sync();
 		await backend.advanceDays(45);
 		await b.edit(entry, 'edited');

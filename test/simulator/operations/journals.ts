@@ -4,8 +4,8 @@ import { loadEntries } from '@/db/load-records';
 import { rivalsOf } from '@/db/record-types';
 import { records } from '@/db/schema';
 import { readFields } from '@/services/entries/entry-fields';
-import { deleteJournal } from '@/services/journals/delete-journal';
-import { updateJournal } from '@/services/journals/journals';
+import { discardJournal } from '@/services/journals/discard-journal';
+import { amendJournal } from '@/services/journals/journals';
 import { requirePass } from '@/services/locks/gated-reads';
 
 import type { Tab } from '../tab';
@@ -14,7 +14,7 @@ import { choose, type Operations } from './operation';
 
 export async function addJournal(tab: Tab) {
 	const title = tab.world.freshText('title');
-	const id = await tab.device.createJournal(title);
+	const id = await tab.device.startJournal(title);
 	tab.tell('creates a journal', `${tab.world.nameOf(id)}, ${title}`);
 	tab.world.oracle.save(title);
 }
@@ -24,7 +24,7 @@ async function rename(tab: Tab, choice: number) {
 	if (!journal) return;
 	const title = tab.world.freshText('title');
 	tab.tell('renames a journal', `from ${journal.title} to ${title}`);
-	await updateJournal(tab.device.account, journal.id, { title });
+	await amendJournal(tab.device.account, journal.id, { title });
 	tab.world.oracle.replace(journal.title, title);
 }
 
@@ -50,7 +50,7 @@ async function remove(tab: Tab, choice: number) {
 	const texts = [journal.title, ...copies.map(({ body }) => body)];
 	tab.world.giveUp([journal.coverPhoto ?? [], ...copies.map(({ photos }) => photos)].flat());
 	tab.tell('deletes a journal', `${tab.world.nameOf(journal.id)}, with ${texts.join(', ')}`);
-	await deleteJournal(tab.device.account, journal.id, {
+	await discardJournal(tab.device.account, journal.id, {
 		secret: await passphraseOf(tab, journal.id),
 	});
 	for (const text of texts) tab.world.oracle.replace(text, null);
@@ -59,5 +59,5 @@ async function remove(tab: Tab, choice: number) {
 export const JOURNAL_OPERATIONS: Operations = {
 	addJournal: { weight: 1, isWriting: true, run: addJournal },
 	renameJournal: { weight: 3, isWriting: true, run: rename },
-	deleteJournal: { weight: 1, isWriting: true, run: remove },
+	discardJournal: { weight: 1, isWriting: true, run: remove },
 };

@@ -26,7 +26,7 @@ export interface JournalDeletion {
  * Deletes the journal and each entry that this device knows, conflicting copies included, all or
  * nothing. An entry that it hasn't seen survives, and brings the journal back.
  */
-export async function deleteJournal(
+export async function discardJournal(
 	account: Account,
 	id: string,
 	{ secret = '', onProgress }: JournalDeletion = {},

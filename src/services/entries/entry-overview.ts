@@ -7,7 +7,7 @@ import type { Pass } from '../locks/gate';
 import { unsentPhotoIds, withPhotos } from '../photos/upload-state';
 import { type EntryFields, type ReadFields, readFields } from './entry-fields';
 
-export interface EntrySummary extends Omit<EntryFields, 'body'> {
+export interface EntryOverview extends Omit<EntryFields, 'body'> {
 	readonly id: string;
 	readonly journalId: string;
 	/** The first 120 characters on one line, with an ellipsis if there are more. */
@@ -34,7 +34,7 @@ function countWords(text: string): number {
 	return text.match(WORDS)?.length ?? 0;
 }
 
-type Preview = Omit<EntrySummary, 'id' | 'journalId' | 'syncState' | 'isSuspect'>;
+type Preview = Omit<EntryOverview, 'id' | 'journalId' | 'syncState' | 'isSuspect'>;
 
 function previewOf(read: ReadFields, entryDate: string): Preview {
 	const unknown = { title: '', body: '', tags: [], photos: [], entryDate, utcOffsetMinutes: 0 };
@@ -48,13 +48,13 @@ export async function summarize(
 	queries: Queries,
 	entries: readonly LocalEntry[],
 	passes: readonly Pass[],
-): Promise<EntrySummary[]> {
+): Promise<EntryOverview[]> {
 	const flagged = await flaggedAmong(
 		queries,
 		entries.map((entry) => entry.id),
 	);
 	const unsentIds = await unsentPhotoIds(queries);
-	const summaries = entries.map(async (entry): Promise<EntrySummary[]> => {
+	const summaries = entries.map(async (entry): Promise<EntryOverview[]> => {
 		const { id } = entry;
 		const data = shownData(entry);
 		const pass = passes.find(({ journalId }) => journalId === data?.journalId);
