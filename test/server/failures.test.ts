@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { Client } from 'pg';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -16,8 +17,12 @@ test('a failed write changes nothing, and logs no writing, address or token', as
 	await real.pool.query(`
 		alter table records add check (records.json not like '%my secret%');
 		alter table users add check (email not like 'refused%')`);
-	const records = [entry(days.id), entry(days.id, { body: '\n    at my secret place' })];
-	await expect(push(records, cursor)).rejects.toMatchObject({ code: 'internal' });
+	for (const failing of [0, 100, 299]) {
+		const records = range(300).map((index) =>
+			entry(days.id, { body: index === failing ? '\n    at my secret place' : '' }),
+		);
+		await expect(push(records, cursor)).rejects.toMatchObject({ code: 'internal' });
+	}
 	await expect(signIn(real, `refused${newEmail()}`)).rejects.toMatchObject({ code: 'internal' });
 	expect(await pull(cursor)).toMatchObject({ records: [], cursor, remaining: 0 });
 

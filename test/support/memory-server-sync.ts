@@ -5,7 +5,7 @@ import { checkCursor, type Cursor, type Head } from '@clasp/server/sync/rules/cu
 import { decidePush, type PushOrigin } from '@clasp/server/sync/rules/decide-push';
 import { planPage, progressAfter } from '@clasp/server/sync/rules/paging';
 import { REPLY_RECORD_BYTES, replyBody } from '@clasp/server/sync/rules/replies';
-import type { StoredRecord } from '@clasp/server/sync/rules/stored-record';
+import { type StoredRecord, textOf } from '@clasp/server/sync/rules/stored-record';
 import { orderBy } from 'es-toolkit';
 
 import { type MemoryBlob, missingFrom, nameBlobs } from './memory-server-media';
@@ -65,10 +65,14 @@ export function pushTo(history: History, request: PushRequest, origin: PushOrigi
 	};
 	const { writes, commit, conflictIds, reply } = decidePush(batch, state, origin);
 
-	for (const record of writes) history.records.set(record.id, record);
+	for (const record of writes)
+		history.records.set(record.facts.id, { ...record.facts, ...textOf(record) });
 	history.tokens.set(commit.seq, commit.token);
 	history.head = { ...history.head, ...commit };
-	const namings = namingsOf(stored, writes);
+	const namings = namingsOf(
+		stored,
+		writes.map(({ facts }) => facts),
+	);
 	nameBlobs(history, namings, origin.now);
 	const missingMedia = namings.length > 0 ? missingFrom(history) : undefined;
 	const conflicts = conflictIds.flatMap((id) => history.records.get(id) ?? []);

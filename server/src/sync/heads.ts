@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { eq, sql } from 'drizzle-orm';
+import { once } from 'es-toolkit';
 import type { PoolClient } from 'pg';
 
 import { signInOver } from '../auth/rules';
@@ -11,10 +12,18 @@ import type { Head } from './rules/cursor';
 const LOCK_HEAD = `
 	select seq, token, purged_seq as "purgedSeq" from heads where user_id = $1 for update`;
 
-/** Each step must send all of its statements before it first waits. */
-interface Turn<Read, Result> {
+/** A connection that holds a user's lock. */
+export interface Turn {
+	readonly client: PoolClient;
+	readonly head: Head;
+	/** Commits behind what has been sent, in its round trip. A failed write makes it a rollback. */
+	readonly end: () => Promise<unknown>;
+}
+
+interface Steps<Read, Result> {
+	/** Must send all of its statements before it first waits. */
 	read(client: PoolClient): Promise<Read>;
-	write(client: PoolClient, head: Head, read: Read): Promise<Result>;
+	write(turn: Turn, read: Read): Promise<Result>;
 }
 
 /** Even an empty history has a commit of its own, so no cursor fits two accounts. */
@@ -34,29 +43,24 @@ export async function commitNothing(tx: Transaction, userId: string): Promise<vo
 	await tx.insert(commits).values(moved);
 }
 
-/**
- * A transaction that has a user's records to itself, in two round trips: the reads travel with the
- * lock and run once it is held, and the writes travel with the commit, which a failed write turns
- * into a rollback.
- */
+/** A transaction that has a user's records to itself. The reads travel with the lock. */
 export function takeTurn<Read, Result>(
 	db: Database,
 	userId: string,
-	turn: Turn<Read, Result>,
+	steps: Steps<Read, Result>,
 ): Promise<Result> {
 	return withConnection(db, async (client) => {
 		try {
 			const [, locked, read] = await Promise.all([
 				client.query('begin isolation level read committed'),
 				client.query<Head>({ name: 'lock-head', text: LOCK_HEAD, values: [userId] }),
-				turn.read(client),
+				steps.read(client),
 			]);
 			const [head] = locked.rows;
 			if (!head) throw signInOver();
-			const [result] = await Promise.all([
-				turn.write(client, head, read),
-				client.query('commit'),
-			]);
+			const end = once(() => client.query('commit'));
+			const result = await steps.write({ client, head, end }, read);
+			await end();
 			return result;
 		} catch (error) {
 			await client.query('rollback');

@@ -21,7 +21,7 @@ export async function purgeTombstones(db: Database, now: Date): Promise<void> {
 	for (const { userId } of owners) {
 		await takeTurn(db, userId, {
 			read: () => Promise.resolve(),
-			write: (client) => client.query(PURGE, [userId, cutoff]),
+			write: ({ client }) => client.query(PURGE, [userId, cutoff]),
 		});
 	}
 }

@@ -8,7 +8,8 @@ import { collectBlobsOf } from '../media/collect';
 import { writeNamings } from '../media/naming-queries';
 import { namingsOf } from '../media/rules';
 import { takeTurn } from './heads';
-import { readPushState, readTexts, writeCommit } from './push-queries';
+import { readPushState, readTexts } from './push-reads';
+import { writeCommit } from './push-writes';
 import { readBatch } from './rules/batch';
 import { decidePush } from './rules/decide-push';
 import { replyBody } from './rules/replies';
@@ -23,20 +24,22 @@ export async function push(
 	const batch = readBatch(request);
 	const { body, mayFreePlaintext } = await takeTurn(db, userId, {
 		read: (client) => readPushState(client, userId, batch),
-		async write(client, head, state): Promise<{ body: Buffer; mayFreePlaintext: boolean }> {
+		async write(turn, state): Promise<{ body: Buffer; mayFreePlaintext: boolean }> {
+			const { client, head } = turn;
 			const origin = { sessionId, now: now(), token: randomUUID() };
 			const decision = decidePush(batch, { ...state, head }, origin);
-			const namings = namingsOf(state.stored, decision.writes);
+			const written = decision.writes.map(({ facts }) => facts);
+			const namings = namingsOf(state.stored, written);
 			const [conflicts, missingMedia] = await Promise.all([
 				readTexts(client, userId, decision.conflictIds),
 				writeNamings(client, userId, namings, origin.now),
-				writeCommit(client, userId, decision),
+				writeCommit(turn, userId, decision),
 			]);
 			return {
 				body: replyBody('conflicts', conflicts, { ...decision.reply, missingMedia }),
 				mayFreePlaintext:
 					namings.some(({ change }) => change < 0) ||
-					decision.writes.some(({ kind, keyId }) => kind === 'journal' && keyId !== null),
+					written.some(({ kind, keyId }) => kind === 'journal' && keyId !== null),
 			};
 		},
 	});

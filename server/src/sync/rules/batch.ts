@@ -41,21 +41,24 @@ function explain({ issues: [issue] }: z.ZodError): string {
 
 export function readBatch(request: PushRequest): Batch {
 	const cursor = request.since ? decodeCursor(request.since) : null;
-	const named = request.records.map((raw) => ({
-		raw,
-		id: namedSchema.safeParse(raw).data?.id ?? null,
-	}));
+	const checked = request.records.map((raw) => {
+		const { data, error } = recordSchema.safeParse(raw);
+		return {
+			data,
+			fault: error && explain(error),
+			id: (data ?? namedSchema.safeParse(raw).data)?.id ?? null,
+		};
+	});
 	const isRepeated = new Map<string | null, boolean>();
-	for (const { id } of named) isRepeated.set(id, isRepeated.has(id));
+	for (const { id } of checked) isRepeated.set(id, isRepeated.has(id));
 
 	const records: PushedRecord[] = [];
 	const invalid: Rejection[] = [];
-	for (const { raw, id } of named) {
-		const { data, error } = recordSchema.safeParse(raw);
+	for (const { data, fault, id } of checked) {
 		if (data && !isRepeated.get(id)) {
 			records.push(data);
 		} else {
-			const message = error ? explain(error) : 'The push holds this id more than once';
+			const message = fault ?? 'The push holds this id more than once';
 			invalid.push({ id, code: 'invalid_record', message });
 		}
 	}

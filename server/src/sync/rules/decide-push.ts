@@ -3,7 +3,7 @@ import type { PushedRecord, PushReply, RejectionCode } from '@clasp/contract';
 import type { Batch, Rejection } from './batch';
 import { checkCursor, type Commit, cursorAfterPush, encodeCursor, type Head } from './cursor';
 import { REPLY_RECORD_BYTES } from './replies';
-import { nextRecord, type RecordFacts, type StoredRecord } from './stored-record';
+import { nextRecord, type NextRecord, type RecordFacts, type StoredFacts } from './stored-record';
 
 /** The account as it stands while this push has its turn. */
 export interface PushState {
@@ -11,7 +11,7 @@ export interface PushState {
 	/** The history's token at the commit that the batch's cursor names. */
 	readonly knownToken: string | null;
 	/** Those of `idsInvolved` that the server holds. */
-	readonly stored: readonly RecordFacts[];
+	readonly stored: readonly StoredFacts[];
 	/** For each of `journalsDeleted`. */
 	readonly liveEntries: ReadonlyMap<string, number>;
 }
@@ -24,7 +24,7 @@ export interface PushOrigin {
 }
 
 export interface PushDecision {
-	readonly writes: readonly StoredRecord[];
+	readonly writes: readonly NextRecord[];
 	/** Whether no write replaces a stored record. */
 	readonly isAllNew: boolean;
 	/** The newest commit once the writes are stored. */
@@ -34,7 +34,7 @@ export interface PushDecision {
 }
 
 interface Ledger {
-	readonly records: Map<string, RecordFacts>;
+	readonly records: Map<string, RecordFacts & Partial<StoredFacts>>;
 	readonly liveEntries: Map<string, number>;
 }
 
@@ -89,7 +89,7 @@ export function decidePush(batch: Batch, state: PushState, origin: PushOrigin): 
 		records: new Map(state.stored.map((record) => [record.id, record])),
 		liveEntries: new Map(state.liveEntries),
 	};
-	const writes: StoredRecord[] = [];
+	const writes: NextRecord[] = [];
 	const conflictIds: string[] = [];
 	const rejected = [...batch.invalid];
 	let conflictBytes = 0;
@@ -100,7 +100,7 @@ export function decidePush(batch: Batch, state: PushState, origin: PushOrigin): 
 		if (verdict === 'accept') {
 			const seq = head.seq + writes.length + 1;
 			const record = nextRecord(pushed, stored, { seq, sessionId, now });
-			enter(ledger, record);
+			enter(ledger, record.facts);
 			writes.push(record);
 		} else if (verdict === 'conflict') {
 			// A small push can conflict with gigabytes of stored text.
@@ -114,7 +114,7 @@ export function decidePush(batch: Batch, state: PushState, origin: PushOrigin): 
 	}
 
 	const commit = writes.length > 0 ? { seq: head.seq + writes.length, token } : head;
-	const accepted = writes.map(({ id, version }) => ({ id, version }));
+	const accepted = writes.map(({ facts: { id, version } }) => ({ id, version }));
 	const cursor = batch.cursor
 		? encodeCursor(cursorAfterPush(batch.cursor, head, commit))
 		: undefined;

@@ -31,15 +31,24 @@ export interface RecordFacts {
 	readonly mediaKeys?: readonly string[] | null;
 	/** When its tombstone arrived, by the server's clock. */
 	readonly buriedAt: Date | null;
+}
+
+export interface StoredFacts extends RecordFacts {
 	readonly bytes: number;
 }
 
-export interface StoredRecord extends RecordFacts {
+export interface StoredRecord extends StoredFacts {
 	/** The record exactly as it is pulled. JSON text holds NUL and lone surrogates as escapes. */
 	readonly json: string;
 }
 
 export type RecordText = Pick<StoredRecord, 'json' | 'bytes'>;
+
+export interface NextRecord {
+	readonly facts: RecordFacts;
+	/** What its JSON is to say. */
+	readonly pulled: object;
+}
 
 export interface Stamp {
 	readonly seq: number;
@@ -72,34 +81,39 @@ export function nextRecord(
 	pushed: PushedRecord,
 	stored: RecordFacts | undefined,
 	{ seq, sessionId, now }: Stamp,
-): StoredRecord {
+): NextRecord {
 	const { kind, id, deletedAt, data } = pushed;
 	const version = Math.max(pushed.version, (stored?.version ?? 0) + 1);
 	const { changeIds, olderChangeIds, writers } = nextHistory(pushed, stored, sessionId);
 	const protection =
 		kind === 'journal' && data ? protectionSchema.parse(data) : (stored?.protection ?? null);
-	const json = JSON.stringify({
-		kind,
-		id,
-		version,
-		changeIds,
-		olderChangeIds,
-		deletedAt,
-		data: data ?? protection,
-	});
 	return {
-		id,
-		kind,
-		seq,
-		version,
-		changeIds,
-		writers,
-		journalId: kind === 'entry' && data ? data.journalId : null,
-		keyId: data?.keyId ?? null,
-		protection,
-		mediaKeys: data?.mediaKeys.length ? data.mediaKeys : undefined,
-		buriedAt: data ? null : now,
-		bytes: Buffer.byteLength(json),
-		json,
+		facts: {
+			id,
+			kind,
+			seq,
+			version,
+			changeIds,
+			writers,
+			journalId: kind === 'entry' && data ? data.journalId : null,
+			keyId: data?.keyId ?? null,
+			protection,
+			mediaKeys: data?.mediaKeys.length ? data.mediaKeys : undefined,
+			buriedAt: data ? null : now,
+		},
+		pulled: {
+			kind,
+			id,
+			version,
+			changeIds,
+			olderChangeIds,
+			deletedAt,
+			data: data ?? protection,
+		},
 	};
+}
+
+export function textOf({ pulled }: NextRecord): RecordText {
+	const json = JSON.stringify(pulled);
+	return { json, bytes: Buffer.byteLength(json) };
 }
