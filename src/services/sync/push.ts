@@ -20,23 +20,45 @@ function showsUnseenChanges({ conflicts, rejected }: PushReply): boolean {
 	return conflicts.length > 0 || rejected.some(({ code }) => code !== 'invalid_record');
 }
 
+/** The first batch of a push, and how many records are pending in all. */
+export interface Opening {
+	readonly batch: Batch;
+	readonly total: number;
+}
+
+/** Null if there is nothing to push. */
+export async function openPush({ database }: Context): Promise<Opening | null> {
+	const [pending] = await database.read((queries) => countPending(queries).all());
+	if (!pending?.total) return null;
+	const batch = await database.write((queries) => takeBatch(queries, OUTBOX_START));
+	return batch && { batch, total: pending.total };
+}
+
 /**
  * Offers each pending record once. Resolves to whether the server turned out to have moved on.
  * While one batch travels, the reply to the last is stored and the next is taken.
  */
-export async function pushAll(context: Context, onProgress: OnProgress): Promise<boolean> {
+export async function pushAll(
+	context: Context,
+	early: Opening | null,
+	onProgress: OnProgress,
+): Promise<boolean> {
 	const { database, api } = context;
-	const [pending] = await database.read((queries) => countPending(queries).all());
-	const total = pending?.total ?? 0;
-	if (total === 0) return false;
+	// Nothing may wait between this check and sending, or encryption could be turned on in between.
+	const canSend = (batch: Batch): Promise<boolean> =>
+		database.read((queries) => isUpToDate(queries, batch));
+
+	let since = (await database.read(readCursor)).cursor ?? undefined;
+	const opening = early && (await canSend(early.batch)) ? early : await openPush(context);
+	if (!opening) return false;
+	const { total } = opening;
 	let done = 0;
 	const take = async (after: OutboxPlace): Promise<Batch | null> =>
 		done < total ? database.write((queries) => takeBatch(queries, after)) : null;
 
-	let since = (await database.read(readCursor)).cursor ?? undefined;
 	let storeLastReply = asyncNoop;
 	let hasServerMovedOn = false;
-	for (let batch = await take(OUTBOX_START); batch;) {
+	for (let batch: Batch | null = opening.batch; batch;) {
 		const { records, end }: Batch = batch;
 		if (records.length < total) onProgress({ done, total });
 		const request = api.sync.push({ since, records });
@@ -49,11 +71,7 @@ export async function pushAll(context: Context, onProgress: OnProgress): Promise
 		since = reply.cursor;
 		storeLastReply = once(() => commitPushReply(context, records, reply));
 		hasServerMovedOn ||= showsUnseenChanges(reply);
-		// Nothing waits between this and sending, or encryption could be turned on in between.
-		const canGoOn =
-			next &&
-			!showsUnseenChanges(reply) &&
-			(await database.read((queries) => isUpToDate(queries, next)));
+		const canGoOn = next && !showsUnseenChanges(reply) && (await canSend(next));
 		batch = canGoOn ? next : await storeLastReply().then(() => next && take(end));
 	}
 	return hasServerMovedOn;

@@ -8,7 +8,7 @@ import type { Progress } from '../progress';
 import { listUnlocks } from '../resets/unlocks';
 import { readCursor, writeCursor } from './cursor';
 import { pullAll, startOver } from './pull';
-import { pushAll } from './push';
+import { openPush, pushAll } from './push';
 import { recoveryCalledFor } from './recovery';
 import { purgeTombstones } from './tombstones';
 
@@ -16,18 +16,24 @@ export interface SyncProgress extends Progress {
 	readonly direction: 'download' | 'upload';
 }
 
-type OnSyncProgress = (progress: SyncProgress) => void;
+interface Run {
+	/** Whether the last sync succeeded. */
+	readonly isServerExpected: boolean;
+	readonly onProgress: (progress: SyncProgress) => void;
+}
 
 const MOST_ROUNDS = 5;
 
 /** Resolves to whether the device and the server have nothing more to tell each other. */
-async function runRound(context: Context, onProgress: OnSyncProgress): Promise<boolean> {
+async function runRound(context: Context, { isServerExpected, onProgress }: Run): Promise<boolean> {
 	try {
 		const entered = await context.database.read(listUnlocks);
-		const marker = await pullAll(context, (progress) =>
-			onProgress({ direction: 'download', ...progress }),
-		);
-		const hasMore = await pushAll(context, (progress) =>
+		const [marker, early] = await Promise.all([
+			pullAll(context, (progress) => onProgress({ direction: 'download', ...progress })),
+			// The first batch is taken while the pull travels. Offline, each try would add a sent copy.
+			isServerExpected ? openPush(context).catch(() => null) : null,
+		]);
+		const hasMore = await pushAll(context, early, (progress) =>
 			onProgress({ direction: 'upload', ...progress }),
 		);
 		await followNews(context, marker, entered);
@@ -50,9 +56,9 @@ async function recordSuccess({ database, ports }: Context): Promise<void> {
 }
 
 /** One whole sync: a pull and a push, repeated if the server moved on between them. */
-export async function runSync(context: Context, onProgress: OnSyncProgress): Promise<void> {
+export async function runSync(context: Context, run: Run): Promise<void> {
 	for (let round = 0; round < MOST_ROUNDS; round += 1) {
-		if (!(await runRound(context, onProgress))) continue;
+		if (!(await runRound(context, run))) continue;
 		await completeConversions(context);
 		return recordSuccess(context);
 	}

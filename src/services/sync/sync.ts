@@ -50,8 +50,12 @@ export async function startSync(context: Context): Promise<Sync> {
 
 	async function run(): Promise<void> {
 		if (isStopped) return;
+		const isServerExpected = status.getState().phase === 'idle';
 		status.setState({ phase: 'syncing', lastError: null });
-		const outcome = await runSync(context, (progress) => status.setState({ progress })).then(
+		const outcome = await runSync(context, {
+			isServerExpected,
+			onProgress: (progress) => status.setState({ progress }),
+		}).then(
 			(): Partial<SyncStatus> => ({ phase: 'idle', lastSyncedAt: clock.now() }),
 			failureStatus,
 		);

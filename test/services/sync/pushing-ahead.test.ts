@@ -4,10 +4,11 @@ import { LIMITS, type PushedRecord } from '@clasp/contract';
 import { range, uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { loadEntry } from '@/db/load-records';
 import type { EntryAddress } from '@/services/entries/read-entry';
 import { changeProtection } from '@/services/locks/change-protection';
 
-import { duringNextPush, loseNextReply, recordCalls } from '../../support/faults';
+import { duringNextPush, loseNextReply, onNext, recordCalls } from '../../support/faults';
 import { fillJournal } from '../../support/fill-journal';
 import type { Call } from '../../support/hardware';
 import { encrypted } from '../../support/protection';
@@ -51,6 +52,34 @@ test('no plaintext follows a batch during which encryption was turned on', async
 	);
 	// If it is sealed in time to overtake its journal's new key, it is refused and sent again.
 	expect(uniq(sent.map((data) => data?.keyId))).toEqual([expect.any(String)]);
+});
+
+test('no plaintext follows a pull during which encryption was turned on', async () => {
+	const { a, journalId } = await beginStory();
+	await a.write(journalId, 'for no one else');
+	const pushes = recordCalls(a, 'sync.push');
+	onNext(a, 'sync.pull', async (_call, proceed) => {
+		await setImmediate();
+		await changeProtection(a.account, journalId, {
+			next: encrypted('a heron over the estuary'),
+		});
+		return proceed();
+	});
+	await a.sync();
+	expect(pushes).not.toEqual([]);
+	expect(JSON.stringify(pushes)).not.toContain('for no one else');
+});
+
+test('tries that never reach the server keep one sent copy between them', async () => {
+	const { a, journalId } = await beginStory();
+	const entry = await a.write(journalId, 'in a tunnel');
+	for (const mile of range(5)) {
+		loseNextReply(a, 'sync.pull');
+		await a.sync();
+		await a.edit(entry, `mile ${mile}`);
+	}
+	const stored = await a.account.database.read((queries) => loadEntry(queries, entry.entryId));
+	expect(stored?.unsynced?.sent).toMatchObject([{ data: { body: 'in a tunnel' } }]);
 });
 
 test('a reply lost in the middle of a long push loses nothing and raises no conflict', async () => {
