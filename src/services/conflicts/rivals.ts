@@ -1,4 +1,4 @@
-import { type LocalEntry, rivalsOf } from '@/db/record-types';
+import { type LocalEntry, rivalsOf, shownData } from '@/db/record-types';
 
 import { rebase } from '../records/lineage';
 import { unsyncedOf } from '../records/revise';
@@ -12,4 +12,9 @@ export function withoutFirstRival(entry: LocalEntry): LocalEntry {
 
 export function withoutRivals(entry: LocalEntry): LocalEntry {
 	return rivalsOf(entry).reduce(withoutFirstRival, entry);
+}
+
+/** Deletions on every side leave nothing to choose between. */
+export function withoutEmptyConflict(entry: LocalEntry): LocalEntry {
+	return shownData(entry) ? entry : withoutRivals(entry);
 }

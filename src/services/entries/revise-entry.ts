@@ -1,8 +1,8 @@
 import { mediaKeysOf } from '@/db/named-blobs';
-import { type Copy, type LocalEntry, shownData } from '@/db/record-types';
+import type { Copy, LocalEntry } from '@/db/record-types';
 
 import { type Context, timestamp } from '../account/context';
-import { withoutRivals } from '../conflicts/rivals';
+import { withoutEmptyConflict } from '../conflicts/rivals';
 import { sealEntry } from '../encryption/entry-seal';
 import type { Pass } from '../locks/gate';
 import { newRecord, revise } from '../records/revise';
@@ -45,7 +45,5 @@ export function reviseEntry(
 ): LocalEntry {
 	const revision = { changeId: ports.random.uuid(), data, deletedAt };
 	if (!stored) return newRecord({ kind: 'entry', id, ...revision });
-	const entry = revise(stored, revision);
-	// Deletions on every side leave nothing to choose between.
-	return shownData(entry) ? entry : withoutRivals(entry);
+	return withoutEmptyConflict(revise(stored, revision));
 }

@@ -62,6 +62,13 @@ function withRivals(
 	return { ...entry, unsynced: { ...unsyncedOf(entry), theirs, displaced, isUndecided } };
 }
 
+/** Our own record of the server's copy may have been converted along with ours: see `recast`. */
+function asHeldHere({ local, server }: Meeting<'entry'>): Versioned<'entry'> {
+	const { base, sent } = unsyncedOf(local);
+	const held = [base, ...sent].find((copy) => copy?.changeId === server.changeId);
+	return held ? { ...server, data: held.data } : server;
+}
+
 /** What an entry becomes on meeting the server's copy. In doubt it keeps both, as a conflict. */
 export function settleEntry(meeting: Meeting<'entry'>, saySame: SaySame): LocalEntry {
 	const { local, server } = meeting;
@@ -71,7 +78,7 @@ export function settleEntry(meeting: Meeting<'entry'>, saySame: SaySame): LocalE
 		case 'server':
 			return withRivals({ ...server, unsynced: null }, null, notOnServer);
 		case 'device':
-			return withRivals(rebase(local, server), null, displaced);
+			return withRivals(rebase(local, asHeldHere(meeting)), null, displaced);
 		case 'neither': {
 			// Ours didn't start from a copy that it displaced, so that one mustn't live on as its base.
 			const ours =

@@ -3,6 +3,7 @@ import { compact, difference } from 'es-toolkit';
 import { type Copy, isWaiting, type LocalEntry } from '@/db/record-types';
 import type { Random } from '@/ports/random';
 
+import { withoutEmptyConflict } from '../conflicts/rivals';
 import type { Keyring } from '../crypto/journal-key';
 import { readFields, sameFields } from '../entries/entry-fields';
 import { withBlobsOf } from '../photos/replace-photos';
@@ -70,7 +71,8 @@ export async function settleWithKeys(
 	const { local, server } = meeting;
 	const relation = relate(meeting);
 	const copies = relation.is === 'diverged' ? compact([local, server, relation.base]) : [];
-	const settled = settleEntry(meeting, await comparing(local.id, copies, keys));
+	const saySame = await comparing(local.id, copies, keys);
+	const settled = withoutEmptyConflict(settleEntry(meeting, saySame));
 	if (settled.unsynced?.theirs || !differInBlobs(settled, server)) return settled;
 	if (relation.is === 'ahead' && !mayBeRestored(meeting)) return settled;
 	return keepingServerBlobs(meeting, settled, keys, random);
@@ -103,6 +105,6 @@ export async function settleAgain(
 	const server = local.unsynced?.theirs;
 	const settled = server
 		? await settleWithKeys({ local, server, isServerRestored: false }, keys, random)
-		: local;
+		: withoutEmptyConflict(local);
 	return isWaiting(settled) ? entry : settled;
 }

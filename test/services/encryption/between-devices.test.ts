@@ -1,13 +1,16 @@
 import { expect, test } from 'vitest';
 
+import { UnreachableError } from '@/ports/server';
 import { getConversionStatus } from '@/services/encryption/conversion-status';
 import { discardJournal } from '@/services/journals/discard-journal';
+import { changeProtection } from '@/services/locks/change-protection';
 import { lockJournal } from '@/services/locks/relock';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
 
-import { duringNextPush, loseNextReply, recordCalls } from '../../support/faults';
+import { duringNextPush, loseNextReply, onNext, recordCalls } from '../../support/faults';
+import { passThrough } from '../../support/hardware';
 import { encrypted, NONE } from '../../support/protection';
-import { onBothServers, syncInTurn } from '../../support/story';
+import { beginStory, onBothServers, syncInTurn } from '../../support/story';
 
 onBothServers('encryption between devices', (beginEmpty) => {
 	async function begin(choice = NONE) {
@@ -232,3 +235,34 @@ onBothServers('encryption between devices', (beginEmpty) => {
 		expect(JSON.stringify(await backend.records(email))).not.toContain('secret');
 	});
 });
+
+test.for([false, true])(
+	'entries that were only re-sealed don’t bring back their deleted journal (pulled again: %s)',
+	async (isPulledAgain) => {
+		const { a, b, journalId, backend } = await beginStory();
+		await a.protect(journalId, encrypted('first words'));
+		await a.write(journalId, 'secret');
+		const other = await a.write(journalId, 'other');
+		await a.sync();
+		a.account.converter.stop();
+		const change = { current: 'first words', next: encrypted('other words') };
+		await changeProtection(a.account, journalId, change);
+		await syncInTurn(a, b);
+		b.hardware.intercept = ({ name }, proceed) =>
+			name === 'sync.pull' ? Promise.reject(new UnreachableError()) : proceed();
+		await b.unlock(journalId, 'other words');
+		await b.sync();
+		lockJournal(b.account);
+		b.hardware.intercept = passThrough;
+		if (isPulledAgain) {
+			await a.remove(other);
+			await a.sync();
+			await backend.advanceDays(31);
+			onNext(b, 'sync.push', () => Promise.reject(new UnreachableError()));
+			await b.sync();
+		}
+		await discardJournal(a.account, journalId, { secret: 'other words' });
+		await syncInTurn(a, b, a);
+		expect([await a.journals(), await b.journals()]).toEqual([[], []]);
+	},
+);

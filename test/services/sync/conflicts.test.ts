@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { ConflictChangedError, resolveConflict } from '@/services/conflicts/resolve-conflict';
 
 import { duringNextPush } from '../../support/faults';
-import { onBothServers, syncInTurn } from '../../support/story';
+import { beginStory, onBothServers, syncInTurn } from '../../support/story';
 
 const sides = (mine, other) => ({
 	mine: { fields: mine && { body: mine } },
@@ -110,4 +110,21 @@ onBothServers('conflicts', (begin) => {
 		await syncInTurn(b, a);
 		expect(await a.texts(journalId)).toEqual([]);
 	});
+});
+
+test('a conflict ends once every side of it is a deletion', async () => {
+	const { a, b, journalId, addTab } = await beginStory();
+	const entry = await a.write(journalId, 'first');
+	await syncInTurn(a, b);
+	const draft = await (await addTab(a)).open(entry);
+	draft.edit({ body: 'from the tab' });
+	await a.remove(entry);
+	await draft.flush();
+	await b.edit(entry, 'from B');
+	await syncInTurn(b, a);
+	await a.resolve(entry, 'both');
+	await b.remove(entry);
+	await syncInTurn(b, a);
+	expect(await a.summary()).toMatchObject({ unsynced: 0 });
+	expect(await a.texts(journalId)).toEqual(['from the tab']);
 });
