@@ -23,8 +23,10 @@ export type WrappedKey = z.infer<typeof wrappedKeySchema>;
 
 const retiredKeySchema = wrappedKeySchema.extend({
 	offProof: shortBase64.nullable(),
-	/** This key sealed under the key that replaced it. */
-	link: z.object({ keyId: idSchema, wrappedKey: shortBase64 }).optional(),
+	/** This key sealed under the key that replaced it, and proof that its holder replaced it. */
+	link: z
+		.object({ keyId: idSchema, wrappedKey: shortBase64, proof: shortBase64.optional() })
+		.optional(),
 });
 export type RetiredKey = z.infer<typeof retiredKeySchema>;
 

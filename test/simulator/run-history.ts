@@ -5,7 +5,7 @@ import { JournalLockedError } from '@/services/locks/gate';
 import { check } from './checks';
 import { handOver } from './hand-over';
 import { OPERATIONS } from './operations';
-import { unlockAll } from './operations/encryption';
+import { unlockAll, vouchForAll } from './operations/encryption';
 import { openResolver, writeNew } from './operations/entries';
 import { addJournal } from './operations/journals';
 import { backUp } from './operations/server';
@@ -65,7 +65,7 @@ async function catchUp(world: World, machine: Tab['machine']) {
 		return false;
 	});
 	const [tab] = machine.tabs;
-	if (await unlockAll(tab)) return false;
+	if ((await unlockAll(tab)) || (await vouchForAll(tab))) return false;
 	const conflicts = machine.unsynced('conflict').length;
 	for (let left = conflicts; left > 0; left -= 1) {
 		// Keeping both gives up no text, so it can't hide a loss.

@@ -27,7 +27,7 @@ function describeRemainder(status: ConversionStatus, isOffline: boolean): string
 	if (unsynced > 0) return `${counted(unsynced, 'entry', 'entries')} left to send.`;
 
 	if (unconverted > 0)
-		return `${counted(unconverted, 'entry', 'entries')} left. Delete any damaged ones to finish.`;
+		return `${counted(unconverted, 'entry', 'entries')} left. Confirm or delete the marked ones to finish.`;
 	return 'Clearing away the older copies.';
 }
 
@@ -46,7 +46,13 @@ function Standing({ journalId, status }: Props & { readonly status: ConversionSt
 		return <Notice tone="danger" message={`${headline} ${run.error}`} action={action} />;
 	}
 	if (run) return <Progress label={headline} {...run} />;
-	if (status.needsEarlierPassphrase) return <EarlierPassphraseNotice journalId={journalId} />;
+	if (status.needsEarlierPassphrase)
+		return (
+			<EarlierPassphraseNotice
+				journalId={journalId}
+				wanted={status.needsCurrentPassphrase ? 'current' : 'earlier'}
+			/>
+		);
 	return (
 		<Notice
 			icon={ShieldEllipsis}

@@ -7,18 +7,33 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
 
+const WORDING = {
+	earlier: {
+		notice: 'Some writing here needs an earlier passphrase.',
+		title: 'Earlier passphrase',
+		advice: 'Some of this journal was encrypted with another passphrase, perhaps on another device. Enter that one once, and it all moves to the current one.',
+	},
+	current: {
+		notice: 'This journal was given another passphrase elsewhere, and needs it to sync.',
+		title: 'Other passphrase',
+		advice: 'Enter the passphrase that you chose on your other device. If you chose none, change the passphrase under Edit journal, and syncing goes on.',
+	},
+};
+
 interface Props {
 	readonly journalId: string;
+	readonly wanted?: keyof typeof WORDING;
 	readonly onClose: () => void;
 }
 
-export function EarlierPassphraseSheet({ journalId, onClose }: Props): ReactNode {
+export function EarlierPassphraseSheet({
+	journalId,
+	wanted = 'earlier',
+	onClose,
+}: Props): ReactNode {
 	return (
-		<Sheet title="Earlier passphrase" onClose={onClose}>
-			<Text tone="muted">
-				Some of this journal was encrypted with another passphrase, perhaps on another
-				device. Enter that one once, and it all moves to the current one.
-			</Text>
+		<Sheet title={WORDING[wanted].title} onClose={onClose}>
+			<Text tone="muted">{WORDING[wanted].advice}</Text>
 			<SecretPrompt
 				journalId={journalId}
 				label="Passphrase"
@@ -28,18 +43,25 @@ export function EarlierPassphraseSheet({ journalId, onClose }: Props): ReactNode
 	);
 }
 
-export function EarlierPassphraseNotice({ journalId }: Pick<Props, 'journalId'>): ReactNode {
+export function EarlierPassphraseNotice({
+	journalId,
+	wanted = 'earlier',
+}: Omit<Props, 'onClose'>): ReactNode {
 	const [isAsking, setIsAsking] = useState(false);
 	return (
 		<>
 			<Notice
 				tone="warning"
 				icon={KeyRound}
-				message="Some writing here needs an earlier passphrase."
+				message={WORDING[wanted].notice}
 				action={{ label: 'Enter it', onPress: () => setIsAsking(true) }}
 			/>
 			{isAsking && (
-				<EarlierPassphraseSheet journalId={journalId} onClose={() => setIsAsking(false)} />
+				<EarlierPassphraseSheet
+					journalId={journalId}
+					wanted={wanted}
+					onClose={() => setIsAsking(false)}
+				/>
 			)}
 		</>
 	);

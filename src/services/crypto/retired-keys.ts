@@ -23,13 +23,33 @@ export async function hasOffProof(
 	return false;
 }
 
+function nextLabel({ journalId }: JournalKey, successorId: string): Label {
+	return { purpose: 'next', journalId, itemId: successorId };
+}
+
+/** Whether someone who held this key replaced it or turned it off. The server can only say so. */
+export async function wasGivenUp(
+	key: JournalKey,
+	retired: readonly RetiredKey[],
+): Promise<boolean> {
+	for (const { link } of retired) {
+		if (link?.proof && (await key.open(nextLabel(key, link.keyId), fromBase64(link.proof))))
+			return true;
+	}
+	return hasOffProof(key, retired);
+}
+
 /** Seals an old key under its successor, so that a new passphrase also opens what isn't converted yet. */
 export async function makeLink(
 	old: JournalKey,
 	successor: JournalKey,
 ): Promise<RetiredKey['link']> {
 	const label: Label = { purpose: 'link', journalId: old.journalId, itemId: old.keyId };
-	return { keyId: successor.keyId, wrappedKey: toBase64(await successor.seal(label, old.raw)) };
+	return {
+		keyId: successor.keyId,
+		wrappedKey: toBase64(await successor.seal(label, old.raw)),
+		proof: toBase64(await old.seal(nextLabel(old, successor.keyId), new Uint8Array())),
+	};
 }
 
 /** A key, and every earlier one that links lead back to from it. */

@@ -5,7 +5,7 @@ export type CryptoPorts = Pick<Ports, 'cryptography' | 'random'>;
 
 /** What an item is and where it belongs. It opens nowhere else. */
 export interface Label {
-	readonly purpose: 'key' | 'link' | 'entry' | 'media' | 'off' | 'file';
+	readonly purpose: 'key' | 'link' | 'next' | 'entry' | 'media' | 'off' | 'file';
 	readonly journalId: string;
 	readonly itemId: string;
 }

@@ -7,7 +7,7 @@ import { blobs, UNSEALED } from '@/db/schema';
 import type { Context } from '../account/context';
 import { countByKey, countUnsynced } from '../journals/entry-counts';
 import { readJournal } from '../locks/gated-reads';
-import { type JournalLock, requireLock } from '../locks/journal-lock';
+import { hasCurrentKey, type JournalLock, requireLock } from '../locks/journal-lock';
 import { countStalePhotos } from '../photos/stale';
 import { missingKeys } from './missing-keys';
 
@@ -25,6 +25,8 @@ export interface ConversionStatus {
 	readonly conflicts: number;
 	/** Some entries or photos wait for `enterEarlierPassphrase`. */
 	readonly needsEarlierPassphrase: boolean;
+	/** Only an earlier passphrase has been entered, so nothing written here can sync yet. */
+	readonly needsCurrentPassphrase: boolean;
 }
 
 async function isPlaintextGone(
@@ -58,6 +60,7 @@ export function getConversionStatus(
 			unsynced: await countUnsynced(queries, journalId),
 			conflicts: await countUnsynced(queries, journalId, 'conflict'),
 			needsEarlierPassphrase,
+			needsCurrentPassphrase: !hasCurrentKey(lock, keys),
 		};
 	});
 }

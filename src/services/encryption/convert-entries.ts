@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import type { Queries } from '@/db/database';
@@ -15,6 +15,7 @@ import { requireLock } from '../locks/journal-lock';
 import { recast } from '../records/revise';
 import { settleAgain } from '../sync/settle-sealed';
 import { resealEntry } from './entry-seal';
+import { flaggedAmong, UNSEALED_SUSPECTS } from './unsealed-arrivals';
 
 /** Small enough that the screen stays live where AES runs on its thread. */
 const SEALED_AT_ONCE = 200;
@@ -54,13 +55,25 @@ export async function idsToConvert(
 			: await queries
 					.select({ id: records.id })
 					.from(records)
-					.where(and(isInJournal, inArray(records.keyId, keyIds)))
+					.where(
+						and(
+							isInJournal,
+							inArray(records.keyId, keyIds),
+							notInArray(records.id, UNSEALED_SUSPECTS),
+						),
+					)
 					.orderBy(desc(records.entryTime));
 	return [...new Set([...waiting, ...strays].map((row) => row.id))];
 }
 
-async function convert(context: Context, pass: Pass, found: LocalEntry): Promise<LocalEntry> {
+async function convert(
+	context: Context,
+	pass: Pass,
+	found: LocalEntry,
+	isSuspect: boolean,
+): Promise<LocalEntry> {
 	const entry = await settleAgain(found, pass.keys, context.ports.random);
+	if (isSuspect && entry.data?.keyId === null) return entry;
 	const data = await resealEntry(entry.id, entry.data, pass);
 	if (data === entry.data) return entry;
 	return recast(entry, data, context.ports.random.uuid());
@@ -81,7 +94,10 @@ export async function convertEntries(
 		for (const some of chunk(ids, SEALED_AT_ONCE)) {
 			const pass = context.gate.admit(lock);
 			const found = await loadEntries(queries, { where: isAmong(records.id, some) });
-			const results = await Promise.all(found.map((entry) => convert(context, pass, entry)));
+			const flagged = await flaggedAmong(queries, some);
+			const results = await Promise.all(
+				found.map((entry) => convert(context, pass, entry, flagged.has(entry.id))),
+			);
 			const changed = results.filter((entry, index) => entry !== found[index]);
 			await storeRecords(queries, changed);
 			count += changed.length;

@@ -10,6 +10,7 @@ import type { ReadonlyStore } from '../store';
 import type { Sync } from '../sync/sync';
 import { coalesce, createTurns } from '../turns';
 import { convertEntries, idsToConvert } from './convert-entries';
+import { pardonIfTurnedOff } from './unsealed-arrivals';
 
 /** Ids are random, so every commit rewrites most of their indexes: fewer commits cost far less. */
 const ENTRIES_AT_ONCE = 600;
@@ -29,7 +30,10 @@ export function startConverter(context: Context, sync: Sync): Converter {
 	const runs = createStore<Record<string, ConversionRun>>(() => ({}));
 
 	async function convertJournal(journalId: string): Promise<void> {
-		const ids = await readJournal(context, journalId, idsToConvert);
+		const ids = await readJournal(context, journalId, async (queries, pass, lock) => {
+			await pardonIfTurnedOff(queries, lock, pass.keys);
+			return idsToConvert(queries, pass);
+		});
 		let converted = 0;
 		for (const [index, some] of chunk(ids, ENTRIES_AT_ONCE).entries()) {
 			if (converted > 0)

@@ -1,10 +1,11 @@
-import type { RetiredKey } from '@clasp/contract';
+import type { WrappedKey } from '@clasp/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
 import { blobs, blobUses, entryCounts, outbox } from '@/db/schema';
 
 import type { Keyring } from '../crypto/journal-key';
+import { currentKeyOf } from '../journals/protection';
 import type { JournalLock } from '../locks/journal-lock';
 import { IS_SHOWN, IS_UNSENT } from '../photos/held-blobs';
 
@@ -25,13 +26,14 @@ async function isInUse(queries: Queries, journalId: string, keyId: string): Prom
 	return unsettled.length > 0;
 }
 
-/** The retired keys that something on this device is still sealed under, and that aren't open. */
+/** Of the journal's key, and the retired ones that still seal something here, those that aren't open. */
 export async function missingKeys(
 	queries: Queries,
 	lock: JournalLock,
 	keys: Keyring,
-): Promise<RetiredKey[]> {
-	const missing: RetiredKey[] = [];
+): Promise<WrappedKey[]> {
+	const current = currentKeyOf(lock.protection);
+	const missing = current && !keys.has(current.keyId) ? [current] : [];
 	for (const retired of lock.protection.retiredKeys) {
 		if (!keys.has(retired.keyId) && (await isInUse(queries, lock.journal.id, retired.keyId)))
 			missing.push(retired);

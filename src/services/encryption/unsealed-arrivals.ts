@@ -1,38 +1,64 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
 import type { AnyRecord } from '@/db/record-types';
-import { unsealedArrivals } from '@/db/schema';
+import { records, UNSEALED, unsealedArrivals } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 
+import type { Account } from '../account/account';
 import { commitEdit, type Context } from '../account/context';
-import { loadLocks } from '../locks/journal-lock';
+import type { Keyring } from '../crypto/journal-key';
+import { hasOffProof } from '../crypto/retired-keys';
+import { type JournalLock, loadLocks, writeGuard } from '../locks/journal-lock';
 
-/** Anyone who runs the server can write an unsealed entry. Once a journal is all sealed, one is suspect. */
+/** Sealing one of these, or its photos, would pass it off as the writer's on every other device. */
+export const UNSEALED_SUSPECTS = sql`(
+	select id from unsealed_arrivals cross join records using (id) where records.key_id = ${UNSEALED})`;
+
+/**
+ * Anyone who runs the server can write an unsealed entry. Once a journal has been all sealed, one is
+ * suspect, until a sealed copy shows that it was vouched for elsewhere.
+ */
 export async function flagUnsealedArrivals(
 	queries: Queries,
 	arrived: readonly AnyRecord[],
 ): Promise<void> {
 	const sealedThrough = (await loadLocks(queries))
-		.filter(
-			({ journal, guard }) =>
-				guard.sealedKeyId !== null && guard.sealedKeyId === journal.data.keyId,
-		)
+		.filter(({ guard, protection }) => guard.sealedKeyId !== null && protection.keyId !== null)
 		.map(({ journal }) => journal.id);
-	const suspects = arrived.filter(
-		({ kind, data, unsynced }) =>
-			kind === 'entry' &&
-			!unsynced &&
-			data?.keyId === null &&
-			sealedThrough.includes(data.journalId),
-	);
+	if (sealedThrough.length === 0) return;
+	const suspects: { id: string }[] = [];
+	const sealedIds: string[] = [];
+	for (const entry of arrived.filter((record) => record.kind === 'entry')) {
+		const theirs = (entry.unsynced ? entry.unsynced.theirs : entry)?.data;
+		if (!theirs || !sealedThrough.includes(theirs.journalId)) continue;
+		if (theirs.keyId === null) suspects.push({ id: entry.id });
+		else if (!entry.unsynced) sealedIds.push(entry.id);
+	}
+	await queries.delete(unsealedArrivals).where(isAmong(unsealedArrivals.id, sealedIds));
 	await queries.runEach(
 		queries
 			.insert(unsealedArrivals)
 			.values({ id: sql.placeholder('id') })
 			.onConflictDoNothing(),
-		suspects.map(({ id }) => ({ id })),
+		suspects,
 	);
+}
+
+/** Unsealed entries are to be expected once a holder of the key has turned encryption off. */
+export async function pardonIfTurnedOff(
+	queries: Queries,
+	{ journal, guard }: JournalLock,
+	keys: Keyring,
+): Promise<void> {
+	const key = keys.get(guard.sealedKeyId ?? '');
+	if (!key || !(await hasOffProof(key, journal.data.retiredKeys))) return;
+	const own = queries
+		.select({ id: records.id })
+		.from(records)
+		.where(eq(records.journalId, journal.id));
+	await queries.delete(unsealedArrivals).where(inArray(unsealedArrivals.id, own));
+	await writeGuard(queries, journal.id, { sealedKeyId: null });
 }
 
 export async function flaggedAmong(queries: Queries, ids: readonly string[]): Promise<Set<string>> {
@@ -48,8 +74,9 @@ export async function isEntrySuspect({ database }: Context, entryId: string): Pr
 }
 
 /** The writer says that a flagged entry is theirs. */
-export async function trustEntry(context: Context, entryId: string): Promise<void> {
-	await commitEdit(context, (queries) =>
+export async function trustEntry(account: Account, entryId: string): Promise<void> {
+	await commitEdit(account, (queries) =>
 		queries.delete(unsealedArrivals).where(eq(unsealedArrivals.id, entryId)),
 	);
+	await account.converter.now();
 }

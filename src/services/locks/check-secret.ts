@@ -4,13 +4,13 @@ import type { Queries } from '@/db/database';
 
 import type { Context } from '../account/context';
 import { type Keyring, unwrapJournalKey } from '../crypto/journal-key';
-import { withEarlierKeys } from '../crypto/retired-keys';
+import { wasGivenUp, withEarlierKeys } from '../crypto/retired-keys';
 import { deriveVerifier } from '../crypto/verifier';
+import { missingKeys } from '../encryption/missing-keys';
 import { ClaspError } from '../errors';
-import { currentKeyOf } from '../journals/protection';
 import { noteUnlock } from '../resets/unlocks';
 import { lockIdOf, NO_KEYS } from './gate';
-import { type JournalLock, requireLock } from './journal-lock';
+import { hasCurrentKey, type JournalLock, requireLock } from './journal-lock';
 
 export class IncorrectSecretError extends ClaspError {
 	override readonly name = 'IncorrectSecretError';
@@ -35,11 +35,10 @@ export async function keysOpenedBy(
 	return key ? withEarlierKeys(ports, key, protection.retiredKeys) : NO_KEYS;
 }
 
-/** The key that this device goes by, and any that replaced it while the device was away. */
-function waysIn({ protection }: JournalLock): Iterable<WrappedKey> {
-	const current = currentKeyOf(protection);
-	const ways = new Set(current ? [current] : []);
-	const retired = new Map(protection.retiredKeys.map((key) => [key.keyId, key]));
+/** The keys that this device needs, and any that replaced those while it was away. */
+async function waysIn(queries: Queries, lock: JournalLock): Promise<Iterable<WrappedKey>> {
+	const ways = new Set(await missingKeys(queries, lock, NO_KEYS));
+	const retired = new Map(lock.protection.retiredKeys.map((key) => [key.keyId, key]));
 	for (const { keyId } of ways) {
 		const successor = retired.get(retired.get(keyId)?.link?.keyId ?? '');
 		if (successor) ways.add(successor);
@@ -47,18 +46,33 @@ function waysIn({ protection }: JournalLock): Iterable<WrappedKey> {
 	return ways;
 }
 
+/** A key that was replaced without its holder's word still opens, or the server could lock them out. */
+async function tryPassphrase(
+	context: Context,
+	lock: JournalLock,
+	secret: string,
+): Promise<Keyring | null> {
+	let failure: Error | undefined;
+	for (const wrapped of await context.database.read((queries) => waysIn(queries, lock))) {
+		const keys = await keysOpenedBy(context, lock, { secret, wrapped }).catch(
+			(error: Error) => {
+				if (wrapped.keyId === lock.protection.keyId) failure = error;
+				return NO_KEYS;
+			},
+		);
+		if (hasCurrentKey(lock, keys)) return keys;
+		const key = keys.get(wrapped.keyId);
+		if (key && !(await wasGivenUp(key, lock.protection.retiredKeys))) return keys;
+	}
+	if (failure) throw failure;
+	return null;
+}
+
 async function tryOn(context: Context, lock: JournalLock, secret: string): Promise<Keyring | null> {
 	const { passwordVerifier, kdfSalt, keyId } = lock.protection;
-	if (keyId === null) {
-		return (await deriveVerifier(context.ports, secret, kdfSalt ?? '')) === passwordVerifier
-			? NO_KEYS
-			: null;
-	}
-	for (const wrapped of waysIn(lock)) {
-		const keys = await keysOpenedBy(context, lock, { secret, wrapped });
-		if (keys.has(keyId)) return keys;
-	}
-	return null;
+	if (keyId !== null) return tryPassphrase(context, lock, secret);
+	const verifier = await deriveVerifier(context.ports, secret, kdfSalt ?? '');
+	return verifier === passwordVerifier ? NO_KEYS : null;
 }
 
 /** Checks a journal's password or passphrase, as one counted try. An unprotected one takes any. */

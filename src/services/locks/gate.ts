@@ -57,7 +57,10 @@ export function lockIdOf({ protection, isDisputed }: JournalLock): string {
 }
 
 function passOf(lock: JournalLock, keys: Keyring): Pass {
-	const sealingKey = keys.get(lock.protection.keyId ?? '') ?? null;
+	const { keyId } = lock.protection;
+	// Opened by an earlier passphrase, it seals with that one's key, and the writing stays on the device.
+	const [opener = null] = keys.values();
+	const sealingKey = keyId === null ? null : (keys.get(keyId) ?? opener);
 	const isProtected = lock.protection.protection !== 'none';
 	return { journalId: lock.journal.id, lockId: lockIdOf(lock), isProtected, keys, sealingKey };
 }

@@ -7,6 +7,7 @@ import type { LocalJournal } from '@/db/record-types';
 import { journalGuards } from '@/db/schema';
 import { builtOnce } from '@/db/statements';
 
+import type { Keyring } from '../crypto/journal-key';
 import { NotFoundError } from '../errors';
 import { encryptedWith, isKeyRetired, protectionOf } from '../journals/protection';
 
@@ -39,6 +40,11 @@ export function lockOf(journal: LocalJournal, guard: Guard = NO_GUARD): JournalL
 			: protectionOf(data),
 		isDisputed: guard.heldKey !== null || isKeyRetired(data),
 	};
+}
+
+/** False for a journal that only an earlier passphrase has opened. */
+export function hasCurrentKey({ protection }: JournalLock, keys: Keyring): boolean {
+	return protection.keyId === null || keys.has(protection.keyId);
 }
 
 const allGuards = builtOnce((queries) => queries.select().from(journalGuards).prepare());

@@ -3,6 +3,7 @@ import type { Keyring } from '../crypto/journal-key';
 import { hasOffProof } from '../crypto/retired-keys';
 import { missingKeys } from '../encryption/missing-keys';
 import { rememberKey } from '../encryption/remembered-keys';
+import { pardonIfTurnedOff } from '../encryption/unsealed-arrivals';
 import { currentKeyOf } from '../journals/protection';
 import { addNotice } from '../sync/notices';
 import { replaceProtection } from './change-protection';
@@ -14,9 +15,9 @@ import {
 	reloadLock,
 } from './check-secret';
 import { NO_KEYS } from './gate';
-import { requireLock, writeGuard } from './journal-lock';
+import { hasCurrentKey, requireLock, writeGuard } from './journal-lock';
 
-/** Those of the earlier keys still in use that `secret` opens too. */
+/** Those of the other keys still in use that `secret` opens too. */
 async function moreKeys(context: Context, proven: ProvenLock, secret: string): Promise<Keyring> {
 	let { keys } = proven;
 	for (const wrapped of await context.database.read((queries) =>
@@ -38,7 +39,7 @@ async function settleDispute(context: Context, proven: ProvenLock, secret: strin
 	const key = proven.keys.get(proven.protection.keyId ?? '');
 	if (key && data.keyId === null && (await hasOffProof(key, data.retiredKeys))) {
 		await commitEdit(context, async (queries) => {
-			await reloadLock(queries, proven);
+			await pardonIfTurnedOff(queries, await reloadLock(queries, proven), proven.keys);
 			await writeGuard(queries, id, { heldKey: null });
 			context.gate.open(await requireLock(queries, id), proven.keys);
 		});
@@ -57,8 +58,10 @@ export async function unlockJournal(
 ): Promise<void> {
 	const checked = await checkSecret(context, journalId, secret);
 	const proven = { ...checked, keys: await moreKeys(context, checked, secret) };
-	if (proven.isDisputed) return settleDispute(context, proven, secret);
-	await rememberKey(context, journalId, currentKeyOf(proven.protection));
+	if (hasCurrentKey(proven, proven.keys)) {
+		if (proven.isDisputed) return settleDispute(context, proven, secret);
+		await rememberKey(context, journalId, currentKeyOf(proven.protection));
+	}
 	await context.database.read(async (queries) =>
 		context.gate.open(await reloadLock(queries, proven), proven.keys),
 	);

@@ -6,7 +6,7 @@ import { blobs, blobUses } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
-import type { JournalLock } from '../locks/journal-lock';
+import { hasCurrentKey, type JournalLock } from '../locks/journal-lock';
 import { blobUnder, currentKeyId, formsOf, keysOf } from './blob-keys';
 import { canOpen, openBlob, sealBlob } from './blob-seal';
 import { dropBlobs, findHeld, type HeldBlob, holdBlob, readHeld, updateHeld } from './held-blobs';
@@ -37,7 +37,7 @@ export async function convertFiles(context: Context, lock: JournalLock): Promise
 	const [, unreplaced] = await byReplacement(context, lock, stale);
 	for (const blob of unreplaced) {
 		const keys = context.gate.passFor(lock)?.keys;
-		if (!keys) return;
+		if (!keys || !hasCurrentKey(lock, keys)) return;
 		const bytes = canOpen(blob, keys) && (await readHeld(context, blob));
 		const jpeg = bytes && (await openBlob(blob, bytes, keys));
 		if (!jpeg) continue;
@@ -80,12 +80,16 @@ export async function dropStaleFiles(context: Context, lock: JournalLock): Promi
 		queries.select({ key: blobUses.key }).from(blobUses).where(isAmong(blobUses.key, allForms)),
 	);
 	const named = new Set(keysOf(uses));
+	const isNamed = (blob: HeldBlob): boolean =>
+		formsOf(lock, blob).some(({ key }) => named.has(key));
 	const [lastCopies, spare] = partition(
 		stale,
 		(blob) =>
 			missing.has(successorOf(lock, blob).key) &&
-			(!wasUploaded(blob) || formsOf(lock, blob).some(({ key }) => named.has(key))),
+			(blob.state !== 'uploaded' || isNamed(blob)),
 	);
-	await updateHeld(context, keysOf(lastCopies.filter(wasUploaded)), { state: 'pending' });
+	await updateHeld(context, keysOf(lastCopies.filter(wasUploaded).filter(isNamed)), {
+		state: 'pending',
+	});
 	await drop(context, spare);
 }

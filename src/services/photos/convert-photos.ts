@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import { groupBy, uniqBy } from 'es-toolkit';
 
 import { loadRecords } from '@/db/load-records';
@@ -10,6 +10,7 @@ import { storeRecords } from '@/db/store-records';
 
 import type { Context } from '../account/context';
 import type { Keyring } from '../crypto/journal-key';
+import { UNSEALED_SUSPECTS } from '../encryption/unsealed-arrivals';
 import { editJournal } from '../journals/edit-journal';
 import { reloadLock } from '../locks/check-secret';
 import { type JournalLock, writeGuard } from '../locks/journal-lock';
@@ -33,7 +34,9 @@ export async function recordsToConvert(
 		queries
 			.selectDistinct({ id: blobUses.recordId })
 			.from(blobUses)
-			.where(isStale(blobUses, [lock])),
+			.where(
+				and(isStale(blobUses, [lock]), notInArray(blobUses.recordId, UNSEALED_SUSPECTS)),
+			),
 	);
 	return rows.map(({ id }) => id);
 }

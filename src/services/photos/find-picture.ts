@@ -1,16 +1,16 @@
 import { ApiError } from '@clasp/contract';
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 
 import type { BlobName } from '@/db/named-blobs';
-import { blobs } from '@/db/schema';
+import { blobs, UNSEALED } from '@/db/schema';
 import type { Bytes } from '@/ports/cryptography';
 
 import type { Context } from '../account/context';
 import type { Keyring } from '../crypto/journal-key';
 import type { JournalLock } from '../locks/journal-lock';
-import { currentKeyId, formsOf, keysOf } from './blob-keys';
+import { blobUnder, currentKeyId, formsOf, keysOf } from './blob-keys';
 import { canOpen, openBlob } from './blob-seal';
 import { dropBlobs, findHeld, holdBlob, readHeld, updateHeld } from './held-blobs';
 
@@ -33,10 +33,15 @@ export function download({ api }: Context, { key }: BlobName): Promise<Bytes | n
 
 async function findHere(
 	context: Context,
-	{ keys }: OpenJournal,
+	{ lock, keys }: OpenJournal,
 	blob: BlobName,
 ): Promise<Bytes | null> {
-	const isSamePicture = and(eq(blobs.photoId, blob.photoId), eq(blobs.size, blob.size));
+	const { key, keyId } = blobUnder(currentKeyId(lock), blob);
+	const isSamePicture = or(
+		and(eq(blobs.photoId, blob.photoId), eq(blobs.size, blob.size)),
+		// A rescued blob is known only by its key.
+		and(eq(blobs.key, key), eq(blobs.keyId, keyId)),
+	);
 	for (const held of await findHeld(context, isSamePicture)) {
 		if (held.journalId !== blob.journalId || !canOpen(held, keys)) continue;
 		const bytes = await readHeld(context, held);
@@ -79,7 +84,9 @@ export async function findPicture(
 	const jpeg = await findHere(context, journal, blob);
 	if (jpeg) return { is: 'found', jpeg };
 
-	const forms = formsOf(lock, blob);
+	// The server could make up an unsealed form, so none stands in for a photo that should be sealed.
+	const mustBeSealed = blob.keyId !== UNSEALED && currentKeyId(lock) !== UNSEALED;
+	const forms = formsOf(lock, blob).filter(({ keyId }) => !mustBeSealed || keyId !== UNSEALED);
 	if (canOpen(blob, keys)) {
 		const finding = await fetchForm(context, journal, blob);
 		if (finding.is !== 'not-uploaded' || forms.length === 1) return finding;

@@ -5,7 +5,7 @@ import { records } from '@/db/schema';
 
 import type { Context } from '../account/context';
 import { JournalLockedError } from '../locks/gate';
-import { type JournalLock, loadLocks } from '../locks/journal-lock';
+import { hasCurrentKey, type JournalLock, loadLocks } from '../locks/journal-lock';
 import { keysOf } from './blob-keys';
 import { trimCache } from './cache';
 import { convertFiles, dropReplacedFiles, dropStaleFiles } from './convert-files';
@@ -50,7 +50,8 @@ async function convertOnServer(
 	{ context, queue, onRecordsChanged }: Round,
 	lock: JournalLock,
 ): Promise<void> {
-	if (!isKeyShared(lock) || !context.gate.passFor(lock)) return;
+	const pass = context.gate.passFor(lock);
+	if (!isKeyShared(lock) || !pass || !hasCurrentKey(lock, pass.keys)) return;
 	try {
 		for (const ids of chunk(await recordsToConvert(context, lock), RECORDS_AT_ONCE)) {
 			if (await convertPhotos(context, lock, ids, queue)) onRecordsChanged();

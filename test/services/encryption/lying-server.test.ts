@@ -1,15 +1,19 @@
 import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { noSuchBlob } from '@clasp/server/media/rules';
 import { expect, test } from 'vitest';
 
+import { createJournalKey } from '@/services/crypto/journal-key';
 import { getConversionStatus } from '@/services/encryption/conversion-status';
 import { trustEntry } from '@/services/encryption/unsealed-arrivals';
 import { deleteUnreadableEntry } from '@/services/entries/save-entry';
-import { NO_PROTECTION } from '@/services/journals/protection';
+import { currentKeyOf, NO_PROTECTION } from '@/services/journals/protection';
+import { trimCache } from '@/services/photos/cache';
 import { listNotices } from '@/services/sync/notices';
 
 import { recordCalls } from '../../support/faults';
+import { look, photosIn, pictureOf, syncPhotos, writeWithPhoto } from '../../support/photos';
 import { encrypted, NONE } from '../../support/protection';
 import { beginStory } from '../../support/story';
 
@@ -127,22 +131,83 @@ test('autosave never overwrites an entry that was damaged under an open editor',
 	});
 });
 
-test('an unsealed entry that appears later is flagged until the writer vouches for it', async () => {
-	const { a, journalId, entries, stored, tamper } = await begin();
-	const journal = stored(journalId);
-	const id = crypto.randomUUID();
-	await tamper(journalId, NO_PROTECTION);
-	await tamper(
-		id,
-		{ keyId: null, body: 'forged', utcOffsetMinutes: 0 },
-		stored(entries[0].entryId),
-	);
-	await tamper(journalId, journal.data);
+test.for(['stays off', 'goes back on'])(
+	'an unsealed entry that appears later is sealed only once it is vouched for, if encryption %s',
+	async (encryption) => {
+		const { a, journalId, entries, stored, tamper, addDevice } = await begin();
+		const c = await addDevice();
+		await c.sync();
+		const journal = stored(journalId);
+		const id = crypto.randomUUID();
+		await tamper(journalId, NO_PROTECTION);
+		await tamper(
+			id,
+			{ keyId: null, body: 'forged', utcOffsetMinutes: 0 },
+			stored(entries[0].entryId),
+		);
+		if (encryption === 'goes back on') await tamper(journalId, journal.data);
+		async function suspectsOn(device) {
+			await device.sync();
+			await device.unlock(journalId, 'first words');
+			await device.sync();
+			return (await device.entries(journalId)).filter((entry) => entry.isSuspect);
+		}
+		for (const device of [a, c])
+			expect(await suspectsOn(device)).toMatchObject([{ excerpt: 'forged' }]);
+
+		await trustEntry(a.account, id);
+		for (const device of [a, c]) expect(await suspectsOn(device)).toEqual([]);
+		expect(stored(id).data.keyId).not.toBeNull();
+	},
+);
+
+test('a key that was swapped for a stranger’s locks no one out, and seals nothing', async () => {
+	const { a, journalId, stored, tamper, addDevice } = await begin();
+	const { wrapped } = await createJournalKey(a.run.ports, { journalId, text: 'not yours' });
+	const link = { keyId: wrapped.keyId, wrappedKey: wrapped.wrappedKey, proof: wrapped.kdfSalt };
+	const retired = { ...currentKeyOf(stored(journalId).data), offProof: wrapped.kdfSalt, link };
+	await tamper(journalId, { ...wrapped, retiredKeys: [retired] });
 	await a.sync();
-	const suspects = async () => (await a.entries(journalId)).filter((entry) => entry.isSuspect);
-	expect(await suspects()).toMatchObject([{ excerpt: 'forged' }]);
-	await trustEntry(a.account, id);
-	expect(await suspects()).toEqual([]);
+
+	await a.unlock(journalId, 'first words');
+	const entry = await writeWithPhoto(a, journalId, 'secret three');
+	await syncPhotos(a);
+	expect(stored(entry.entryId)).toBeUndefined();
+	expect(a.account.photos.status.getState().lastError).toBeNull();
+	expect(await getConversionStatus(a.account, journalId)).toMatchObject({
+		needsCurrentPassphrase: true,
+	});
+
+	await a.protect(journalId, encrypted('other words'), 'first words');
+	const c = await addDevice();
+	await syncPhotos(a, c);
+	await c.unlock(journalId, 'other words');
+	expect(await c.texts(journalId)).toEqual(['secret one', 'secret three', 'secret two']);
+	expect(await photosIn(c, entry)).toEqual(['secret three']);
+});
+
+test('a passphrase that its holder changed opens nothing, even where it still seals writing', async () => {
+	const { a, b, journalId } = await begin();
+	await b.sync();
+	await b.protect(journalId, encrypted('other words'), 'first words');
+	await b.sync();
+	await a.write(journalId, 'secret three');
+	await a.sync();
+	await expect(a.unlock(journalId, 'first words')).rejects.toThrow('Incorrect password');
+});
+
+test('an unsealed picture can’t stand in for a sealed photo', async () => {
+	const { a, journalId } = await begin();
+	const { photo } = await writeWithPhoto(a, journalId, 'pier');
+	await syncPhotos(a);
+	await trimCache(a.account, 0);
+	a.hardware.intercept = async ({ name, args }, proceed) => {
+		if (name === 'media.missing') return [photo.remoteKey];
+		if (name !== 'media.download') return proceed();
+		if (args[0] === photo.remoteKey) throw noSuchBlob();
+		return pictureOf('forged').jpeg;
+	};
+	await expect(look(a, journalId, photo)).rejects.toMatchObject({ reason: 'not-uploaded' });
 });
 
 test('a retired key that can’t be used doesn’t keep the passphrase from opening the rest', async () => {

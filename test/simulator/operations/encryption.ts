@@ -1,7 +1,9 @@
 import type { WrappedKey } from '@clasp/contract';
 
+import { unsealedArrivals } from '@/db/schema';
 import { unwrapJournalKey } from '@/services/crypto/journal-key';
 import { missingKeys } from '@/services/encryption/missing-keys';
+import { trustEntry } from '@/services/encryption/unsealed-arrivals';
 import { currentKeyOf } from '@/services/journals/protection';
 import { requireLock } from '@/services/locks/journal-lock';
 import { lockJournal } from '@/services/locks/relock';
@@ -54,6 +56,19 @@ export async function unlockAll(tab: Tab) {
 	for (const { id } of await tab.device.journals())
 		while (await answerPrompt(tab, id)) wasAsked = true;
 	return wasAsked;
+}
+
+/** No server here forges, but a restored one can hold unsealed entries. Gives whether there were any. */
+export async function vouchForAll(tab: Tab) {
+	const { account } = tab.device;
+	const suspects = await account.database.read((queries) =>
+		queries.select().from(unsealedArrivals),
+	);
+	for (const { id } of suspects) {
+		tab.tell('vouches for an entry', tab.world.nameOf(id));
+		await trustEntry(account, id);
+	}
+	return suspects.length > 0;
 }
 
 async function encrypt(tab: Tab, choice: number) {
