@@ -16,3 +16,6 @@ export type BlobFields = z.infer<typeof blobFieldsSchema>;
 
 export const missingRequestSchema = z.object({ keys: z.array(idSchema).max(LIMITS.keysPerCheck) });
 export const missingReplySchema = z.object({ missingMedia: z.array(z.string()) });
+
+export const unsealedRequestSchema = missingRequestSchema.extend({ journalId: idSchema });
+export const unsealedReplySchema = z.object({ keys: z.array(idSchema) });

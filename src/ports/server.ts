@@ -46,6 +46,8 @@ export interface MediaApi {
 	download(remoteKey: string): Promise<Bytes>;
 	/** Those of these blobs that the server lacks. */
 	missing(keys: readonly string[]): Promise<string[]>;
+	/** The journal's unsealed blobs that no record names, and those of these that are unsealed. */
+	unsealed(journalId: string, keys: readonly string[]): Promise<string[]>;
 }
 
 export interface ManagementApi {

@@ -33,6 +33,13 @@ export function missingFrom({ blobs }: History) {
 	return keys.length > 0 ? keys : undefined;
 }
 
+export function unsealedIn({ blobs }: History, journalId: string, keys: readonly string[]) {
+	return [...blobs]
+		.filter(([, blob]) => blob.journalId === journalId && blob.bytes && !blob.isSealed)
+		.filter(([key, { uses }]) => uses === 0 || keys.includes(key))
+		.map(([key]) => key);
+}
+
 export function uploadTo(history: History, fields: BlobFields, bytes: Uint8Array, now: Date) {
 	const { remoteKey, journalId, keyId } = fields;
 	checkUpload(fields, history.records.get(journalId));

@@ -21,7 +21,7 @@ import type { Credentials, Server } from '@/ports/server';
 
 import { createMemoryAccounts } from './memory-server-account';
 import { createMemoryAuth, parseRequest } from './memory-server-auth';
-import { collectBlobs, uploadTo } from './memory-server-media';
+import { collectBlobs, unsealedIn, uploadTo } from './memory-server-media';
 import { emptyHistory, type History, pullFrom, purge, pushTo } from './memory-server-sync';
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
@@ -96,6 +96,9 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 				async missing(keys) {
 					const { blobs } = historyOf((await admit(credentials)).user);
 					return keys.filter((key) => !blobs.get(key)?.bytes);
+				},
+				async unsealed(journalId, keys) {
+					return unsealedIn(historyOf((await admit(credentials)).user), journalId, keys);
 				},
 			},
 			plan: { read: async () => planSchema.parse((await admit(credentials)).user) },

@@ -1,4 +1,4 @@
-import { and, eq, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { blobs, heads } from '../db/schema';
@@ -29,6 +29,26 @@ export function collectBlobsOf({ db, media, now }: MediaContext, userId: string)
 			.returning({ key: blobs.key });
 		await Promise.all(due.map(({ key }) => media.remove(userId, key)));
 	});
+}
+
+/** What `collectBlobsOf` will take from a journal once it is encrypted and nothing names `keys`. */
+export async function findUnsealed(
+	{ db }: MediaContext,
+	userId: string,
+	{ journalId, keys }: { journalId: string; keys: string[] },
+): Promise<string[]> {
+	const found = await db
+		.select({ key: blobs.key })
+		.from(blobs)
+		.where(
+			and(
+				eq(blobs.userId, userId),
+				eq(blobs.journalId, journalId),
+				sql`is_stored and not is_sealed`,
+				or(sql`uses = 0`, inArray(blobs.key, keys)),
+			),
+		);
+	return found.map(({ key }) => key);
 }
 
 export async function collectBlobs(context: MediaContext): Promise<void> {

@@ -1,9 +1,16 @@
-import { BLOB_TYPE, blobAddressSchema, LIMITS, missingRequestSchema } from '@clasp/contract';
+import {
+	BLOB_TYPE,
+	blobAddressSchema,
+	LIMITS,
+	missingRequestSchema,
+	unsealedRequestSchema,
+} from '@clasp/contract';
 import multipart from '@fastify/multipart';
 
 import { callerOf } from '../auth/caller';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { findUnsealed } from './collect';
 import { noSuchBlob } from './rules';
 import { badForm, receiveBlob } from './upload';
 
@@ -51,4 +58,8 @@ export async function addMediaRoutes(api: Api, context: Context): Promise<void> 
 		const isStored = await Promise.all(keys.map((key) => context.media.has(userId, key)));
 		return { missingMedia: keys.filter((_key, index) => !isStored[index]) };
 	});
+
+	api.post('/media/unsealed', { schema: { body: unsealedRequestSchema } }, async (request) => ({
+		keys: await findUnsealed(context, callerOf(request).userId, request.body),
+	}));
 }

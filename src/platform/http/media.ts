@@ -4,8 +4,9 @@ import {
 	type BlobFields,
 	LIMITS,
 	missingReplySchema,
+	unsealedReplySchema,
 } from '@clasp/contract';
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Bytes } from '@/ports/cryptography';
@@ -56,6 +57,14 @@ export function createMediaApi(send: Send): MediaApi {
 				missing.push(...(await send(call, missingReplySchema)).missingMedia);
 			}
 			return missing;
+		},
+		async unsealed(journalId, allKeys) {
+			const found: string[][] = [];
+			for (const keys of allKeys.length > 0 ? chunk(allKeys, LIMITS.keysPerCheck) : [[]]) {
+				const call = { method: 'POST', url: '/media/unsealed', data: { journalId, keys } };
+				found.push((await send(call, unsealedReplySchema)).keys);
+			}
+			return uniq(found.flat());
 		},
 	};
 }

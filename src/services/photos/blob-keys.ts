@@ -27,6 +27,17 @@ export function blobUnder(keyId: string, { journalId, photoId, size }: BlobName)
 	return { journalId, photoId, size, keyId, key: blobKey(photoId, size, keyId) };
 }
 
+/** An unsealed blob known only by its key. Were it a thumbnail, its other forms would be the same. */
+export function plainBlobAt(journalId: string, key: string): BlobName {
+	return {
+		key,
+		journalId,
+		photoId: blobKey(key, 'full', UNSEALED),
+		size: 'full',
+		keyId: UNSEALED,
+	};
+}
+
 export function photoUnder(
 	keyId: string,
 	photo: Pick<Photo, 'id' | 'width' | 'height' | 'bytes'>,

@@ -1,5 +1,5 @@
 import { ApiError } from '@clasp/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
 import { orderBy, partition } from 'es-toolkit';
 
 import { blobs, UNSEALED } from '@/db/schema';
@@ -16,6 +16,12 @@ const BACKOFF_MS = [5000, 30_000, 120_000, 600_000];
 
 /** Refusals that the next sync or sign-in clears up, and that say nothing about the photo. */
 const PASSING = ['key_mismatch', 'journal_missing', 'unauthorized'];
+
+/** A deleted photo goes up again if it is sealed, so that any device can still bring it back. */
+const IS_QUEUED = and(
+	inArray(blobs.state, ['pending', 'doubted']),
+	or(IS_SHOWN, and(eq(blobs.state, 'doubted'), ne(blobs.keyId, UNSEALED))),
+);
 
 export interface UploadQueue {
 	/** Offers the server each blob that is due, once. Rejects if the server is out of reach. */
@@ -101,10 +107,7 @@ export function createUploadQueue(
 
 	return {
 		async drain() {
-			const queued = await findHeld(
-				context,
-				and(inArray(blobs.state, ['pending', 'doubted']), IS_SHOWN),
-			);
+			const queued = await findHeld(context, IS_QUEUED);
 			const due = await sendable(
 				context,
 				queued.filter(({ key }) => !waits.has(key)),

@@ -6,6 +6,7 @@ import { outbox } from '@/db/schema';
 import { builtOnce } from '@/db/statements';
 
 import type { Context } from '../account/context';
+import { rescueDeletedPhotos } from '../photos/rescue-photos';
 import type { OnProgress } from '../progress';
 import { readCursor } from './cursor';
 import { type Batch, isUpToDate, OUTBOX_START, type OutboxPlace, takeBatch } from './push-batch';
@@ -48,6 +49,7 @@ export async function pushAll(
 	const canSend = (batch: Batch): Promise<boolean> =>
 		database.read((queries) => isUpToDate(queries, batch));
 
+	await rescueDeletedPhotos(context);
 	let since = (await database.read(readCursor)).cursor ?? undefined;
 	const opening = early && (await canSend(early.batch)) ? early : await openPush(context);
 	if (!opening) return false;

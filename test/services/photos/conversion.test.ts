@@ -4,12 +4,20 @@ import { getConversionStatus } from '@/services/encryption/conversion-status';
 import { discardJournal } from '@/services/journals/discard-journal';
 import { lockJournal } from '@/services/locks/relock';
 import { enterEarlierPassphrase } from '@/services/locks/unlock';
+import { trimCache } from '@/services/photos/cache';
 import { measureConversionDownload } from '@/services/photos/conversion-download';
 import { setCoverPhoto } from '@/services/photos/cover-photo';
 
 import { onNext, recordCalls } from '../../support/faults';
 import { passThrough } from '../../support/hardware';
-import { addPhoto, look, photosIn, syncPhotos, writeWithPhoto } from '../../support/photos';
+import {
+	addPhoto,
+	countJpegs,
+	look,
+	photosIn,
+	syncPhotos,
+	writeWithPhoto,
+} from '../../support/photos';
 import { encrypted, NONE } from '../../support/protection';
 import { onBothServers } from '../../support/story';
 import { beginAlbum, WORDS } from './album';
@@ -55,6 +63,29 @@ onBothServers('Converting photos', (begin) => {
 		await syncPhotos(a);
 		expect((await backend.blobs(email)).size).toBe(2);
 		await expectAllSealed(b);
+	});
+
+	test('a deleted photo is sealed too, so that an offline edit can still bring it back', async () => {
+		const story = await beginAlbum(begin);
+		const { a, b, backend, email, entry, journalId } = story;
+		await b.edit(entry, 'From B');
+		await a.remove(entry);
+		await a.sync();
+		await trimCache(a.account, 0);
+		const c = await story.addDevice();
+		await c.sync();
+		await c.protect(journalId, encrypted(WORDS));
+		lockJournal(c.account);
+		await syncPhotos(c);
+		expect(countJpegs((await backend.blobs(email)).values())).toBe(0);
+		await c.unlock(journalId, WORDS);
+		await syncPhotos(c);
+		expect(await getConversionStatus(c.account, journalId)).toBeNull();
+
+		await b.sync();
+		await b.unlock(journalId, WORDS);
+		await b.resolve(entry, 'mine');
+		await story.expectAllSealed(b);
 	});
 });
 

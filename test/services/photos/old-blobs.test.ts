@@ -36,6 +36,20 @@ test('Undo after a conversion brings the photo back, sealed', async () => {
 	await expectAllSealed(a);
 });
 
+test('so does Undo of a deletion during the conversion, with a photo that no device had', async () => {
+	const { a, entry, journalId, expectAllSealed } = await beginAlbum();
+	await trimCache(a.account, 0);
+	a.hardware.intercept = ({ name }, proceed) =>
+		name === 'media.download' ? Promise.reject(new UnreachableError()) : proceed();
+	await a.protect(journalId, encrypted(WORDS));
+	await syncPhotos(a);
+	const undo = await (await a.open(entry)).remove();
+	a.hardware.intercept = passThrough;
+	await syncPhotos(a);
+	await undo();
+	await expectAllSealed(a);
+});
+
 test.each(['mine', 'other', 'both'])(
 	'a conflict from before a conversion keeps %s with the photo',
 	async (resolution) => {
