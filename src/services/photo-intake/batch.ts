@@ -1,19 +1,18 @@
 import type { Queue } from '@/db/database';
-import type { PickedFile } from '@/ports/images';
 
 import type { Context } from '../account/context';
 import type { Drafts, OpenDraft } from '../entries/drafts';
-import type { EntryAddress } from '../entries/read-entry';
+import { type EntryAddress, UnreadableEntryError } from '../entries/read-entry';
 import { JournalLockedError } from '../locks/gate';
 import { storePhoto } from '../photos/store-photo';
 import { EntryFullError, placePhoto, roomIn, withDraft } from './entry-photos';
-import { preparePhoto } from './prepare-photo';
+import { type Incoming, park } from './incoming-photos';
 
 /** The files on their way into one entry, in the order that they were picked. */
 export interface Batch {
 	readonly address: EntryAddress;
 	/** More may be pushed while it runs. Emptying it calls the batch off. */
-	readonly waiting: PickedFile[];
+	readonly waiting: Incoming[];
 	onSettled(count: number, problem: unknown): void;
 }
 
@@ -47,23 +46,41 @@ async function attachAll(
 	while (waiting[0]) {
 		const file = waiting[0];
 		if (roomIn(draft) <= 0) throw new EntryFullError(waiting.length);
-		const prepared = await inTurn(() => preparePhoto(file));
+		const prepared = await inTurn(file.prepare);
 		if (waiting.length === 0) return;
-		const photo = await storePhoto(context, draft.journalId, prepared);
-		if (waiting.length > 0) placePhoto(draft, photo);
+		const photo = prepared && (await storePhoto(context, draft.journalId, prepared));
+		if (photo && waiting.length > 0) placePhoto(draft, photo);
+		await draft.flush();
 		settle(batch, null);
+	}
+}
+
+/** One that can't be parked waits as it is, and any fault in it is told after unlocking. */
+async function parkAll({ context, inTurn }: Workshop, { address, waiting }: Batch): Promise<void> {
+	for (const [index, file] of waiting.entries()) {
+		if (file.isParked) continue;
+		const parked = await inTurn(file.prepare)
+			.then((prepared) => prepared && park(context, address, prepared))
+			.catch(() => null);
+		if (!parked) continue;
+		if (waiting.length === 0) return parked.discard();
+		waiting[index] = parked;
+		file.discard();
 	}
 }
 
 /** Adds files up to the first that fails. At a lock it waits, holding none of the entry's text. */
 export async function advance(workshop: Workshop, batch: Batch): Promise<void> {
 	const wake = workshop.nextWake();
-	try {
-		await withDraft(workshop.drafts, batch.address, (draft) =>
-			attachAll(workshop, batch, draft),
-		);
-	} catch (error) {
-		if (error instanceof JournalLockedError) await wake;
-		else settle(batch, error);
-	}
+	const releaseExit = workshop.context.ports.lifecycle.holdExit();
+	const problem = await withDraft(workshop.drafts, batch.address, (draft) =>
+		attachAll(workshop, batch, draft),
+	).catch((error: unknown) => error);
+	const isLocked =
+		problem instanceof JournalLockedError ||
+		(problem instanceof UnreadableEntryError && problem.reason === 'sealed');
+	if (isLocked) await parkAll(workshop, batch);
+	else if (problem) settle(batch, problem);
+	releaseExit();
+	if (isLocked) await wake;
 }

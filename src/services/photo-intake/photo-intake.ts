@@ -1,4 +1,4 @@
-import { compact, noop, omit } from 'es-toolkit';
+import { compact, noop, omit, remove } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { ImageSource, PickedFile, Rendering } from '@/ports/images';
@@ -10,6 +10,7 @@ import type { ReadonlyStore } from '../store';
 import { createTurns } from '../turns';
 import { advance, type Batch, discardFrom, type Workshop } from './batch';
 import { EntryFullError, roomIn } from './entry-photos';
+import { fromPicker, type Incoming, listParked } from './incoming-photos';
 import { pickFiles, pickForEntry, recoverPick } from './pick-files';
 import { preparePhoto } from './prepare-photo';
 
@@ -73,10 +74,8 @@ export function startPhotoIntake(context: Context, drafts: Drafts): PhotoIntake 
 
 	async function run(batch: Batch): Promise<void> {
 		const { address, waiting } = batch;
-		const releaseExit = context.ports.lifecycle.holdExit();
 		batches.set(address.entryId, batch);
 		while (waiting.length > 0) await advance(workshop, batch);
-		releaseExit();
 		if (batches.get(address.entryId) !== batch) return;
 		batches.delete(address.entryId);
 		const report = reports.getState()[address.entryId];
@@ -85,7 +84,7 @@ export function startPhotoIntake(context: Context, drafts: Drafts): PhotoIntake 
 
 	async function add(
 		{ journalId, entryId }: EntryAddress,
-		files: readonly PickedFile[],
+		files: readonly Incoming[],
 		isRecovered = false,
 	): Promise<void> {
 		if (files.length === 0) return;
@@ -117,12 +116,15 @@ export function startPhotoIntake(context: Context, drafts: Drafts): PhotoIntake 
 		if (source !== 'edit') wake();
 	});
 	recoverPick(context)
-		.then((pick) => pick && add(pick.address, pick.files, true))
+		.then((pick) => pick && add(pick.address, pick.files.map(fromPicker), true))
+		.catch(noop);
+	listParked(context)
+		.then((parked) => parked.forEach(({ address, photo }) => void add(address, [photo], true)))
 		.catch(noop);
 
 	return {
 		reports,
-		add,
+		add: (address, files) => add(address, files.map(fromPicker)),
 		dismiss,
 		cancel,
 		async pick(draft, source) {
@@ -131,7 +133,7 @@ export function startPhotoIntake(context: Context, drafts: Drafts): PhotoIntake 
 			dismiss(address);
 			if (room <= 0) return settle(address, 0, new EntryFullError());
 			return pickForEntry(context, address, source, room).then(
-				(files) => add(address, files),
+				(files) => add(address, files.map(fromPicker)),
 				(error: unknown) => settle(address, 0, error),
 			);
 		},
@@ -141,7 +143,11 @@ export function startPhotoIntake(context: Context, drafts: Drafts): PhotoIntake 
 		},
 		stop() {
 			stopWatching();
-			for (const { address } of batches.values()) cancel(address);
+			for (const { address, waiting } of batches.values()) {
+				// The next launch takes these up again.
+				remove(waiting, ({ isParked }) => isParked);
+				cancel(address);
+			}
 		},
 	};
 }

@@ -12,6 +12,9 @@ import { dropBlobs, findHeld, IS_SHOWN } from './held-blobs';
 
 export const CACHE_BYTES = 512 * 1024 * 1024;
 
+/** Starts the names of the files that aren't blobs yet: see `photo-intake/incoming-photos.ts`. */
+export const PARKED_PREFIX = 'parked';
+
 /** The server keeps a blob only while its own copy of some record names it. */
 const IS_NAMED_BY_UNSYNCED = sql`exists (
 	select 1 from blob_uses join outbox on outbox.id = record_id where blob_uses.key = blobs.key)`;
@@ -70,7 +73,8 @@ export async function sweepFiles(context: Context): Promise<void> {
 		const rows = await database.read((queries) =>
 			queries.select({ key: blobs.key }).from(blobs),
 		);
-		for (const name of difference(await files.list(), keysOf(rows))) await files.remove(name);
+		for (const name of difference(await files.list(), keysOf(rows)))
+			if (!name.startsWith(PARKED_PREFIX)) await files.remove(name);
 		return rows.length;
 	});
 	if (kept > 0) await dropUnshown(context);

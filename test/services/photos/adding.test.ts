@@ -163,17 +163,24 @@ test('a photo can be moved, and Undo puts a removed one back even after leaving'
 });
 
 test('a photo taken while the system ended the app is sealed into its entry after unlocking', async () => {
-	const { a, journalId } = await beginStory();
+	const { a, journalId, email } = await beginStory();
 	await a.protect(journalId, encrypted(PASSPHRASE));
 	const address = await a.write(journalId, 'At the harbour');
 	a.hardware.images.pick = () => new Promise(noop);
 	void a.account.intake.pick(await a.open(address), 'camera');
 	await a.sync();
-	a.hardware.images.recover = async () => [fileOf('boat')];
+	const boat = fileOf('boat');
+	a.hardware.images.recover = vi.fn(async () => []).mockResolvedValueOnce([boat]);
 	await a.relaunch();
+	await vi.waitFor(() => expect(boat.discard).toHaveBeenCalled(), 10_000);
+	await a.relaunch();
+	await a.sync();
+	await a.client.forgetPin();
+	await a.signIn(email);
 
 	await a.unlock(journalId, PASSPHRASE);
 	await expect.poll(() => photosIn(a, address), { timeout: 10_000 }).toEqual(['boat']);
+	await expect.poll(a.account.files.list).toHaveLength(2);
 	expect(countJpegs(await openedFiles(a.account))).toBe(0);
 });
 
