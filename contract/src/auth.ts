@@ -40,6 +40,8 @@ export const emailVerifySchema = z.object({
 });
 export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(256) });
 
+export const accountCheckSchema = z.object({ userId: z.uuid() });
+
 export const userSchema = z.object({
 	id: z.uuid(),
 	email: z.string(),

@@ -27,6 +27,8 @@ export interface AuthApi {
 	redeemSocialCode(request: SocialSignIn): Promise<Session>;
 	refresh(refreshToken: string): Promise<Session>;
 	revoke(refreshToken: string): Promise<void>;
+	/** Rejects with `account_deleted` if it was. It needs no sign-in. */
+	checkAccount(userId: string): Promise<void>;
 }
 
 export interface Credentials {

@@ -15,6 +15,7 @@ import { describeError } from './errors';
 import { forgetPin } from './pin/forget-pin';
 import { loadPreferences, type Preferences } from './preferences';
 import { createCredentials } from './session/credentials';
+import { wipeDeletedAccounts } from './session/deleted-accounts';
 import { requestCode, signInWithCode } from './session/sign-in';
 import { beginSignOut, finishSignOut } from './session/sign-out';
 import { createSocialSignIn, type SocialSignIn } from './session/social-sign-in';
@@ -79,7 +80,7 @@ export async function createClient(ports: Ports): Promise<Client> {
 		const credentials = createCredentials(ports, {
 			userId: session.user.id,
 			token: session.tokens.token,
-			onExpired: () => void followSession(),
+			onExpired: () => void followSession().then(askAfterDeletions),
 			// If this fails, the next launch or the next contact takes it up again.
 			onDeleted: () => void removeDeleted(session.user.id).catch(noop),
 		});
@@ -111,9 +112,24 @@ export async function createClient(ports: Ports): Promise<Client> {
 		await signOut();
 	}
 
+	function askAfterDeletions(): void {
+		wipeDeletedAccounts(ports)
+			.then(async (hasWiped) => {
+				if (!hasWiped) return;
+				wasDeleted.setState((await readSession(ports)) === null);
+				await followSession();
+			})
+			.catch(noop);
+	}
+
 	await finishSignOut(ports);
-	const stopFollowing = ports.tabs.onAnnounce(SESSION_TOPIC, () => void followSession());
+	const subscriptions = [
+		ports.tabs.onAnnounce(SESSION_TOPIC, () => void followSession()),
+		ports.network.onChange((isConnected) => isConnected && askAfterDeletions()),
+		ports.lifecycle.onChange((phase) => phase === 'active' && askAfterDeletions()),
+	];
 	const [preferences] = await Promise.all([loadPreferences(ports), followSession()]);
+	askAfterDeletions();
 
 	return {
 		state,
@@ -138,7 +154,7 @@ export async function createClient(ports: Ports): Promise<Client> {
 		forgetPin: () => forgetPin(ports, followSession),
 		retry: followSession,
 		async close() {
-			stopFollowing();
+			subscriptions.forEach((cancel) => cancel());
 			await inTurn(() => become(SIGNED_OUT));
 		},
 	};

@@ -89,8 +89,12 @@ export function createMemoryAuth(random: Random, now: () => Date) {
 		deleteUser({ id, email }: User) {
 			const isOwn = ({ user }: Grant) => user.id === id;
 			for (const { refreshToken } of grants.filter(isOwn)) deletedTokens.add(refreshToken);
+			deletedTokens.add(id);
 			endSessions(isOwn);
 			users.delete(email);
+		},
+		checkAccount(userId: string) {
+			if (deletedTokens.has(userId)) throw accountDeleted();
 		},
 		refresh(refreshToken: string) {
 			if (deletedTokens.has(refreshToken)) throw accountDeleted();

@@ -80,6 +80,7 @@ export function createMemoryServer({ random = systemRandom, pageRecords = Infini
 			redeemSocialCode: () => Promise.reject(socialCodeExpired()),
 			refresh: (refreshToken) => answer(() => auth.refresh(refreshToken)),
 			revoke: (refreshToken) => answer(() => auth.revoke(refreshToken)),
+			checkAccount: (userId) => answer(() => auth.checkAccount(userId)),
 		},
 		connect: (credentials) => ({
 			...accountApis(() => admit(credentials)),

@@ -32,6 +32,8 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
 		await markNews(tx, userId);
 		const emailHash = digest(settings, (await readUser(tx, userId)).email);
 		await keepTokenHashes(tx, userId, now());
+		// A device whose sign-in has ended has no token, and asks by the id.
+		await tx.insert(deletedTokens).values({ hash: digest(settings, userId), deletedAt: now() });
 		await tx.delete(records).where(eq(records.userId, userId));
 		await tx.delete(users).where(eq(users.id, userId));
 		await tx.delete(emailCodes).where(eq(emailCodes.emailHash, emailHash));

@@ -1,10 +1,17 @@
-import { emailStartSchema, emailVerifySchema, refreshSchema } from '@clasp/contract';
+import {
+	accountCheckSchema,
+	emailStartSchema,
+	emailVerifySchema,
+	refreshSchema,
+} from '@clasp/contract';
 
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { signInMail } from './code-mail';
 import { redeemCode, sendCode } from './email-codes';
 import { revokeSession } from './end-sessions';
+import { refuseIfDeleted } from './refuse-token';
+import { digest } from './secrets';
 import { openSession, refreshSession } from './sessions';
 import { ensureUser } from './users';
 
@@ -34,4 +41,13 @@ export function addAuthRoutes(api: Api, context: Context): void {
 		await revokeSession(context, request.body.refreshToken);
 		return reply.code(204).send();
 	});
+
+	api.post(
+		'/auth/check-account',
+		{ schema: { body: accountCheckSchema } },
+		async ({ body }, reply) => {
+			await refuseIfDeleted(context.db, digest(context.settings, body.userId));
+			return reply.code(204).send();
+		},
+	);
 }

@@ -39,6 +39,11 @@ function createAuthApi(send: Send): AuthApi {
 				{ method: 'POST', url: '/auth/sign-out', data: { refreshToken } },
 				acknowledgementSchema,
 			),
+		checkAccount: (userId) =>
+			send(
+				{ method: 'POST', url: '/auth/check-account', data: { userId } },
+				acknowledgementSchema,
+			),
 	};
 }
 

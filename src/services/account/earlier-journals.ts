@@ -7,14 +7,14 @@ import type { Ports } from '@/ports';
 
 import { countEntries } from '../journals/entry-counts';
 import { writeNews } from '../news/stored-news';
-import { findPredecessor, forgetLeftBehind } from '../session/left-behind';
-import { readSession, SESSION_TOPIC } from '../session/stored-session';
+import { findPredecessor, forgetLeftBehind, listLeftBehind } from '../session/left-behind';
+import { changeSession, readSession, SESSION_TOPIC } from '../session/stored-session';
 import { beginRecovery } from '../sync/recovery';
 import { openAccountDatabase, removeAccountStorage } from './account-storage';
 import { inheritedStorage, storageIdOf } from './storage-id';
 
 // An address comes back with a new user id if its account was deleted, or if the server was restored
-// from a backup older than the account. The device can't tell which, so it asks the writer.
+// from a backup older than the account. Unless the server says that it was deleted, the writer is asked.
 
 export interface EarlierJournals {
 	readonly email: string;
@@ -68,6 +68,22 @@ export function findEarlierJournals(ports: Ports, user: User): Promise<EarlierJo
 				return { email: user.email, ...counts };
 			await remove(ports, earlierId);
 		}
+	});
+}
+
+/** The ids of the accounts that have journals on this device, and no sign-in. */
+export async function listDormant(ports: Ports): Promise<string[]> {
+	const session = await readSession(ports);
+	const others = (await listLeftBehind(ports)).filter(({ id }) => id !== session?.user.id);
+	return [...others, ...(session?.tokens === null ? [session.user] : [])].map(({ id }) => id);
+}
+
+export function removeDormant(ports: Ports, userId: string): Promise<void> {
+	return ports.tabs.exclusively(LOCK, async () => {
+		// Its journals may have been brought into another account meanwhile.
+		if (!(await listDormant(ports)).includes(userId)) return;
+		await remove(ports, userId);
+		await changeSession(ports, (current) => (current?.user.id === userId ? null : current));
 	});
 }
 

@@ -14,7 +14,7 @@ function slotOf({ secrets }: Ports): SecretSlot<Owner[]> {
 function replace(ports: Ports, userId: string, replacement: readonly Owner[]): Promise<void> {
 	const slot = slotOf(ports);
 	return ports.tabs.exclusively('left-behind', async () => {
-		const others = ((await slot.read()) ?? []).filter(({ id }) => id !== userId);
+		const others = (await listLeftBehind(ports)).filter(({ id }) => id !== userId);
 		const owners = [...others, ...replacement];
 		await (owners.length > 0 ? slot.write(owners) : slot.clear());
 	});
@@ -28,8 +28,12 @@ export function forgetLeftBehind(ports: Ports, userId: string): Promise<void> {
 	return replace(ports, userId, []);
 }
 
+export async function listLeftBehind(ports: Ports): Promise<Owner[]> {
+	return (await slotOf(ports).read()) ?? [];
+}
+
 /** The id of another account that had this user's address, and left its journals here. */
 export async function findPredecessor(ports: Ports, user: Owner): Promise<string | null> {
-	const owners = (await slotOf(ports).read()) ?? [];
+	const owners = await listLeftBehind(ports);
 	return owners.find(({ id, email }) => email === user.email && id !== user.id)?.id ?? null;
 }

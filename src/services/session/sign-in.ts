@@ -4,6 +4,7 @@ import type { Ports } from '@/ports';
 import { UnreachableError } from '@/ports/server';
 
 import { ClaspError } from '../errors';
+import { wipeDeletedAccounts } from './deleted-accounts';
 import { forgetLeftBehind, rememberLeftBehind } from './left-behind';
 import { changeSession, readSession, toStoredSession } from './stored-session';
 
@@ -13,6 +14,7 @@ export function explainOffline(error: unknown): never {
 }
 
 export async function startSession(ports: Ports, session: Session): Promise<void> {
+	await wipeDeletedAccounts(ports);
 	const previous = await readSession(ports);
 	if (previous) await rememberLeftBehind(ports, previous.user);
 	await changeSession(ports, () => toStoredSession(session));

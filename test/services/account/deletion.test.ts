@@ -63,6 +63,36 @@ onBothServers('deleting the account', (begin) => {
 		expect(await backend.records(email)).toEqual([]);
 	});
 
+	test('a device whose sign-in had ended wipes itself too, but not before', async () => {
+		const { a, b, journalId, email } = await begin();
+		await b.write(journalId, 'unsynced');
+		await b.client.forgetPin();
+		await b.relaunch();
+		await b.signIn(email);
+		await b.sync();
+		expect(await b.texts(journalId)).toEqual(['unsynced']);
+
+		await signOutOtherDevices(a.account);
+		await deleteOn(a);
+		await b.sync();
+		await expectWiped(b);
+		await expect.poll(b.client.wasDeleted.getState).toBe(true);
+	});
+
+	test('journals left beneath another account’s are wiped, and those stay', async () => {
+		const { a, b, email } = await begin();
+		await b.client.forgetPin();
+		await b.signIn(`other-${email}`);
+		await b.startJournal('Theirs');
+		await deleteOn(a);
+		const hasOld = () =>
+			readdirSync(b.folder).some((name) => !name.includes(b.account.user.id));
+		expect(hasOld()).toBe(true);
+		b.run.setPhase('active');
+		await expect.poll(hasOld, { timeout: 10_000 }).toBe(false);
+		expect(await b.journals()).toMatchObject([{ title: 'Theirs' }]);
+	});
+
 	test('a lost reply still wipes the device', async () => {
 		const { a } = await begin();
 		loseNextReply(a, 'management.deleteAccount');
@@ -83,10 +113,12 @@ onBothServers('deleting the account', (begin) => {
 });
 
 onBothServers('an address that comes back as another account', (begin) => {
-	/** B's sign-in had ended before the account went, so it was never told. */
+	/** B's sign-in has ended, and the server knows of no deletion, as after a restore. */
 	async function beginUndecided() {
 		const story = await begin();
 		const { a, b, journalId, email } = story;
+		b.hardware.intercept = async ({ name }, proceed) =>
+			name === 'auth.checkAccount' ? undefined : proceed();
 		await b.protect(journalId, encrypted('open sesame'));
 		const entry = await writeWithPhoto(b, journalId, 'synced');
 		await choosePin(b.account, '1234');
