@@ -2,7 +2,7 @@ import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Queries } from './database';
 import { searchKeys, searchProgress } from './schema';
-import { placeholders } from './statements';
+import { builtOnce, placeholders } from './statements';
 
 /** The index holds entries in order of their date's minute, and then of their last write. */
 export interface IndexPlace {
@@ -18,21 +18,27 @@ function rowidOf(place: Record<keyof IndexPlace, SQLWrapper | number>): SQL {
 	return sql`((${place.minute} << ${SEQUENCE_BITS}) | ${place.sequence})`;
 }
 
+const selectProgress = builtOnce((queries) => queries.select().from(searchProgress).prepare());
+
 export async function indexedUpTo(queries: Queries): Promise<number> {
-	return (await queries.select().from(searchProgress))[0]?.sequence ?? 0;
+	return (await selectProgress(queries).all())[0]?.sequence ?? 0;
 }
 
-/** Takes the entries among the records that follow `indexedUpTo`, as far as `upTo`. */
-export async function extendIndex(
+/** Call `extendIndex` in the same transaction. */
+export function storeKeys(
 	queries: Queries,
 	rows: readonly (typeof searchKeys.$inferInsert)[],
-	upTo: number,
 ): Promise<void> {
 	const { sequence, minute, keys } = searchKeys;
-	await queries.runEach(
+	return queries.runEach(
 		queries.insert(searchKeys).values(placeholders({ sequence, minute, keys })),
 		rows,
 	);
+}
+
+/** Takes in the stored keys of the records that follow `indexedUpTo`, as far as `upTo`. */
+export async function extendIndex(queries: Queries, upTo: number): Promise<void> {
+	const { sequence, keys } = searchKeys;
 	// FTS5 starts a new segment whenever a rowid is lower than the last.
 	await queries.run(sql`
 		insert into search_index (rowid, keys) select ${rowidOf(searchKeys)}, ${keys} from ${searchKeys}

@@ -1,15 +1,23 @@
-import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import {
+	type InfiniteData,
+	keepPreviousData,
+	useInfiniteQuery,
+	useQueryClient,
+} from '@tanstack/react-query';
 import { noop, uniqBy } from 'es-toolkit';
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo } from 'react';
 
 import { isEmptyRequest, type SearchRequest } from '@/services/search/criteria';
-import { prepareSealed } from '@/services/search/find-sealed';
 import type { Place } from '@/services/search/place';
-import { type Hit, findEntries } from '@/services/search/search';
+import { type Hit, type HitPage, HITS_A_PAGE, findEntries } from '@/services/search/search';
 
 import { useAccount } from './use-account';
+import { useDecryptingAhead } from './use-decrypting-ahead';
 import { useLockings } from './use-locks';
+
+/** A slow search shows what it has after this long, and then adds to that now and then. */
+const PATIENCE_MS = { first: 30, later: 300 };
 
 interface Search {
 	/** Those of the last request, until this one's arrive. */
@@ -35,48 +43,57 @@ function useRepeatIfOvertaken(isFetching: boolean): void {
 	}, [isFetching, changes, queries]);
 }
 
-function usePreparation(): void {
+/** Code and patterns are slow at their first use, so that comes before the writer's first word. */
+function useRehearsal(): void {
 	const account = useAccount();
-	useFocusEffect(
-		useCallback(() => {
-			const leaving = new AbortController();
-			// A search does whatever this left undone, and shows the error if there is one.
-			prepareSealed(account, leaving.signal).catch(noop);
-			return () => leaving.abort();
-		}, [account]),
-	);
+	useEffect(() => {
+		account.precedence
+			.giveWay()
+			.then(() => findEntries(account, { query: '' }, { limit: 5, patience: 0 }))
+			.catch(noop);
+	}, [account]);
 }
 
 export function useSearch(request: SearchRequest): Search {
 	const account = useAccount();
+	const isFocused = useIsFocused();
 	const isAsked = !isEmptyRequest(request);
 	const { data, error, isPending, isPlaceholderData, isFetching, hasNextPage, fetchNextPage } =
 		useInfiniteQuery({
 			queryKey: ['search', useLockings(), request],
 			queryFn({ client, queryKey, pageParam: after, signal }) {
-				const searching = findEntries(account, request, { after, signal });
-				return client.getQueryData(queryKey)
-					? searching
-					: account.precedence.claim(searching);
+				const search = (patience?: number): Promise<HitPage> =>
+					findEntries(account, request, { after, signal, patience });
+				const shown = client.getQueryData<InfiniteData<HitPage>>(queryKey);
+				if (!shown) return account.precedence.claim(search(PATIENCE_MS.first));
+				// A page that is read again is read in full, or the list would shrink.
+				const isNew = after !== null && after === shown.pages.at(-1)?.next;
+				return search(isNew ? PATIENCE_MS.later : undefined);
 			},
 			initialPageParam: null as Place | null,
 			getNextPageParam: (page) => page.next,
-			enabled: useIsFocused() && isAsked,
+			enabled: isFocused && isAsked,
 			placeholderData: isAsked ? keepPreviousData : undefined,
 		});
 	useRepeatIfOvertaken(isFetching);
-	usePreparation();
+	useRehearsal();
+	useDecryptingAhead();
 	const hits = useMemo(
 		() => uniqBy(data?.pages.flatMap((page) => page.hits) ?? [], (hit) => hit.entry.id),
 		[data],
 	);
+	const canLoadMore = hasNextPage && !isFetching;
+	const isShort = hasNextPage && !error && hits.length < HITS_A_PAGE;
+	useEffect(() => {
+		if (isShort && canLoadMore && isFocused) void fetchNextPage();
+	}, [isShort, canLoadMore, isFocused, data, fetchNextPage]);
 	return {
 		hits,
 		excluded: data?.pages[0]?.excluded ?? 0,
-		isSearching: isAsked && (isPending || isPlaceholderData),
+		isSearching: isAsked && (isPending || isPlaceholderData || isShort),
 		error,
 		loadMore() {
-			if (hasNextPage && !isFetching) void fetchNextPage();
+			if (canLoadMore) void fetchNextPage();
 		},
 	};
 }

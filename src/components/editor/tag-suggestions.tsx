@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useAccountQuery } from '@/hooks/use-account-query';
+import { useDecryptingAhead } from '@/hooks/use-decrypting-ahead';
 import { suggestTags } from '@/services/tags/suggest-tags';
 
 import { TagButton } from './tag-button';
@@ -18,6 +19,7 @@ export function TagSuggestions({ typed, except, onPick }: Props): ReactNode {
 		(account) => suggestTags(account, typed, except),
 		{ keepsPrevious: true },
 	);
+	useDecryptingAhead();
 	if (tags.length === 0) return null;
 	return (
 		<ScrollView

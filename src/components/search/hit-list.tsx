@@ -82,7 +82,9 @@ export function HitList({ request, children }: Props): ReactNode {
 					{!error && (isSearching ? <Loading /> : <NoHits request={request} />)}
 				</Column>
 			}
-			ListFooterComponent={<Column className="h-5" />}
+			ListFooterComponent={
+				<Column className="pb-5">{isSearching && hits.length > 0 && <Loading />}</Column>
+			}
 			maintainVisibleContentPosition={FROM_THE_TOP}
 			onEndReached={loadMore}
 			onEndReachedThreshold={1}

@@ -19,7 +19,7 @@ interface Props {
 
 /** The most used tags, and a field to find the rest if there are more. */
 export function TagOptions({ onChoose }: Props): ReactNode {
-	const counts = useAccountQuery(['tag-counts'], countTags);
+	const counts = useAccountQuery(['tags'], countTags);
 	const [typed, setTyped] = useState('');
 	if (!counts.data) return <Unloaded from={counts} />;
 

@@ -1,110 +1,144 @@
-import { and, asc, gt, sql } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { and, gt, max, sql } from 'drizzle-orm';
+import { noop } from 'es-toolkit';
 
-import { loadRecordsById } from '@/db/load-records';
-import { shownData } from '@/db/record-types';
+import type { Queue } from '@/db/database';
 import { records, UNSEALED } from '@/db/schema';
 import { builtOnce } from '@/db/statements';
 
 import type { Context } from '../account/context';
-import { type EntryFields, readFields } from '../entries/entry-fields';
+import { countByKey } from '../journals/entry-counts';
 import type { Pass } from '../locks/gate';
-import { coalesce, createTurns } from '../turns';
+import { type Dated, latestFirst } from '../search/place';
+import { readSearchable, readStretch, type Searchable, type Stretch } from '../search/searchable';
+import { createTurns } from '../turns';
 
-export type DecryptedEntries = ReadonlyMap<string, EntryFields>;
-
-/** Holds a journal's sealed entries decrypted in memory, and reads only what has changed. */
-export interface Reader {
-	/** Decrypts the next few, and gives those. */
-	readMore(): Promise<EntryFields[]>;
-	/** Whether the last read left nothing for the next. */
-	hasCaughtUp(): boolean;
-	/** The same map for as long as nothing changes. */
-	all(): Promise<DecryptedEntries>;
+/** A journal's sealed entries. They are decrypted from the newest back, and then kept in memory. */
+export interface DecryptedEntries extends Stretch {
+	readonly olderThan: (before: Dated, limit: number) => Promise<Stretch>;
 }
 
-interface Written {
-	readonly id: string;
-	readonly sequence: number;
-	/** Null if it is no longer a sealed entry that can be read. */
-	readonly fields: EntryFields | null;
+interface Memory {
+	readonly inTurn: Queue;
+	entries: Searchable[];
+	reached: Dated | null;
+	/** The last write that it knows of. */
+	sequence: number | null;
 }
 
-const ENTRIES_AT_ONCE = 200;
+const NEWEST: Dated = { entryTime: Number.MAX_SAFE_INTEGER, id: '' };
+const DECRYPTED_AT_ONCE = 200;
+const RECALLED_AT_ONCE = 2000;
 
 /** Held by the pass, so that locking lets go of the text with the keys. */
-const readers = new WeakMap<Pass, Reader>();
+const memories = new WeakMap<Pass, Memory>();
+
+const selectLastWrite = builtOnce((queries) =>
+	queries
+		.select({ sequence: max(records.sequence) })
+		.from(records)
+		.prepare(),
+);
 
 const selectLater = builtOnce((queries) => {
 	const { id, journalId, keyId, sequence } = records;
 	const wanted = sql.placeholder('journalId');
-	// A deleted entry has no journal, and has to leave the map too.
+	// A deleted entry has no journal, and has to be forgotten too.
 	const isRelevant = sql`ifnull(${journalId}, ${wanted}) = ${wanted}`;
 	return queries
 		.select({ id, keyId, sequence })
 		.from(records)
-		.where(and(gt(sequence, sql.placeholder('after')), isRelevant))
-		.orderBy(asc(sequence))
-		.limit(ENTRIES_AT_ONCE)
+		.where(and(gt(sequence, sql.placeholder('sequence')), isRelevant))
+		.limit(DECRYPTED_AT_ONCE)
 		.prepare();
 });
 
-async function writtenAfter(
-	{ database, gate }: Context,
-	pass: Pass,
-	after: number,
-): Promise<Written[]> {
-	const { journalId, keys } = pass;
-	if (keys.size === 0 || gate.unlocked.getState().get(journalId) !== pass) return [];
-	const [rows, sealed] = await database.read(async (queries) => {
-		const later = await selectLater(queries).all({ journalId, after });
-		const ids = later.filter((row) => row.keyId !== UNSEALED).map((row) => row.id);
-		return [later, await loadRecordsById(queries, ids)] as const;
-	});
-	return Promise.all(
-		rows.map(async ({ id, sequence }) => {
-			const record = sealed.get(id);
-			const read = await readFields(
-				id,
-				record?.kind === 'entry' ? shownData(record) : null,
-				keys,
-			);
-			return { id, sequence, fields: typeof read === 'string' ? null : read };
-		}),
-	);
+/** Takes in what has been written since. After many writes, starting again shows something sooner. */
+async function followWrites(context: Context, pass: Pass, memory: Memory): Promise<void> {
+	const { journalId } = pass;
+	const { sequence, reached } = memory;
+	const { last, written, counts } = await context.database.read(async (queries) => ({
+		last: (await selectLastWrite(queries).all())[0]?.sequence ?? 0,
+		written: sequence === null ? null : await selectLater(queries).all({ journalId, sequence }),
+		counts: await countByKey(queries, journalId),
+	}));
+	if (!written || written.length === DECRYPTED_AT_ONCE) {
+		memory.entries = [];
+		memory.reached = counts.some(({ keyId }) => keyId !== UNSEALED) ? NEWEST : null;
+	} else if (written.length > 0) {
+		const ids = new Set(written.map(({ id }) => id));
+		const sealed = written.filter(({ keyId }) => keyId !== UNSEALED);
+		const fresh = await readSearchable(context, [pass], sealed);
+		memory.entries = fresh
+			.filter((entry) => !reached || latestFirst(entry, reached) <= 0)
+			.concat(memory.entries.filter(({ id }) => !ids.has(id)))
+			.sort(latestFirst);
+	}
+	memory.sequence = last;
 }
 
-function createReader(context: Context, pass: Pass): Reader {
-	const entries = new Map<string, EntryFields>();
-	let snapshot: DecryptedEntries | null = null;
-	let readUpTo = 0;
-	let hasCaughtUp = pass.keys.size === 0;
+function isUnlocked({ gate }: Context, pass: Pass): boolean {
+	return pass.keys.size > 0 && gate.unlocked.getState().get(pass.journalId) === pass;
+}
 
-	const readMore = coalesce(createTurns(), async () => {
-		const written = await writtenAfter(context, pass, readUpTo);
-		for (const { id, sequence, fields } of written) {
-			if (fields) entries.set(id, fields);
-			else entries.delete(id);
-			readUpTo = sequence;
-			snapshot = null;
-		}
-		hasCaughtUp = written.length < ENTRIES_AT_ONCE;
-		return compact(written.map(({ fields }) => fields));
-	});
+function recall({ entries, reached }: Memory, before: Dated): Stretch {
+	const start = entries.findIndex((entry) => latestFirst(before, entry) < 0);
+	const some = start < 0 ? [] : entries.slice(start, start + RECALLED_AT_ONCE);
+	return { entries: some, reached: some[RECALLED_AT_ONCE - 1] ?? reached };
+}
 
+/** Gives those that are in memory by now, and the way on to the rest. */
+export async function decryptedEntries(context: Context, pass: Pass): Promise<DecryptedEntries> {
+	const memory = memories.get(pass) ?? {
+		inTurn: createTurns(),
+		entries: [],
+		reached: null,
+		sequence: null,
+	};
+	memories.set(pass, memory);
+
+	async function olderThan(before: Dated, limit: number): Promise<Stretch> {
+		if (!isUnlocked(context, pass)) return { entries: [], reached: null };
+		const { reached } = memory;
+		if (!reached || latestFirst(before, reached) < 0) return recall(memory, before);
+		// A search that starts far back doesn't wait for all that is newer, and so can't be kept.
+		if (reached !== NEWEST && latestFirst(before, reached) > 0)
+			return readStretch(context, pass, { before, limit, isSealed: true });
+		const next = await readStretch(context, pass, { before: reached, limit, isSealed: true });
+		memory.entries.push(...next.entries);
+		memory.reached = next.reached;
+		return reached === NEWEST && before !== NEWEST ? olderThan(before, limit) : next;
+	}
+
+	if (isUnlocked(context, pass)) await memory.inTurn(() => followWrites(context, pass, memory));
 	return {
-		readMore,
-		hasCaughtUp: () => hasCaughtUp,
-		async all() {
-			do await readMore();
-			while (!hasCaughtUp);
-			return (snapshot ??= new Map(entries));
-		},
+		entries: memory.entries,
+		reached: memory.reached,
+		olderThan: (before, limit) => memory.inTurn(() => olderThan(before, limit)),
 	};
 }
 
-export function readerFor(context: Context, pass: Pass): Reader {
-	const reader = readers.get(pass) ?? createReader(context, pass);
-	readers.set(pass, reader);
-	return reader;
+/** At least the newest entries, and any more that have been decrypted. */
+export async function newestDecrypted(context: Context, pass: Pass): Promise<Stretch> {
+	const decrypted = await decryptedEntries(context, pass);
+	return decrypted.reached === NEWEST
+		? decrypted.olderThan(NEWEST, DECRYPTED_AT_ONCE)
+		: decrypted;
+}
+
+/** Decrypts the unlocked journals while the writer is still thinking of a word. */
+export async function decryptAhead(
+	context: Context,
+	signal: AbortSignal,
+	onMore: () => void = noop,
+): Promise<void> {
+	for (const pass of context.gate.unlocked.getState().values()) {
+		for (;;) {
+			await context.precedence.giveWay();
+			if (signal.aborted) return;
+			const { reached, olderThan } = await decryptedEntries(context, pass);
+			if (!reached || !isUnlocked(context, pass)) break;
+			await olderThan(reached, DECRYPTED_AT_ONCE);
+			onMore();
+		}
+	}
 }

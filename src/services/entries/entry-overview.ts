@@ -5,7 +5,7 @@ import type { Unreadable } from '../encryption/entry-seal';
 import { flaggedAmong } from '../encryption/unsealed-arrivals';
 import type { Pass } from '../locks/gate';
 import { unsentPhotoIds, withPhotos } from '../photos/upload-state';
-import { type EntryFields, type ReadFields, readFields } from './entry-fields';
+import { type EntryFields, readFields } from './entry-fields';
 
 export interface EntryOverview extends Omit<EntryFields, 'body'> {
 	readonly id: string;
@@ -20,6 +20,7 @@ export interface EntryOverview extends Omit<EntryFields, 'body'> {
 	readonly isSuspect: boolean;
 }
 
+const UNKNOWN = { title: '', body: '', tags: [], photos: [], utcOffsetMinutes: 0 };
 const EXCERPT = /^(?:\s+|\S){0,120}/u;
 /** Chinese and Japanese put no spaces between words, and count each character as one. */
 const WORDS = /[\u3040-\u30FF\u3400-\u9FFF]|[^\s\u3000-\u30FF\u3400-\u9FFF\uFF01-\uFF0F]+/g;
@@ -34,41 +35,49 @@ function countWords(text: string): number {
 	return text.match(WORDS)?.length ?? 0;
 }
 
-type Preview = Omit<EntryOverview, 'id' | 'journalId' | 'syncState' | 'isSuspect'>;
-
-function previewOf(read: ReadFields, entryDate: string): Preview {
-	const unknown = { title: '', body: '', tags: [], photos: [], entryDate, utcOffsetMinutes: 0 };
-	const { body, ...fields } = typeof read === 'string' || !read ? unknown : read;
-	const unreadable = typeof read === 'string' ? read : null;
-	return { ...fields, excerpt: excerptOf(body), wordCount: countWords(body), unreadable };
+interface Summarized {
+	readonly overview: EntryOverview;
+	readonly body: string;
 }
 
 /** Leaves out deleted entries, and those of journals that there is no pass for. */
-export async function summarize(
+export async function summarizeWithBodies(
 	queries: Queries,
 	entries: readonly LocalEntry[],
 	passes: readonly Pass[],
-): Promise<EntryOverview[]> {
+): Promise<Summarized[]> {
 	const flagged = await flaggedAmong(
 		queries,
 		entries.map((entry) => entry.id),
 	);
 	const unsentIds = await unsentPhotoIds(queries);
-	const summaries = entries.map(async (entry): Promise<EntryOverview[]> => {
+	const summaries = entries.map(async (entry): Promise<Summarized[]> => {
 		const { id } = entry;
 		const data = shownData(entry);
 		const pass = passes.find(({ journalId }) => journalId === data?.journalId);
 		if (!data || !pass) return [];
-		const preview = previewOf(await readFields(id, data, pass.keys), data.entryDate);
-		return [
-			{
-				...preview,
-				id,
-				journalId: pass.journalId,
-				syncState: withPhotos(syncStateOf(entry), preview.photos, unsentIds),
-				isSuspect: flagged.has(id),
-			},
-		];
+		const read = await readFields(id, data, pass.keys);
+		const { body, ...fields } =
+			typeof read === 'string' || !read ? { ...UNKNOWN, entryDate: data.entryDate } : read;
+		const overview = {
+			id,
+			journalId: pass.journalId,
+			excerpt: excerptOf(body),
+			wordCount: countWords(body),
+			syncState: withPhotos(syncStateOf(entry), fields.photos, unsentIds),
+			unreadable: typeof read === 'string' ? read : null,
+			isSuspect: flagged.has(id),
+			...fields,
+		};
+		return [{ overview, body }];
 	});
 	return (await Promise.all(summaries)).flat();
+}
+
+export async function summarize(
+	queries: Queries,
+	entries: readonly LocalEntry[],
+	passes: readonly Pass[],
+): Promise<EntryOverview[]> {
+	return (await summarizeWithBodies(queries, entries, passes)).map(({ overview }) => overview);
 }

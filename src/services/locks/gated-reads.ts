@@ -25,14 +25,15 @@ export function requirePass(context: Context, journalId: string): Promise<Pass> 
 /** Reads across the journals that aren't locked, and starts again if one locks meanwhile. */
 export async function readOpenJournals<Result>(
 	context: Context,
-	read: (passes: readonly Pass[]) => Promise<Result>,
+	read: (passes: readonly Pass[], locks: readonly JournalLock[]) => Promise<Result>,
 ): Promise<Result> {
 	const { database, gate } = context;
 	const unlocked = gate.unlocked.getState();
 	// A journal that had no protection leaves `unlocked` as it is when another device locks it.
 	const { lockings } = gate.locked.getState();
 	const locks = await database.read((queries) => loadLocks(queries));
-	const result = await read(locks.flatMap((lock) => gate.passFor(lock) ?? []));
+	const passes = locks.flatMap((lock) => gate.passFor(lock) ?? []);
+	const result = await read(passes, locks);
 	const isCurrent =
 		gate.unlocked.getState() === unlocked && gate.locked.getState().lockings === lockings;
 	return isCurrent ? result : readOpenJournals(context, read);

@@ -1,9 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { wallClockOf } from '../entries/entry-date';
-import type { EntryFields } from '../entries/entry-fields';
 import { tidyLine } from '../text';
-import { fold } from './fold';
+import type { Searchable } from './searchable';
 import { type Term, termsOf } from './terms';
 
 export interface SearchRequest {
@@ -24,15 +22,6 @@ export interface Criteria {
 	readonly end: number;
 }
 
-/** Decrypted entries stay in memory while they are unlocked, so each of them is folded once. */
-const foldedTexts = new WeakMap<object, string>();
-
-export function foldedText(entry: Pick<EntryFields, 'title' | 'body'>): string {
-	const text = foldedTexts.get(entry) ?? fold(`${entry.title}\n${entry.body}`);
-	foldedTexts.set(entry, text);
-	return text;
-}
-
 export function isEmptyRequest({ query, ...filters }: SearchRequest): boolean {
 	return tidyLine(query) === '' && Object.values(filters).every((value) => value === undefined);
 }
@@ -46,9 +35,8 @@ export function criteriaOf({ query, tag, from, to }: SearchRequest): Criteria {
 	};
 }
 
-export function satisfies(fields: EntryFields, { terms, tag, start, end }: Criteria): boolean {
-	if (tag !== undefined && !fields.tags.includes(tag)) return false;
-	if (!terms.every(({ pattern }) => foldedText(fields).search(pattern) >= 0)) return false;
-	const written = wallClockOf(fields).getTime();
-	return written >= start && written < end;
+export function satisfies(entry: Searchable, { terms, tag, start, end }: Criteria): boolean {
+	if (entry.wallTime < start || entry.wallTime >= end) return false;
+	if (tag !== undefined && !entry.tags.includes(tag)) return false;
+	return terms.every(({ pattern }) => entry.folded.search(pattern) >= 0);
 }

@@ -1,37 +1,44 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { type IndexPlace, lookUp, type Lookup } from '@/db/search-index';
+import { type IndexPlace, lookUp } from '@/db/search-index';
 
-import { type Found, glanceSize, type Hunt, matchesAmong, SCANNED_AT_ONCE, step } from './hunt';
+import type { Pass } from '../locks/gate';
+import { satisfies } from './criteria';
+import { glanceSize, type Hunt, SCANNED_AT_ONCE, type Source } from './hunt';
 import { indexQueryOf } from './index-keys';
 import { minuteOf } from './place';
+import { readSearchable } from './searchable';
 
-/** The longest prefix that `search_index` keeps an index for. */
-const STREAMED_LETTERS = 3;
+/** Fewer letters than this may start a word in nearly every entry. */
+const TELLING_LETTERS = 4;
 
-export async function findIndexed(hunt: Hunt): Promise<Found[]> {
-	const { criteria, passes, after, wanted } = hunt;
+export function indexedSource(hunt: Hunt, passes: readonly Pass[]): Source {
+	const { context, criteria, after } = hunt;
 	const journalIds = passes.map((pass) => pass.journalId);
-	// FTS5 streams a short prefix, but gathers every entry for a long one. A common word would make
-	// that slow, and it fills the page from the first glance.
-	const glance = {
-		match: indexQueryOf(criteria, journalIds, STREAMED_LETTERS),
+	// FTS5 gathers every use of a prefix before it gives one. That is slow only for a common prefix,
+	// which fills the page from a first glance that leaves it out.
+	let round = {
+		match: indexQueryOf(criteria, journalIds, TELLING_LETTERS),
 		limit: glanceSize(hunt),
 	};
-	const thorough = { match: indexQueryOf(criteria, journalIds), limit: SCANNED_AT_ONCE };
 	// The index goes by the instant, which is within a day of any wall clock.
 	const firstMinute = minuteOf(criteria.start - millisecondsInDay);
-	let before: IndexPlace | undefined = after ?? {
+	let before: IndexPlace = after ?? {
 		minute: minuteOf(criteria.end + millisecondsInDay),
 		sequence: 0,
 	};
-	const found: Found[] = [];
-	for (let round = glance; before && found.length < wanted; round = thorough) {
-		const lookup: Lookup = { ...round, before, firstMinute };
-		const rows = await step(hunt, (queries) => lookUp(queries, lookup));
-		const places = rows.flatMap(({ id, ...place }) => (id === null ? [] : { ...place, id }));
-		found.push(...(await matchesAmong(hunt, places)));
-		before = rows[round.limit - 1];
-	}
-	return found;
+
+	return async () => {
+		const lookup = { ...round, before, firstMinute };
+		const rows = await context.database.read((queries) => lookUp(queries, lookup));
+		const current = rows.flatMap(({ id, sequence }) => (id === null ? [] : { id, sequence }));
+		const entries = await readSearchable(context, passes, current);
+		const last = rows[lookup.limit - 1];
+		before = last ?? before;
+		round = { match: indexQueryOf(criteria, journalIds), limit: SCANNED_AT_ONCE };
+		return {
+			found: entries.filter((entry) => satisfies(entry, criteria)),
+			reached: last ?? null,
+		};
+	};
 }

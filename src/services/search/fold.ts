@@ -14,7 +14,8 @@ const ACCENTS = /[\u0300-\u036F\u0591-\u05BD\u05BF-\u05C7\u064B-\u065F\u0670\u20
 const ORNAMENTS = /[\p{Cf}\p{Emoji_Modifier}\u0640]/gu;
 /** Latin letters that don't decompose, such as ø, ł and ß. */
 const FUSED_LETTERS = /[\u00DF-\u017F]/g;
-const PUNCTUATION = /[^\p{L}\p{N}\p{M}\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\s]/gu;
+/** Ruling out the commonest characters first makes it several times faster. */
+const PUNCTUATION = /(?![a-z .])[^\p{L}\p{N}\p{M}\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\s]/gu;
 
 /**
  * Text with no case or accents, and with a full stop for each punctuation mark. A character folds

@@ -36,7 +36,7 @@ function markCharacters(line: string, terms: readonly Term[]): Run[] {
 	let shown = 0;
 	for (const [text] of line.matchAll(CHARACTERS)) {
 		const from = offset;
-		offset += foldedLength(text);
+		offset += text.length === 1 && text < '\x80' ? 1 : foldedLength(text);
 		const hasBegun = offset > (spans[0]?.[0] ?? -1);
 		runs.push({
 			text,

@@ -2,32 +2,28 @@ import type { EntryData } from '@clasp/contract';
 import { hex } from '@scure/base';
 import { compact, uniq } from 'es-toolkit';
 
-import { type Criteria, foldedText } from './criteria';
+import type { Criteria } from './criteria';
 import { SPACED, UNSPACED } from './fold';
+import { foldedText } from './searchable';
 
 /** Wherever a match can start: the next 16 letters, or two characters of an unspaced script. */
 const KEYS = new RegExp(
-	`(?=((?:${SPACED}\\.*){1,16}))${SPACED}+|(?=((?:${UNSPACED}\\.*){1,2}))${UNSPACED}`,
+	`(?:(?=((?:${SPACED}\\.*){1,16}))${SPACED}+|(?=((?:${UNSPACED}\\.*){1,2}))${UNSPACED})[.\\s]*`,
 	'gu',
 );
 
-function keysIn(folded: string): string[] {
-	return uniq(
-		Array.from(folded.matchAll(KEYS), ([, word, pair]) =>
-			(word ?? pair ?? '').replaceAll('.', ''),
-		),
-	);
+/** With a space between them. FTS5 passes over a repeated key for less than it costs to look for one. */
+function keysIn(folded: string): string {
+	return folded.replace(KEYS, '$1$2 ').replaceAll('.', '').trim();
 }
 
 const journalKey = (journalId: string): string => `@${journalId}`;
 const tagKey = (tag: string): string => `#${hex.encode(new TextEncoder().encode(tag))}`;
 
 export function indexKeysOf(entry: EntryData): string {
-	return [
-		journalKey(entry.journalId),
-		...entry.tags.map(tagKey),
-		...keysIn(foldedText(entry)),
-	].join(' ');
+	return [journalKey(entry.journalId), ...entry.tags.map(tagKey), keysIn(foldedText(entry))].join(
+		' ',
+	);
 }
 
 const anyOf = (parts: readonly string[]): string => `(${parts.join(' OR ')})`;
@@ -37,12 +33,16 @@ const allOf = (parts: readonly string[]): string => `(${parts.join(' AND ')})`;
 export function indexQueryOf(
 	{ terms, tag }: Criteria,
 	journalIds: readonly string[],
-	letters = Infinity,
+	fewestLetters = 0,
 ): string {
-	const prefixOf = (key: string): string => `"${[...key].slice(0, letters).join('')}"*`;
-	const words = terms.map(({ spellings }) =>
-		anyOf(spellings.map((spelling) => allOf(keysIn(spelling).map(prefixOf)))),
-	);
+	const prefixesOf = (spelling: string): string[] =>
+		uniq(keysIn(spelling).split(' '))
+			.filter((key) => key.length >= fewestLetters)
+			.map((key) => `"${key}"*`);
+	const words = terms
+		.map(({ spellings }) => spellings.map(prefixesOf))
+		.filter((ways) => ways.every((prefixes) => prefixes.length > 0))
+		.map((ways) => anyOf(ways.map(allOf)));
 	const journals = anyOf(journalIds.map((id) => `"${journalKey(id)}"`));
 	return allOf(compact([...words, tag !== undefined && `"${tagKey(tag)}"`, journals]));
 }

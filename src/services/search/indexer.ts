@@ -1,57 +1,74 @@
 import { asc, gt, sql } from 'drizzle-orm';
-import { noop, takeWhile } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 
 import type { Queries } from '@/db/database';
-import { loadEntries } from '@/db/load-records';
+import { loadRecordsById } from '@/db/load-records';
 import { shownData } from '@/db/record-types';
 import { records, UNSEALED } from '@/db/schema';
-import { eraseStale, extendIndex, indexedUpTo } from '@/db/search-index';
-import { isAmong } from '@/db/statements';
+import { eraseStale, extendIndex, indexedUpTo, storeKeys } from '@/db/search-index';
+import { builtOnce } from '@/db/statements';
 import type { Cancel } from '@/ports/cancel';
 
 import type { Context } from '../account/context';
+import { takeBytes } from '../take-bytes';
 import { indexKeysOf } from './index-keys';
 import { minuteOf } from './place';
 
 /** Longer than the gap between autosaves, so that nothing is indexed while the writer types. */
 const IDLE_MS = 3000;
 const AFTER_INPUT_MS = 1000;
-const PAUSE_MS = 20;
-const SLICE = { records: 100, bytes: 64 * 1024 };
+const PAUSE_MS = 10;
+/** What the screen's thread works through without a break. */
+const PIECE = { records: 100, bytes: 64 * 1024 };
+/** Each commit waits for the disk, and leaves FTS5 one more segment to merge. */
+const PIECES_A_SLICE = 4;
 
-async function addNext(queries: Queries): Promise<boolean> {
+const selectNext = builtOnce((queries) => {
 	const { id, keyId, sequence, data } = records;
-	const next = await queries
-		.select({ id, keyId, sequence, bytes: sql<number>`ifnull(octet_length(${data}), 0)` })
+	const bytes = sql<number>`(${keyId} = ${UNSEALED}) * ifnull(octet_length(${data}), 0)`;
+	return queries
+		.select({ id, keyId, sequence, bytes })
 		.from(records)
-		.where(gt(sequence, await indexedUpTo(queries)))
+		.where(gt(sequence, sql.placeholder('after')))
 		.orderBy(asc(sequence))
-		.limit(SLICE.records);
-	let bytes = 0;
-	const slice = takeWhile(next, (row) => {
-		const hasRoom = bytes < SLICE.bytes;
-		if (row.keyId === UNSEALED) bytes += row.bytes;
-		return hasRoom;
-	});
-	const last = slice.at(-1);
-	if (!last) return false;
+		.limit(PIECE.records)
+		.prepare();
+});
 
-	const ids = slice.filter((row) => row.keyId === UNSEALED).map((row) => row.id);
-	const entries = await loadEntries(queries, { where: isAmong(id, ids) });
-	const shown = new Map(entries.map((entry) => [entry.id, shownData(entry)]));
-	const rows = slice.flatMap((row) => {
-		const entry = shown.get(row.id);
+/** Gives the last sequence that it covered. */
+async function storePiece(queries: Queries, after: number): Promise<number> {
+	const piece = takeBytes(await selectNext(queries).all({ after }), PIECE.bytes);
+	const ids = piece.filter(({ keyId }) => keyId === UNSEALED).map(({ id }) => id);
+	const stored = await loadRecordsById(queries, ids);
+	const rows = piece.flatMap(({ id, sequence }) => {
+		const record = stored.get(id);
+		const entry = record?.kind === 'entry' && shownData(record);
 		if (!entry) return [];
-		const minute = minuteOf(Date.parse(entry.entryDate));
-		return { sequence: row.sequence, minute, keys: indexKeysOf(entry) };
+		return {
+			sequence,
+			minute: minuteOf(Date.parse(entry.entryDate)),
+			keys: indexKeysOf(entry),
+		};
 	});
-	await extendIndex(queries, rows, last.sequence);
+	await storeKeys(queries, rows);
+	return piece.at(-1)?.sequence ?? after;
+}
+
+async function addNext({ precedence }: Context, queries: Queries): Promise<boolean> {
+	const start = await indexedUpTo(queries);
+	let upTo = await storePiece(queries, start);
+	if (upTo === start) return false;
+	for (let pieces = 1; pieces < PIECES_A_SLICE && !precedence.isClaimed(); pieces += 1)
+		upTo = await storePiece(queries, upTo);
+	await extendIndex(queries, upTo);
 	return true;
 }
 
 /** Does a little of what the index is behind by, old words first. False if there was nothing. */
-export function indexSlice({ database }: Context): Promise<boolean> {
-	return database.write(async (queries) => (await eraseStale(queries)) || addNext(queries));
+export function indexSlice(context: Context): Promise<boolean> {
+	return context.database.write(
+		async (queries) => (await eraseStale(queries)) || addNext(context, queries),
+	);
 }
 
 /** Brings the search index up to date whenever writing and syncing have paused. */

@@ -1,7 +1,15 @@
 import type { IndexPlace } from '@/db/search-index';
 
 /** Where an entry stands among the results. */
-export interface Place extends IndexPlace {
+export type Place = IndexPlace;
+
+export interface Placed extends Place {
+	readonly id: string;
+}
+
+/** Where an entry stands in its journal's list. */
+export interface Dated {
+	readonly entryTime: number;
 	readonly id: string;
 }
 
@@ -12,21 +20,13 @@ export function minuteOf(time: number): number {
 }
 
 export function newestFirst(one: Place, other: Place): number {
-	return (
-		other.minute - one.minute ||
-		other.sequence - one.sequence ||
-		Number(other.id > one.id) - Number(other.id < one.id)
-	);
+	return other.minute - one.minute || other.sequence - one.sequence;
 }
 
 export function isAfter(after: Place | null, place: Place): boolean {
 	return !after || newestFirst(after, place) < 0;
 }
 
-/** Those that come after a place, in order. */
-export function placedAfter<Item extends Place>(
-	after: Place | null,
-	items: readonly Item[],
-): Item[] {
-	return items.filter((item) => isAfter(after, item)).sort(newestFirst);
+export function latestFirst(one: Dated, other: Dated): number {
+	return other.entryTime - one.entryTime || Number(other.id > one.id) - Number(other.id < one.id);
 }

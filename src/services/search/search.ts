@@ -1,4 +1,4 @@
-import { omit, orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 
 import { loadEntries } from '@/db/load-records';
 import { records } from '@/db/schema';
@@ -6,17 +6,15 @@ import { indexedUpTo } from '@/db/search-index';
 import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
-import { type EntryOverview, summarize } from '../entries/entry-overview';
-import { readShelf } from '../journals/journals';
+import { type EntryOverview, summarizeWithBodies } from '../entries/entry-overview';
+import type { Pass } from '../locks/gate';
 import { readOpenJournals } from '../locks/gated-reads';
 import { type Run, tidyLine } from '../text';
 import { criteriaOf, type SearchRequest } from './criteria';
-import { findIndexed } from './find-indexed';
-import { findSealed } from './find-sealed';
-import { findUnindexed } from './find-unindexed';
 import { highlight } from './highlight';
-import type { Found, Hunt } from './hunt';
-import { newestFirst, type Place } from './place';
+import { gather, type Hunt, type Matches } from './hunt';
+import type { Place } from './place';
+import { sourcesFor } from './sources';
 
 export interface Hit {
 	readonly entry: EntryOverview;
@@ -32,40 +30,36 @@ export interface HitPage {
 	readonly excluded: number;
 }
 
-interface PageOptions {
-	readonly after?: Place | null;
-	readonly limit?: number;
-	readonly signal?: AbortSignal;
-}
+type PageOptions = Partial<Pick<Hunt, 'after' | 'limit' | 'patience' | 'signal'>>;
 
-async function find(hunt: Hunt): Promise<Found[]> {
-	// Read first: an entry that is indexed meanwhile is then found twice, instead of not at all.
-	const upTo = await hunt.context.database.read(indexedUpTo);
-	const found = await Promise.all([
-		findIndexed(hunt),
-		findUnindexed(hunt, upTo),
-		...hunt.passes.map((pass) => findSealed(hunt, pass)),
-	]);
+export const HITS_A_PAGE = 20;
+
+async function find(hunt: Hunt, passes: readonly Pass[]): Promise<Matches> {
+	const { sources, upTo } = await sourcesFor(hunt, passes);
+	const matches = await gather(hunt, sources);
 	const wasEmptied = (await hunt.context.database.read(indexedUpTo)) < upTo;
-	if (wasEmptied) return find(hunt);
-	return uniqBy(found.flat(), ({ id }) => id).sort(newestFirst);
+	return wasEmptied ? find(hunt, passes) : matches;
 }
 
 async function hitsOf(
-	{ context, passes, criteria }: Hunt,
-	found: readonly Found[],
+	{ context, criteria }: Hunt,
+	passes: readonly Pass[],
+	{ places }: Matches,
 ): Promise<Hit[]> {
-	const bodies = new Map(found.map(({ id, fields }) => [id, fields.body]));
-	const where = isAmong(records.id, [...bodies.keys()]);
+	const ids = places.map(({ id }) => id);
+	const where = isAmong(records.id, ids);
 	const entries = await context.database.read(async (queries) =>
-		summarize(queries, await loadEntries(queries, { where }), passes),
+		summarizeWithBodies(queries, await loadEntries(queries, { where }), passes),
 	);
-	return orderBy(entries, [({ entryDate }) => Date.parse(entryDate), 'id'], ['desc', 'desc']).map(
-		(entry) => ({
-			entry,
-			title: highlight(entry.title, criteria.terms),
-			excerpt: highlight(bodies.get(entry.id) ?? '', criteria.terms),
-		}),
+	const hits = entries.map(({ overview, body }) => ({
+		entry: overview,
+		title: highlight(overview.title, criteria.terms),
+		excerpt: highlight(body, criteria.terms),
+	}));
+	return orderBy(
+		hits,
+		[({ entry }) => Date.parse(entry.entryDate), ({ entry }) => entry.id],
+		['desc', 'desc'],
 	);
 }
 
@@ -73,22 +67,20 @@ async function hitsOf(
 export function findEntries(
 	context: Context,
 	request: SearchRequest,
-	{ after = null, limit = 20, signal }: PageOptions = {},
+	{ after = null, limit = HITS_A_PAGE, ...options }: PageOptions = {},
 ): Promise<HitPage> {
-	return readOpenJournals(context, async (open) => {
+	return readOpenJournals(context, async (open, locks) => {
 		const criteria = criteriaOf(request);
-		const journals = (await readShelf(context)).filter(
-			({ id }) => id === (request.journalId ?? id),
-		);
-		const passes = open.filter((pass) => journals.some(({ id }) => id === pass.journalId));
-		const excluded = journals.filter(({ isLocked }) => isLocked).length;
+		const chosen = locks
+			.map(({ journal }) => journal)
+			.filter(({ id, deletedAt }) => deletedAt === null && id === (request.journalId ?? id));
+		const passes = open.filter((pass) => chosen.some(({ id }) => id === pass.journalId));
+		const excluded = chosen.length - passes.length;
 		const isOnlyPunctuation = criteria.terms.length === 0 && tidyLine(request.query) !== '';
 		if (passes.length === 0 || isOnlyPunctuation) return { hits: [], next: null, excluded };
 
-		const hunt = { context, passes, criteria, after, wanted: limit + 1, signal };
-		const found = await find(hunt);
-		const last = found.length > limit ? found[limit - 1] : undefined;
-		const hits = await hitsOf(hunt, found.slice(0, limit));
-		return { hits, next: last ? omit(last, ['fields']) : null, excluded };
+		const hunt = { context, criteria, after, limit, ...options };
+		const matches = await find(hunt, passes);
+		return { hits: await hitsOf(hunt, passes, matches), next: matches.next, excluded };
 	});
 }

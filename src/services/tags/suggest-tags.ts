@@ -4,13 +4,16 @@ import { tags } from '@/db/schema';
 import { isAmong } from '@/db/statements';
 
 import type { Context } from '../account/context';
-import { readerFor } from '../encryption/decrypted-entries';
+import { newestDecrypted } from '../encryption/decrypted-entries';
 import { readOpenJournals } from '../locks/gated-reads';
 import { tagName } from './add-tags';
 
 const SUGGESTIONS = 6;
 
-/** How many entries carry each tag, in the journals that aren't locked. */
+/**
+ * How many entries carry each tag, in the journals that aren't locked. It doesn't wait for a long
+ * encrypted journal, whose older entries count as `decryptAhead` reaches them.
+ */
 export function countTags(context: Context): Promise<ReadonlyMap<string, number>> {
 	return readOpenJournals(context, async (passes) => {
 		const counts = new Map<string, number>();
@@ -25,8 +28,8 @@ export function countTags(context: Context): Promise<ReadonlyMap<string, number>
 		);
 		for (const { name, uses } of stored) add(name, uses);
 		for (const pass of passes) {
-			for (const fields of (await readerFor(context, pass).all()).values()) {
-				for (const name of fields.tags) add(name, 1);
+			for (const entry of (await newestDecrypted(context, pass)).entries) {
+				for (const name of entry.tags) add(name, 1);
 			}
 		}
 		return counts;

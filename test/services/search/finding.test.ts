@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
-import { prepareSealed } from '@/services/search/find-sealed';
+import { decryptAhead } from '@/services/encryption/decrypted-entries';
 import { findEntries } from '@/services/search/search';
 
 import { fillJournal } from '../../support/fill-journal';
@@ -138,7 +138,39 @@ test.each([password, encrypted])(
 		expect(found.toSorted()).toEqual(written.map(({ entryDate }) => entryDate).toSorted());
 
 		await buildIndex(a);
-		await prepareSealed(a.account, new AbortController().signal);
+		await decryptAhead(a.account, new AbortController().signal);
 		expect(await dates()).toEqual(found);
 	},
 );
+
+test('a slow search gives the hits that it has, and later ones follow edits to what it decrypted', async () => {
+	const { a, journalId } = await beginStory();
+	await a.protect(journalId, encrypted('first words'));
+	const dated = (hour) => ({ entryDate: new Date(hour * 3_600_000).toISOString() });
+	await fillJournal(
+		a,
+		journalId,
+		range(300).map((hour) => ({ body: 'rain', ...dated(hour) })),
+	);
+	const old = await a.write(journalId, 'old beach', dated(0));
+	const recent = await a.write(journalId, 'new beach', dated(299));
+
+	const { ports } = a.account;
+	const clock = { ...ports.clock, after: (_, callback) => (callback(), () => undefined) };
+	const hurried = { ...a.account, ports: { ...ports, clock } };
+	const search = (after) => findEntries(hurried, { query: 'beach' }, { after, patience: 0 });
+	const first = await search(null);
+	expect(first.hits).toMatchObject([{ entry: { id: recent.entryId } }]);
+
+	await a.edit(recent, 'moved beach', dated(1));
+	await a.edit(old, 'kept beach', dated(298));
+	expect(await excerpts(a, { query: 'beach', to: '1970-01-01' })).toEqual(['moved [beach]']);
+	expect(await excerpts(a, { query: 'beach' })).toEqual(['kept [beach]', 'moved [beach]']);
+	expect(await search(first.next)).toMatchObject({ hits: [{}], next: null });
+	await fillJournal(
+		a,
+		journalId,
+		range(200).map(() => ({ body: 'beach' })),
+	);
+	expect(await allHits(a, { query: 'beach' }, 300)).toHaveLength(202);
+});
