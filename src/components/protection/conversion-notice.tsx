@@ -63,10 +63,13 @@ function Standing({ journalId, status }: Props & { readonly status: ConversionSt
 
 /** Stays until every copy of the journal, the server's too, has the protection that was chosen. */
 export function ConversionNotice({ journalId, className }: Props): ReactNode {
+	const isRunning = useStore(useAccount().converter.runs, (runs) => journalId in runs);
 	const { data: status } = useAccountQuery<ConversionStatus | null>(
-		['conversion', journalId],
-		(account) => getConversionStatus(account, journalId),
-		{ outlastsLocks: true },
+		['conversion', journalId, isRunning],
+		// A run shows its own progress, and counting what is unsynced costs more with each batch.
+		async (account, previous) =>
+			(isRunning && previous) || getConversionStatus(account, journalId),
+		{ keepsPrevious: true, outlastsLocks: true },
 	);
 	if (!status) return null;
 	return (

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, notInArray, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 
 import type { Queries } from '@/db/database';
 import { loadEntries } from '@/db/load-records';
@@ -91,17 +91,21 @@ export async function convertEntries(
 	const converted = await context.database.write(async (queries) => {
 		const lock = await requireLock(queries, journalId);
 		let count = 0;
+		let changed: LocalEntry[] = [];
 		for (const some of chunk(ids, SEALED_AT_ONCE)) {
 			const pass = context.gate.admit(lock);
 			const found = await loadEntries(queries, { where: isAmong(records.id, some) });
 			const flagged = await flaggedAmong(queries, some);
-			const results = await Promise.all(
+			// These are sealed while SQLite, on its own thread, stores the last.
+			const converting = Promise.all(
 				found.map((entry) => convert(context, pass, entry, flagged.has(entry.id))),
 			);
-			const changed = results.filter((entry, index) => entry !== found[index]);
+			converting.catch(noop);
 			await storeRecords(queries, changed);
+			changed = (await converting).filter((entry, index) => entry !== found[index]);
 			count += changed.length;
 		}
+		await storeRecords(queries, changed);
 		return count;
 	});
 	if (converted > 0) context.changes.emit('edit');
