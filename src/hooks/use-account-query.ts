@@ -1,4 +1,9 @@
-import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+	type QueryKey,
+	useQuery,
+	useQueryClient,
+	type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 
@@ -6,23 +11,37 @@ import type { Account } from '@/services/account/account';
 
 import { useAccount } from './use-account';
 
-interface Options {
+interface Options<Value> {
+	/** What another screen has read already, to show until this read ends. */
+	readonly meanwhile?: Value;
 	/** Goes on showing the last key's result while a new key is read. */
 	readonly keepsPrevious?: boolean;
 	/** Keeps its result when a journal locks: it holds no writing, or unmounts with its own journal. */
 	readonly outlastsLocks?: boolean;
 }
 
+function useQueryKey(key: QueryKey, outlastsLocks: boolean): QueryKey {
+	const { gate } = useAccount();
+	// As part of the key, it takes a result off every screen, hidden ones too, as a journal locks.
+	return [...key, useStore(gate.locked, (state) => (outlastsLocks ? 0 : state.lockings))];
+}
+
+/** What another screen's query holds at this moment. It reads nothing, and follows nothing. */
+export function useLastRead<Value>(
+	key: QueryKey,
+	{ outlastsLocks = false }: Pick<Options<Value>, 'outlastsLocks'> = {},
+): Value | undefined {
+	return useQueryClient().getQueryData<Value>(useQueryKey(key, outlastsLocks));
+}
+
 /** Reads from the device and follows its changes. A hidden screen catches up when it is shown. */
 export function useAccountQuery<Value>(
 	key: QueryKey,
 	read: (account: Account, previous: Value | undefined) => Promise<Value>,
-	{ keepsPrevious = false, outlastsLocks = false }: Options = {},
+	{ meanwhile, keepsPrevious = false, outlastsLocks = false }: Options<Value> = {},
 ): UseQueryResult<Value> {
 	const account = useAccount();
-	// As part of the key, it takes a result off every screen, hidden ones too, as a journal locks.
-	const lockings = useStore(account.gate.locked, (state) => (outlastsLocks ? 0 : state.lockings));
-	const queryKey = [...key, lockings];
+	const queryKey = useQueryKey(key, outlastsLocks);
 	return useQuery({
 		queryKey,
 		queryFn({ client }) {
@@ -32,6 +51,8 @@ export function useAccountQuery<Value>(
 		},
 		enabled: useIsFocused(),
 		placeholderData: (previous, query) =>
-			keepsPrevious && query?.queryKey.at(-1) === lockings ? previous : undefined,
+			keepsPrevious && query?.queryKey.at(-1) === queryKey.at(-1)
+				? previous
+				: (meanwhile as typeof previous),
 	});
 }

@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { Account } from '@/services/account/account';
 import type { EntryOverview } from '@/services/entries/entry-overview';
 import { listEntries } from '@/services/entries/list-entries';
 
 import { useAccountQuery } from './use-account-query';
+import { useFirstEntries } from './use-first-entries';
 import type { Loadable } from './use-opened';
 
 /** The reader's place is tracked in steps of this many entries, so that scrolling seldom renders. */
@@ -68,5 +69,11 @@ export function useEntryList(journalId: string): ListedEntries {
 	}, [isReadDue, data, refetch]);
 
 	const setFirstVisible = useCallback((index: number) => setPlace(index - (index % STEP)), []);
-	return { data: data?.entries, error, refetch, isNearTop: place === 0, setFirstVisible };
+	const first = useFirstEntries(journalId);
+	const entries = data?.entries ?? first;
+	const isNearTop = place === 0;
+	return useMemo(
+		() => ({ data: entries, error, refetch, isNearTop, setFirstVisible }),
+		[entries, error, refetch, isNearTop, setFirstVisible],
+	);
 }

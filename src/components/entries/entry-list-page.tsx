@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { Platform } from 'react-native';
 
 import { Page } from '@/components/layout/page';
@@ -13,6 +13,7 @@ import { entryPath, journalPath } from '@/hooks/paths';
 import { useAccount } from '@/hooks/use-account';
 import { useEntryList } from '@/hooks/use-entry-list';
 import { useJournal } from '@/hooks/use-journal';
+import { useLastShelf } from '@/hooks/use-shelf';
 import { useSyncNow } from '@/hooks/use-sync';
 import { newEntryId } from '@/services/entries/drafts';
 import { lockJournal } from '@/services/locks/relock';
@@ -22,20 +23,20 @@ import { EntryList } from './entry-list';
 export function EntryListPage({ journalId }: { readonly journalId: string }): ReactNode {
 	const account = useAccount();
 	const router = useRouter();
-	const journal = useJournal(journalId);
+	const journal = useJournal(journalId, useLastShelf());
 	// Here, so that it doesn't wait for the journal to be read and drawn.
 	const list = useEntryList(journalId);
 	const sync = useSyncNow();
+	const write = useCallback(
+		() => router.push(entryPath({ journalId, entryId: newEntryId(account) })),
+		[router, journalId, account],
+	);
 	if (!journal.data)
 		return (
 			<Page parent="/journals">
 				<Unloaded from={journal} />
 			</Page>
 		);
-
-	function write(): void {
-		router.push(entryPath({ journalId, entryId: newEntryId(account) }));
-	}
 
 	const tools = (
 		<>

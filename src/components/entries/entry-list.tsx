@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import Feather from 'lucide-react-native/icons/feather';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Column } from '@/components/layout/column';
 import { Loaded } from '@/components/ui/loaded';
@@ -29,7 +29,7 @@ interface Props {
 	readonly onWrite: () => void;
 }
 
-export function EntryList({ journal, list, onWrite }: Props): ReactNode {
+export const EntryList = memo(function EntryList({ journal, list, onWrite }: Props): ReactNode {
 	const sync = useSyncNow();
 	const entries = list.error ? undefined : list.data;
 	return (
@@ -77,4 +77,4 @@ export function EntryList({ journal, list, onWrite }: Props): ReactNode {
 			onRefresh={sync.start}
 		/>
 	);
-}
+});

@@ -7,6 +7,7 @@ import { CoverPicture } from '@/components/covers/cover-picture';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { journalPath } from '@/hooks/paths';
+import { useReadingAhead } from '@/hooks/use-first-entries';
 import { useIsJournalLocked } from '@/hooks/use-locks';
 import type { Journal } from '@/services/journals/journals';
 
@@ -37,6 +38,7 @@ function ShelfBook({ journal }: { readonly journal: Journal }): ReactNode {
 }
 
 export function Shelf({ journals }: { readonly journals: readonly Journal[] }): ReactNode {
+	useReadingAhead();
 	return (
 		<View className="-mx-2.5 flex-row flex-wrap gap-y-7 md:-mx-4">
 			{journals.map((journal) => (

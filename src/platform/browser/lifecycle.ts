@@ -8,7 +8,10 @@ const STAYED_AFTER_MS = 1000;
 const INPUT_EVENTS = ['keydown', 'pointerdown', 'pointermove', 'wheel', 'click', 'input'];
 
 export function createLifecycle(): Lifecycle {
-	const events = createNanoEvents<{ change: (phase: AppPhase) => void; input: () => void }>();
+	const events = createNanoEvents<{
+		change: (phase: AppPhase) => void;
+		input: (isHover: boolean) => void;
+	}>();
 	const holds = new Set<symbol>();
 	let current: AppPhase | null = null;
 
@@ -31,7 +34,10 @@ export function createLifecycle(): Lifecycle {
 		setTimeout(followVisibility, STAYED_AFTER_MS);
 	});
 	for (const type of INPUT_EVENTS)
-		window.addEventListener(type, () => events.emit('input'), { capture: true, passive: true });
+		window.addEventListener(type, () => events.emit('input', type === 'pointermove'), {
+			capture: true,
+			passive: true,
+		});
 
 	return {
 		onChange: (listener) => events.on('change', listener),

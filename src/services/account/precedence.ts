@@ -1,4 +1,6 @@
+import type { Cancel } from '@/ports/cancel';
 import type { Clock } from '@/ports/clock';
+import type { Lifecycle } from '@/ports/lifecycle';
 
 /** A screen draws what one read gave, and then often makes another. */
 const LINGER_MS = 100;
@@ -36,4 +38,11 @@ export function createPrecedence(clock: Clock): Precedence {
 			await Promise.all(claims);
 		},
 	};
+}
+
+/** A press comes well before the read that it leads to, which gives a long job time to stop. */
+export function claimOnInput(precedence: Precedence, { onInput }: Lifecycle): Cancel | undefined {
+	return onInput?.((isHover) => {
+		if (!isHover) void precedence.claim(Promise.resolve());
+	});
 }

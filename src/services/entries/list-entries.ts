@@ -4,6 +4,7 @@ import { loadEntries } from '@/db/load-records';
 import { records } from '@/db/schema';
 
 import type { Context } from '../account/context';
+import { readShelf } from '../journals/journals';
 import { readJournal } from '../locks/gated-reads';
 import { type EntryOverview, summarize } from './entry-overview';
 
@@ -24,6 +25,12 @@ export interface PageRequest {
 	readonly limit?: number;
 }
 
+/** By journal id. One that is protected or empty is left out. */
+export type FirstEntries = Partial<Record<string, readonly EntryOverview[]>>;
+
+/** About as many as the shelf and a list show without scrolling. */
+const IN_SIGHT = { journals: 6, entries: 8 };
+
 /** Newest first. A page costs the same wherever it is in the journal. */
 export function listEntries(
 	context: Context,
@@ -43,4 +50,14 @@ export function listEntries(
 		const last = found.length > limit ? entries.at(-1) : undefined;
 		return { entries, next: last ? { entryDate: last.entryDate, id: last.id } : null };
 	});
+}
+
+export async function listFirstEntries(context: Context): Promise<FirstEntries> {
+	const first: FirstEntries = {};
+	const shelf = (await readShelf(context)).slice(0, IN_SIGHT.journals);
+	for (const { id } of shelf.filter(
+		({ protection, entryCount }) => protection === 'none' && entryCount > 0,
+	))
+		first[id] = (await listEntries(context, id, { limit: IN_SIGHT.entries })).entries;
+	return first;
 }
