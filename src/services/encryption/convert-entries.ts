@@ -82,11 +82,13 @@ async function convert(
 /**
  * Brings entries under their journal's key, or out of encryption. Each call stands alone, so being
  * killed between two loses nothing, and any device that is unlocked can finish what another began.
+ * It stops early for a screen's read: `onTaken` is told how many of `ids` it has been through.
  */
 export async function convertEntries(
 	context: Context,
 	journalId: string,
 	ids: readonly string[],
+	onTaken: (count: number) => void,
 ): Promise<number> {
 	const converted = await context.database.write(async (queries) => {
 		const lock = await requireLock(queries, journalId);
@@ -104,6 +106,8 @@ export async function convertEntries(
 			await storeRecords(queries, changed);
 			changed = (await converting).filter((entry, index) => entry !== found[index]);
 			count += changed.length;
+			onTaken(some.length);
+			if (context.precedence.isClaimed()) break;
 		}
 		await storeRecords(queries, changed);
 		return count;

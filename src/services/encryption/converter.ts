@@ -1,4 +1,4 @@
-import { chunk, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Context } from '../account/context';
@@ -12,8 +12,11 @@ import { coalesce, createTurns } from '../turns';
 import { convertEntries, idsToConvert } from './convert-entries';
 import { pardonIfTurnedOff } from './unsealed-arrivals';
 
-/** Ids are random, so every commit rewrites most of their indexes: fewer commits cost far less. */
-const ENTRIES_AT_ONCE = 600;
+/**
+ * Ids are random, so every commit rewrites most of their indexes: fewer commits cost far less.
+ * Progress shows once the first has changed something.
+ */
+const ENTRIES_AT_ONCE = { first: 600, later: 2000 };
 
 export type ConversionRun = Progress | { readonly error: string };
 
@@ -35,13 +38,20 @@ export function startConverter(context: Context, sync: Sync): Converter {
 			return idsToConvert(queries, pass);
 		});
 		let converted = 0;
-		for (const [index, some] of chunk(ids, ENTRIES_AT_ONCE).entries()) {
-			if (converted > 0)
-				runs.setState({
-					[journalId]: { done: index * ENTRIES_AT_ONCE, total: ids.length },
-				});
+		let done = 0;
+		function onTaken(count: number): void {
+			done += count;
+			if (converted > 0) runs.setState({ [journalId]: { done, total: ids.length } });
+		}
+		while (done < ids.length) {
 			await context.precedence.giveWay();
-			converted += await convertEntries(context, journalId, some);
+			const size = done === 0 ? ENTRIES_AT_ONCE.first : ENTRIES_AT_ONCE.later;
+			converted += await convertEntries(
+				context,
+				journalId,
+				ids.slice(done, done + size),
+				onTaken,
+			);
 		}
 		if (converted > 0) void sync.now();
 	}
