@@ -6,7 +6,7 @@ export type AppPhase = 'active' | 'inactive' | 'background';
 export interface Lifecycle {
 	onChange(listener: (phase: AppPhase) => void): Cancel;
 	/** Each key press, touch or pointer move, where the screen doesn't turn itself off. */
-	readonly onInput?: (listener: (isHover?: boolean) => void) => Cancel;
+	readonly onInput?: (listener: (isPress?: boolean) => void) => Cancel;
 	/** While held, a platform that can do so asks the writer before it closes the app. */
 	holdExit(): Cancel;
 }

@@ -29,7 +29,10 @@ export const BodyInput = memo(function BodyInput({ draft, ref }: Props): ReactNo
 			value={body}
 			onChangeText={(text) => draft.edit({ body: text })}
 			// Finding each paragraph's own direction doubles a browser's time to lay out a long one.
-			className={cn('mt-2 min-h-40 shrink-0 grow pb-12', !RIGHT_TO_LEFT.test(body) && 'web:[unicode-bidi:normal]')}
+			className={cn(
+				'mt-2 min-h-40 shrink-0 grow pb-12',
+				!RIGHT_TO_LEFT.test(body) && 'web:[unicode-bidi:normal]',
+			)}
 		/>
 	);
 });

@@ -5,12 +5,13 @@ import type { AppPhase, Lifecycle } from '@/ports/lifecycle';
 /** No event says that the writer chose to stay. A page still running after this long has stayed. */
 const STAYED_AFTER_MS = 1000;
 /** A screen reader sends only `click`, and dictation only `input`. */
-const INPUT_EVENTS = ['keydown', 'pointerdown', 'pointermove', 'wheel', 'click', 'input'];
+const PRESS_EVENTS = ['keydown', 'pointerdown', 'click', 'input'];
+const INPUT_EVENTS = [...PRESS_EVENTS, 'pointermove', 'wheel'];
 
 export function createLifecycle(): Lifecycle {
 	const events = createNanoEvents<{
 		change: (phase: AppPhase) => void;
-		input: (isHover: boolean) => void;
+		input: (isPress: boolean) => void;
 	}>();
 	const holds = new Set<symbol>();
 	let current: AppPhase | null = null;
@@ -34,7 +35,7 @@ export function createLifecycle(): Lifecycle {
 		setTimeout(followVisibility, STAYED_AFTER_MS);
 	});
 	for (const type of INPUT_EVENTS)
-		window.addEventListener(type, () => events.emit('input', type === 'pointermove'), {
+		window.addEventListener(type, () => events.emit('input', PRESS_EVENTS.includes(type)), {
 			capture: true,
 			passive: true,
 		});

@@ -4,8 +4,8 @@ import type { Lifecycle } from '@/ports/lifecycle';
 
 /** A screen draws what one read gave, and then often makes another. */
 const LINGER_MS = 100;
-/** So that a slow read never stops a sync. */
-const LONGEST_CLAIM_MS = 2000;
+/** So that a slow read never stops a sync. Deriving a key on a slow device fits within it. */
+const LONGEST_CLAIM_MS = 3000;
 
 /** Lets what the writer is waiting for go ahead of long jobs at the database. */
 export interface Precedence {
@@ -33,16 +33,19 @@ export function createPrecedence(clock: Clock): Precedence {
 		},
 		isClaimed: () => claims.size > 0,
 		async giveWay() {
-			await Promise.all(claims);
-			// Those that the first led to. No more, so that the job always gets a turn in the end.
-			await Promise.all(claims);
+			if (claims.size === 0) return;
+			// One claim often leads to the next, but the job always gets a turn in the end.
+			let isOverdue = false;
+			const cancelLimit = clock.after(LONGEST_CLAIM_MS, () => (isOverdue = true));
+			while (claims.size > 0 && !isOverdue) await Promise.all(claims);
+			cancelLimit();
 		},
 	};
 }
 
 /** A press comes well before the read that it leads to, which gives a long job time to stop. */
 export function claimOnInput(precedence: Precedence, { onInput }: Lifecycle): Cancel | undefined {
-	return onInput?.((isHover) => {
-		if (!isHover) void precedence.claim(Promise.resolve());
+	return onInput?.((isPress) => {
+		if (isPress) void precedence.claim(Promise.resolve());
 	});
 }
