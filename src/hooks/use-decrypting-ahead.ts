@@ -4,6 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { decryptAhead } from '@/services/encryption/decrypted-entries';
+import { coalesce, createTurns } from '@/services/turns';
 
 import { useAccount } from './use-account';
 
@@ -17,12 +18,21 @@ export function useDecryptingAhead(): void {
 		useCallback(() => {
 			const leaving = new AbortController();
 			const { signal } = leaving;
-			const recount = (): void => void queries.invalidateQueries({ queryKey: ['tags'] });
-			// A search does whatever this left undone, and shows the error if there is one.
-			decryptAhead(account, signal, throttle(recount, RECOUNT_EVERY_MS, { signal })).catch(
-				noop,
+			const recount = throttle(
+				() => void queries.invalidateQueries({ queryKey: ['tags'] }),
+				RECOUNT_EVERY_MS,
+				{ signal },
 			);
-			return () => leaving.abort();
+			// A search does whatever this left undone, and shows the error if there is one.
+			const goOn = coalesce(createTurns(), () =>
+				decryptAhead(account, signal, recount).catch(noop),
+			);
+			const stopFollowing = account.changes.subscribe(() => void goOn());
+			void goOn();
+			return () => {
+				stopFollowing();
+				leaving.abort();
+			};
 		}, [account, queries]),
 	);
 }

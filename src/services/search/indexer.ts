@@ -78,6 +78,7 @@ export function startIndexer(context: Context): Cancel {
 	function workAfter(milliseconds: number): void {
 		cancelTimer();
 		const own = context.ports.clock.after(milliseconds, () => {
+			if (context.precedence.isClaimed()) return workAfter(AFTER_INPUT_MS);
 			// Search is complete without the index, so after a failure it can wait for the next change.
 			indexSlice(context).then((hasWorked) => {
 				if (hasWorked && cancelTimer === own) workAfter(PAUSE_MS);
