@@ -22,6 +22,8 @@ export const files: Files = {
 			const file = new File(Paths.document, folder, name);
 			file.create({ overwrite: true });
 			file.write(bytes);
+			// Android writes as much as there is room for, and says nothing of the rest.
+			if (file.size !== bytes.length) throw new Error('No space left on device');
 		}),
 	remove: (folder, name) => later(() => removeIfThere(new File(Paths.document, folder, name))),
 	list: (folder) =>
