@@ -25,8 +25,12 @@ function pickedFile({ uri, fileName }: Picker.ImagePickerAsset): PickedFile {
 		bytes: file.size,
 		read: () => file.bytes(),
 		render: (plan) => renderImage(uri, plan),
-		// What this misses, the next launch removes.
-		discard: () => void attempt(() => file.delete()),
+		discard() {
+			// For a file of unknown type, Android gives the writer's own document instead of a copy.
+			if (!uri.startsWith('file:')) return;
+			// What this misses, the next launch removes.
+			attempt(() => file.delete());
+		},
 	};
 }
 
