@@ -15,6 +15,14 @@ function finish(context: ImageManipulatorContext): Promise<ImageRef> {
 	return context.renderAsync().finally(() => context.release());
 }
 
+/** Android reads four pixels for each that it makes, so a step of more than half looks jagged. */
+function shrink(image: ImageRef, longestEdge: number): Promise<ImageRef> {
+	const context = ImageManipulator.manipulate(image);
+	for (let edge = Math.max(image.width, image.height) / 2; edge > longestEdge; edge /= 2)
+		context.resize(fitWithin(image, edge));
+	return finish(context.resize(fitWithin(image, longestEdge)));
+}
+
 /** The manipulator turns a picture upright as it loads it, and saves nothing but its pixels. */
 export async function renderImage(uri: string, plan: RenderPlan): Promise<Rendering> {
 	let image = await finish(ImageManipulator.manipulate(uri));
@@ -22,9 +30,7 @@ export async function renderImage(uri: string, plan: RenderPlan): Promise<Render
 	// Each bitmap is released as soon as the next is made: the garbage collector would let them pile up.
 	async function shrinkTo({ longestEdge, quality }: JpegRecipe): Promise<Bytes> {
 		const larger = image;
-		image = await finish(
-			ImageManipulator.manipulate(larger).resize(fitWithin(larger, longestEdge)),
-		);
+		image = await shrink(larger, longestEdge);
 		larger.release();
 		const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
 		const file = new File(saved.uri);
