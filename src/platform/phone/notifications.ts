@@ -15,6 +15,13 @@ async function ensureChannel(): Promise<void> {
 	});
 }
 
+/** Turning off the channel silences every reminder, while the app's permission stays granted. */
+async function isChannelOff(): Promise<boolean> {
+	if (Platform.OS !== 'android') return false;
+	const channel = await System.getNotificationChannelAsync(CHANNEL_ID);
+	return channel?.importance === System.AndroidImportance.NONE;
+}
+
 function triggerOf({ weekday, hour, minute }: Schedule): System.NotificationTriggerInput {
 	const { DAILY, WEEKLY } = System.SchedulableTriggerInputTypes;
 	const time = { channelId: CHANNEL_ID, hour, minute };
@@ -54,6 +61,7 @@ export function createNotifications(): Notifications {
 
 	return {
 		async permission() {
+			if (await isChannelOff()) return 'denied';
 			const { status, canAskAgain } = await System.getPermissionsAsync();
 			// Android 13 and later say "denied" before the writer has ever been asked.
 			const isOpen = status === System.PermissionStatus.DENIED && canAskAgain && !hasAsked;
