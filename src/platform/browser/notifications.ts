@@ -18,6 +18,7 @@ function permission(): NotificationPermission {
 export function createNotifications(tabs: Tabs): Notifications {
 	let listener: (() => void) | null = null;
 	let hasUnheardTap = false;
+	const shown: Notification[] = [];
 
 	function reportTap(): void {
 		hasUnheardTap = listener === null;
@@ -29,6 +30,7 @@ export function createNotifications(tabs: Tabs): Notifications {
 		const options = { body, tag: `${id}.${wallMinute}` };
 		try {
 			const notification = new Notification(title, options);
+			shown.push(notification);
 			notification.onclick = (): void => {
 				window.focus();
 				notification.close();
@@ -36,12 +38,20 @@ export function createNotifications(tabs: Tabs): Notifications {
 			};
 		} catch {
 			// A phone's browser lets only the service worker show one.
-			await (await navigator.serviceWorker.ready).showNotification(title, options);
+			const worker = await navigator.serviceWorker.ready;
+			await worker.showNotification(title, options);
+			shown.push(...(await worker.getNotifications()));
 		}
 	}
 
 	const setAlarms = createAlarmClock(systemClock, (...due) => void show(...due).catch(noop));
-	tabs.onAnnounce(CLEAR_TOPIC, () => setAlarms([]));
+
+	function clearOwn(): void {
+		setAlarms([]);
+		for (const notification of shown.splice(0)) notification.close();
+	}
+
+	tabs.onAnnounce(CLEAR_TOPIC, clearOwn);
 	navigator.serviceWorker?.addEventListener('message', ({ data }) => {
 		if (data === TAP_MESSAGE) reportTap();
 	});
@@ -54,7 +64,7 @@ export function createNotifications(tabs: Tabs): Notifications {
 		schedule: (schedules) => Promise.resolve(setAlarms(schedules)),
 		clear() {
 			tabs.announce(CLEAR_TOPIC);
-			return Promise.resolve(setAlarms([]));
+			return Promise.resolve(clearOwn());
 		},
 		onTap(next) {
 			listener = next;
