@@ -5,6 +5,9 @@ const esbuild = require('esbuild');
 
 const OWN_SOURCE = readFileSync(__filename, 'utf8');
 
+/** Both platforms run in one process, and a file that doesn't ask which is compiled for both at once. */
+const compiledForBoth = new Map();
+
 /** Only Babel strips Flow, and marks the worklets that other libraries hand to Reanimated. */
 function needsBabel(source, path) {
 	if (!path.includes('node_modules') || source.includes('@flow')) return true;
@@ -18,19 +21,27 @@ exports.createTransformer = ({ platform }) => {
 		caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
 		plugins: [require.resolve('./require-context.cjs')],
 	});
+
+	function compile(source, path, options) {
+		if (needsBabel(source, path)) return babel.process(source, path, options);
+		return esbuild.transformSync(source, {
+			loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',
+			format: 'cjs',
+			jsx: 'automatic',
+			supported: { 'dynamic-import': false },
+			define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+			tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+		});
+	}
+
 	return {
 		getCacheKey: (source, path, options) =>
 			babel.getCacheKey(source + OWN_SOURCE + esbuild.version, path, options),
 		process(source, path, options) {
-			if (needsBabel(source, path)) return babel.process(source, path, options);
-			return esbuild.transformSync(source, {
-				loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',
-				format: 'cjs',
-				jsx: 'automatic',
-				supported: { 'dynamic-import': false },
-				define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
-				tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
-			});
+			if (source.includes('EXPO_OS')) return compile(source, path, options);
+			const key = path + source;
+			if (!compiledForBoth.has(key)) compiledForBoth.set(key, compile(source, path, options));
+			return compiledForBoth.get(key);
 		},
 	};
 };
