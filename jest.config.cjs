@@ -1,3 +1,6 @@
+// The zone that the port suites expect. A test can't set it from inside Jest's sandbox.
+process.env.TZ = 'America/St_Johns';
+
 /** Packages that ship as ES modules or source, which Metro would compile. */
 const UNCOMPILED = [
 	'@?react-native',
@@ -5,6 +8,7 @@ const UNCOMPILED = [
 	'@scure',
 	'@shopify',
 	'axios',
+	'chai',
 	'heroui-native',
 	'lucide-react-native',
 	'nanoevents',

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { range } from 'es-toolkit';
 
-import { countNotes, INSERT, openNotes, storageCases, valueOf } from '../ports/storage-cases';
+import { countNotes, INSERT, openNotes, valueOf } from '../ports/databases';
 import { openAdapterTab, serveAdapters } from './support/adapter-page';
 import { readPrivateFiles } from './support/private-files';
 
@@ -10,10 +10,6 @@ test.beforeAll(async () => {
 	site = await serveAdapters();
 });
 test.afterAll(() => site.close());
-
-for (const [title, check] of Object.entries(storageCases)) {
-	test(title, async ({ context }) => check(await openAdapterTab(context, site.url)));
-}
 
 test('a tab that closes in the middle of a large transaction leaves none of it', async ({
 	context,

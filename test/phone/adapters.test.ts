@@ -1,41 +1,58 @@
+import { File } from 'expo-file-system';
+import { AndroidImportance } from 'expo-notifications';
+import { Platform } from 'react-native';
+
 import { createPorts } from '@/platform';
 import { parseServerUrl } from '@/platform/phone/server-url';
+import { preparePhoto } from '@/services/photo-intake/prepare-photo';
 
-import vectors from '../fixtures/vectors.json';
-import { recomputeWith } from '../ports/known-answers';
-import { storageCases } from '../ports/storage-cases';
-import { ExpoNetwork } from './support/native/network';
+import { CASES, titlesExcept } from '../ports/support/cases';
+import { createPeer, serve } from '../ports/support/peer';
+import { START } from '../ports/support/world';
+import { drawQuarters } from '../support/pictures';
+import { disk } from './support/native/file-system';
+import { bitmaps } from './support/native/image-manipulator';
+import { ExponentImagePicker, picker } from './support/native/image-picker';
 import { notificationCentre } from './support/native/notifications';
 import { keychain } from './support/native/secure-store';
+import { phoneWorld } from './support/world';
 
-const ports = createPorts('https://clasp.test');
+const isAndroid = Platform.OS === 'android';
+const TITLES = titlesExcept(
+	'notifications: another tab',
+	'tabs: another tab',
+	// Android's JPEG encoder turns it black, and expo-image-manipulator can't draw a background.
+	...(isAndroid ? ['images: transparency'] : []),
+);
 
-test.each(Object.entries(storageCases))('%s', (_, check) => check(ports));
+const peer = createPeer();
+let site: Awaited<ReturnType<typeof serve>>;
+let ports: ReturnType<typeof createPorts>;
 
-test('cryptography gives the known answers', async () => {
-	expect(await recomputeWith(ports.cryptography, vectors)).toEqual(vectors);
+beforeAll(async () => {
+	site = await serve(peer.listener);
 });
+afterAll(() => site.close());
 
-test('notifications count as denied only once the writer has refused them', async () => {
-	expect(await ports.notifications.permission()).toBe('undetermined');
-	notificationCentre.answer = 'denied';
-	await ports.notifications.requestPermission();
-	expect(await ports.notifications.permission()).toBe('denied');
+beforeEach(() => {
+	jest.useFakeTimers({
+		now: START,
+		advanceTimers: true,
+		doNotFake: ['nextTick', 'queueMicrotask'],
+	});
+	ports = createPorts(site.url);
 });
+afterEach(() => jest.useRealTimers());
+
+test.each(TITLES)('%s', async (title) =>
+	CASES[title](ports, { ...phoneWorld, peer: peer.controls }),
+);
 
 test('secrets never leave the device', async () => {
 	await ports.secrets.set('key', 'value');
-	expect(keychain.get('key')?.keychainAccessible).toMatch(/this device only/);
-});
-
-test('changes of connection are reported until cancelled', () => {
-	const listener = jest.fn();
-	const cancel = ports.network.onChange(listener);
-	ExpoNetwork.emit('onNetworkStateChanged', { isConnected: false });
-	ExpoNetwork.emit('onNetworkStateChanged', { isConnected: true, isInternetReachable: false });
-	cancel();
-	ExpoNetwork.emit('onNetworkStateChanged', { isConnected: false });
-	expect(listener.mock.calls).toEqual([[false], [true]]);
+	await ports.biometrics.set('key', 'value');
+	const item = { keychainAccessible: expect.stringMatching(/this device only/) };
+	expect([...keychain.values()]).toMatchObject([item, item]);
 });
 
 test('a release takes only an HTTPS server', () => {
@@ -44,3 +61,37 @@ test('a release takes only an HTTPS server', () => {
 		expect(() => parseServerUrl(setting)).toThrow('EXPO_PUBLIC_SERVER_URL');
 	}
 });
+
+test('a large photo is shrunk by at most half at a time', async () => {
+	picker.chosen = [['large.jpg', await drawQuarters(3300, 4400).jpeg().toBuffer()]];
+	const [file] = await ports.images.pick('library', 1);
+	bitmaps.widths = [];
+	expect(await preparePhoto(file)).toMatchObject({ width: 1536, height: 2048 });
+	expect(bitmaps.widths).toEqual([1650, 1536, 768, 384, 360]);
+});
+
+if (isAndroid) {
+	test('a file that the disk took only part of is not written', async () => {
+		disk.freeBytes = 2;
+		await expect(ports.files.write('album', 'one', new Uint8Array(3))).rejects.toThrow(
+			'No space left',
+		);
+	});
+
+	test('a document that the picker did not copy is never deleted', async () => {
+		const remove = jest.spyOn(File.prototype, 'delete');
+		jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(1);
+		ExponentImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
+			assets: [{ type: null, uri: 'content://documents/document/7' }],
+		});
+		const [file] = await ports.images.pick('library', 1);
+		file.discard();
+		expect(remove).not.toHaveBeenCalled();
+	});
+
+	test('notifications count as denied once their channel is turned off', async () => {
+		await ports.notifications.requestPermission();
+		notificationCentre.channels.get('reminders').importance = AndroidImportance.NONE;
+		expect(await ports.notifications.permission()).toBe('denied');
+	});
+}

@@ -8,6 +8,7 @@ import { type Server, UnreachableError } from '@/ports/server';
 import type { Databases } from '@/ports/sql';
 
 import { createManualClock } from './manual-clock';
+import type { MemoryBiometrics } from './memory-biometrics';
 import { createMemoryFiles } from './memory-files';
 import { createMemoryNotifications } from './memory-notifications';
 import { quickCryptography } from './node-cryptography';
@@ -71,6 +72,7 @@ export function createHardware(server: Server, databases: Databases, random = sy
 
 		const ports: Ports = {
 			random,
+			biometrics: hardware.biometrics?.port,
 			deviceName: hardware.name,
 			providerPages: { prepare: (provider) => hardware.providerPages.prepare(provider) },
 			cryptography: hardware.cryptography,
@@ -132,15 +134,17 @@ export function createHardware(server: Server, databases: Databases, random = sy
 		};
 	}
 
+	const clock = createManualClock();
 	const hardware = {
 		name: 'iPhone',
 		providerPages: {
 			prepare: () => Promise.reject(new Error('No browser')),
 		} as Ports['providerPages'],
-		clock: createManualClock(),
+		biometrics: undefined as MemoryBiometrics | undefined,
+		clock,
 		files: createMemoryFiles(),
 		images: createImages(),
-		notifications: createMemoryNotifications(),
+		notifications: createMemoryNotifications(clock),
 		secrets,
 		cryptography: quickCryptography,
 		intercept: passThrough,

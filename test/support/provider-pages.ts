@@ -2,8 +2,10 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import type { ProviderPages } from '@/ports/provider-pages';
 
+/** Null for a page that leads nowhere, which the writer closes. */
 async function follow(url: string) {
 	const reply = await fetch(url, { redirect: 'manual' });
+	if (reply.ok) return null;
 	if (reply.status !== 302) throw new Error(await reply.text());
 	return reply.headers.get('location');
 }
@@ -29,6 +31,7 @@ export function providerPagesAnswering(
 			});
 			async function open() {
 				let url = await follow(`${serverUrl}/auth/social/start?${request}`);
+				if (!url) return null;
 				if (!url.startsWith(returnUrl)) {
 					url = await follow(await follow(`${url}&${new URLSearchParams(form)}`));
 				}

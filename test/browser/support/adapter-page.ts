@@ -1,45 +1,52 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { basename } from 'node:path';
 
+import { API_PATH } from '@clasp/contract';
 import type { BrowserContext, JSHandle } from '@playwright/test';
+import { once } from 'es-toolkit';
 import { build } from 'esbuild';
 
 import { REPOSITORY } from '../../../scripts/expo';
-import type { Storage } from '../../ports/storage-cases';
+import type { Ports } from '../../../src/ports';
+import { createPeer, serve } from '../../ports/support/peer';
 import type * as Platform from './page-ports';
 
 declare const platform: typeof Platform;
 
-/** Serves a blank page that holds the browser's adapters and none of the app. */
-export async function serveAdapters(moreScripts: string[] = []) {
-	const { outputFiles } = await build({
+const bundleAdapters = once(() =>
+	build({
 		absWorkingDir: REPOSITORY,
-		entryPoints: [
-			'test/browser/support/page-ports.ts',
-			'src/platform/browser/sqlite-worker.ts',
-			...moreScripts,
-		],
+		entryPoints: ['test/browser/support/page-ports.ts', 'src/platform/browser/**/*-worker.ts'],
 		entryNames: '[name]',
 		bundle: true,
 		globalName: 'platform',
-		loader: { '.wasm': 'file' },
-		define: { 'import.meta.url': 'self.location.href' },
 		outdir: 'dist',
 		write: false,
-	});
-	const server = createServer(({ url = '' }, response) => {
+		// The rest is what Metro does for the web.
+		alias: { 'react-native': 'react-native-web' },
+		resolveExtensions: ['.web.ts', '.web.js', '.tsx', '.ts', '.js'],
+		external: ['fs', 'path', 'crypto', 'node:*'],
+		loader: { '.wasm': 'file' },
+		define: {
+			'import.meta.url': 'self.location.href',
+			'process.env': '{ "EXPO_OS": "web" }',
+			__DEV__: 'false',
+		},
+	}),
+);
+
+/** Serves a blank page that holds the browser's adapters and none of the app, and a peer for its API. */
+export async function serveAdapters() {
+	const { outputFiles } = await bundleAdapters();
+	const peer = createPeer();
+	const site = await serve((request, response) => {
+		const { url = '' } = request;
+		if (API_PATH.test(url)) return peer.listener(request, response);
 		const file = outputFiles.find(({ path }) => url === `/${basename(path, '.js')}`);
 		const type = url.endsWith('.wasm') ? 'application/wasm' : 'text/javascript';
 		response.setHeader('Content-Type', file ? type : 'text/html; charset=utf-8');
 		response.end(file?.contents ?? '<script src="/page-ports"></script>');
 	});
-	await once(server.listen(0, '127.0.0.1'), 'listening');
-	return {
-		url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-		close: () => server.close(),
-	};
+	return { ...site, peer: peer.controls };
 }
 
 type Methods = Record<string, (...args: unknown[]) => Promise<unknown>>;
@@ -72,14 +79,7 @@ export async function openAdapterTab(context: BrowserContext, url: string) {
 
 	const storage = {
 		databases: { open, ...forward(databases, ['setAside', 'remove']) },
-		files: forward(await ports.getProperty('files'), [
-			'read',
-			'write',
-			'remove',
-			'list',
-			'removeFolder',
-		]),
 		secrets: forward(await ports.getProperty('secrets'), ['get', 'set', 'remove']),
-	} as unknown as Storage;
+	} as unknown as Pick<Ports, 'databases' | 'secrets'>;
 	return { page, ports, ...storage };
 }

@@ -1,15 +1,9 @@
-import { createDatabases } from '../../../src/platform/browser/databases';
-import { files } from '../../../src/platform/browser/files';
-import { createLifecycle } from '../../../src/platform/browser/lifecycle';
-import { secrets } from '../../../src/platform/browser/secrets';
-import { createTabs } from '../../../src/platform/browser/tabs';
+import { createPorts as createPortsFor } from '../../../src/platform/index.web';
+import { CASES } from '../../ports/support/cases';
+import { createPageWorld } from './page-world';
 
-/** Runs in the page. These adapters need nothing of Expo, so they bundle without Metro. */
-export function createPorts() {
-	return {
-		databases: createDatabases(createTabs()),
-		files,
-		lifecycle: createLifecycle(),
-		secrets,
-	};
-}
+// This runs in the page, as `platform`.
+
+export const createPorts = () => createPortsFor(location.origin);
+
+export const check = (title: string) => CASES[title](createPorts(), createPageWorld());

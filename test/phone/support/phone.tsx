@@ -7,15 +7,15 @@ import {
 	userEvent,
 } from '@testing-library/react-native';
 import { mapValues } from 'es-toolkit';
-import { createNanoEvents } from 'nanoevents';
-import { AppState, type AppStateStatus, DeviceEventEmitter } from 'react-native';
+import { type AppStateStatus, DeviceEventEmitter } from 'react-native';
 
 import { createPorts } from '@/platform';
 import { type Server, UnreachableError } from '@/ports/server';
 import { Root } from '@/root';
 
 import { createMemoryServer } from '../../support/memory-server';
-import { ExpoNetwork } from './native/network';
+import { enterState } from './native/app-state';
+import { connection } from './native/network';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -26,27 +26,20 @@ beforeEach(() => {
 
 export const EMAIL = 'writer@example.com';
 
-/** The same calls, each of which fails unless `isOnline()`. */
-function gate<Api extends object>(api: Api, isOnline: () => boolean) {
+/** The same calls, each of which fails while the phone is offline. */
+function gate<Api extends object>(api: Api) {
 	return mapValues(api, (call) => async (...args: unknown[]) => {
-		if (!isOnline()) throw new UnreachableError('The phone is offline');
+		if (!connection.isConnected) throw new UnreachableError('The phone is offline');
 		return call(...args);
 	}) as Api;
 }
 
 /** The real app on the real phone adapters, talking to a server in memory. `ports` replaces some. */
 export function createPhone({ cloud = createMemoryServer(), ports = {} } = {}) {
-	let isOnline = true;
 	const server: Server = {
-		auth: gate(cloud.server.auth, () => isOnline),
-		connect: (credentials) =>
-			mapValues(cloud.server.connect(credentials), (api) => gate(api, () => isOnline)),
+		auth: gate(cloud.server.auth),
+		connect: (credentials) => mapValues(cloud.server.connect(credentials), gate),
 	};
-
-	const appState = createNanoEvents();
-	jest.mocked(AppState.addEventListener).mockImplementation((event, listener) => ({
-		remove: appState.on(event, listener),
-	}));
 
 	const user = userEvent.setup();
 	const press = async (name: string | RegExp) =>
@@ -73,10 +66,7 @@ export function createPhone({ cloud = createMemoryServer(), ports = {} } = {}) {
 			await screen.findAllByRole('button', { name: 'New journal' });
 		},
 		pressAndroidBack: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
-		moveTo: (state: AppStateStatus) => act(async () => appState.emit('change', state)),
-		async setOnline(isConnected: boolean) {
-			isOnline = isConnected;
-			await act(async () => ExpoNetwork.emit('onNetworkStateChanged', { isConnected }));
-		},
+		moveTo: (state: AppStateStatus) => act(async () => enterState(state)),
+		setOnline: (isConnected: boolean) => act(async () => connection.set(isConnected)),
 	};
 }

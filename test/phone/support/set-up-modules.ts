@@ -3,13 +3,17 @@ import './native/networking';
 import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 
+import { NativeModules } from 'react-native';
+
 import app from '../../../app.json';
-import { documentsPath, FileSystem } from './native/file-system';
-import { ExpoImageManipulator, ExponentImagePicker } from './native/images';
-import { ExpoNetwork } from './native/network';
+import { disk, documentsPath, FileSystem } from './native/file-system';
+import { ExpoImageManipulator } from './native/image-manipulator';
+import { ExponentImagePicker, picker } from './native/image-picker';
+import { connection, ExpoNetwork } from './native/network';
 import { NOTIFICATION_MODULES, notificationCentre } from './native/notifications';
 import { ExpoSecureStore, keychain, sensor } from './native/secure-store';
 import { ExpoSQLite } from './native/sqlite';
+import { ExpoWebBrowser } from './native/web-browser';
 
 /** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript halves run as they are. */
 const NATIVE_MODULES: Record<string, object | null> = {
@@ -26,6 +30,7 @@ const NATIVE_MODULES: Record<string, object | null> = {
 	ExpoNetwork,
 	ExpoSecureStore,
 	ExpoSQLite,
+	ExpoWebBrowser,
 	FileSystem,
 	...NOTIFICATION_MODULES,
 };
@@ -37,8 +42,10 @@ for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
 		name in NATIVE_MODULES ? NATIVE_MODULES[name] : findExpoMock(name);
 }
 
+const constants = NativeModules.PlatformConstants.getConstants();
+NativeModules.PlatformConstants.getConstants = () => ({ ...constants, Model: 'Pixel 9' });
+
 jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('react-native-quick-crypto', () => require('./native/quick-crypto'));
 jest.mock('react-native-quick-base64', () => ({
 	fromByteArray: (bytes: Uint8Array) => Buffer.from(bytes).toString('base64'),
@@ -47,6 +54,9 @@ jest.mock('react-native-quick-base64', () => ({
 function erasePhone() {
 	keychain.clear();
 	sensor.recognises = true;
+	connection.isConnected = true;
+	disk.freeBytes = Infinity;
+	Object.assign(picker, { chosen: [], cameraProblem: null });
 	notificationCentre.erase();
 	rmSync(documentsPath, { recursive: true, force: true });
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { systemClock } from '@/platform/common/clock';
 
-import { keychain, sensor } from '../support/native/secure-store';
+import { sensor } from '../support/native/secure-store';
 import { createPhone } from '../support/phone';
 
 const LEAVING = Platform.OS === 'ios' ? ['inactive', 'background'] : ['background'];
@@ -116,8 +116,7 @@ test('biometrics open the app, and when they stop working the PIN does', async (
 	sensor.recognises = false;
 	await phone.press('Lock now');
 	await screen.findByText('Use your PIN instead.');
-	// Enrolling another finger does this.
-	for (const [name, item] of keychain) if (item.requireAuthentication) keychain.delete(name);
+	sensor.enrolFace();
 	await phone.press('Use face or fingerprint');
 	await screen.findByText(/have changed/);
 	await phone.fill('PIN', '1234');

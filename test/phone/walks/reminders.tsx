@@ -42,7 +42,7 @@ test('a reminder set offline arrives, and a tap, warm or cold, opens one new ent
 	]);
 
 	await act(async () => notificationCentre.deliver(request));
-	expect(notificationCentre.shown).toEqual(['How was today?']);
+	expect(notificationCentre.shown).toMatchObject([{ content: { body: 'How was today?' } }]);
 	await act(async () => notificationCentre.tap(request));
 	await phone.fill('Entry text', 'Warm');
 	await phone.moveTo('background');

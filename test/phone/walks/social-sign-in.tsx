@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
-import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { createMemoryServer } from '../../support/memory-server';
+import { systemBrowser } from '../support/native/web-browser';
 import { createPhone, EMAIL } from '../support/phone';
 
 test('a provider’s page can be closed, and its code is redeemed with the PKCE verifier', async () => {
@@ -15,11 +15,11 @@ test('a provider’s page can be closed, and its code is redeemed with the PKCE 
 		return auth.verifyCode(EMAIL, cloud.lastCode(EMAIL));
 	});
 	let asked: Record<string, string>;
-	jest.mocked(openAuthSessionAsync)
-		.mockResolvedValueOnce({ type: 'cancel' })
-		.mockImplementationOnce(async (url, returnUrl) => {
+	jest.spyOn(systemBrowser, 'visit')
+		.mockResolvedValueOnce(undefined)
+		.mockImplementationOnce(async (url) => {
 			asked = Object.fromEntries(new URL(url).searchParams);
-			return { type: 'success', url: `${returnUrl}?code=one-time&state=${asked.state}` };
+			return `${asked.redirect_uri}?code=one-time&state=${asked.state}`;
 		});
 
 	const phone = createPhone({ cloud });
@@ -29,6 +29,7 @@ test('a provider’s page can be closed, and its code is redeemed with the PKCE 
 	await phone.press('Continue with Google');
 	await screen.findAllByRole('button', { name: 'New journal' });
 
+	expect(redeem).toHaveBeenCalledTimes(1);
 	const [[{ code, codeVerifier }]] = redeem.mock.calls;
 	expect(code).toBe('one-time');
 	expect(asked).toMatchObject({

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
 	existsSync,
 	mkdirSync,
@@ -14,7 +15,22 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 export const documentsPath = mkdtempSync(join(tmpdir(), 'clasp-phone-'));
-export const cachePath = join(documentsPath, 'cache');
+const cachePath = join(documentsPath, 'cache');
+
+/** Android writes as much as there is room for, and says nothing of the rest. */
+export const disk = { freeBytes: Infinity };
+
+export function writeToCache(folder: string, picture: Uint8Array) {
+	mkdirSync(join(cachePath, folder), { recursive: true });
+	const path = join(cachePath, folder, `${randomUUID()}.jpg`);
+	writeFileSync(path, picture);
+	return pathToFileURL(path).href;
+}
+
+export const cachedPictures = () =>
+	readdirSync(cachePath, { recursive: true, encoding: 'utf8' }).filter((path) =>
+		path.endsWith('.jpg'),
+	);
 
 class FileSystemFile {
 	readonly uri;
@@ -42,7 +58,7 @@ class FileSystemFile {
 	}
 
 	write(bytes: Uint8Array) {
-		writeFileSync(this.path, bytes);
+		writeFileSync(this.path, bytes.subarray(0, disk.freeBytes));
 	}
 
 	async bytes() {

@@ -1,20 +1,35 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+
+import { connection } from './network';
 
 // React Native installs this at start-up, which Jest's preset skips.
 Object.assign(globalThis, { XMLHttpRequest });
 
-/** Gets each request as Swift or Kotlin would. It gives `{ status, type, body }`, or nothing if offline. */
-export const answerRequest = jest.fn();
+/** Takes a request as Swift or Kotlin would, with a body of text or base64. */
+export async function exchange({ url, method = 'GET', headers = {}, data = {} }) {
+	if (!connection.isConnected) throw new Error('The network is down');
+	const sent = data.base64 ? Buffer.from(data.base64, 'base64') : Buffer.from(data.string ?? '');
+	const sending = request(url, {
+		method,
+		headers: { ...headers, 'content-length': sent.length },
+	});
+	const [reply] = await once(sending.end(sent), 'response');
+	return { status: reply.statusCode, headers: reply.headers, body: await buffer(reply) };
+}
 
-function respond(id: number, request) {
+async function respond(id: number, call) {
 	const emit = (event: string, ...args: unknown[]) =>
 		DeviceEventEmitter.emit(event, [id, ...args]);
-	const reply = answerRequest(request);
-	if (!reply) return emit('didCompleteNetworkResponse', 'The network is down', false);
-	const body = Buffer.from(reply.body);
-	emit('didReceiveNetworkResponse', reply.status, { 'Content-Type': reply.type }, request.url);
-	if (request.responseType === 'base64') emit('didReceiveNetworkData', body.toString('base64'));
+	const reply = await exchange(call).catch(() => null);
+	if (!reply) return emit('didCompleteNetworkResponse', 'The connection failed', false);
+	const { status, headers, body } = reply;
+	emit('didReceiveNetworkResponse', status, headers, call.url);
+	if (call.responseType === 'base64') emit('didReceiveNetworkData', body.toString('base64'));
 	else emit('didReceiveNetworkIncrementalData', body.toString(), body.length, -1);
 	emit('didCompleteNetworkResponse', null, false);
 }
@@ -22,19 +37,18 @@ function respond(id: number, request) {
 let lastId = 0;
 NativeModules.Networking.sendRequest.mockImplementation(
 	Platform.select({
-		ios(request, onCreate) {
+		ios(call, onCreate) {
 			onCreate((lastId += 1));
-			setTimeout(respond, 0, lastId, request);
+			void respond(lastId, call);
 		},
 		android(method, url, id, headers, data, responseType) {
-			const request = {
+			void respond(id, {
 				method,
 				url,
 				headers: Object.fromEntries(headers),
 				data,
 				responseType,
-			};
-			setTimeout(respond, 0, id, request);
+			});
 		},
 	}),
 );

@@ -1,3 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
+
 const nativeModule = <Methods extends object>(methods: Methods) =>
 	Object.assign(
 		new globalThis.expo.NativeModule(),
@@ -9,10 +13,17 @@ const fresh = () => ({
 	status: 'undetermined',
 	/** What the writer says to the permission prompt. */
 	answer: 'granted',
+	channels: new Map(),
 	scheduled: new Map(),
 	shown: [],
 	lastResponse: null,
 });
+
+/** Expo's Sunday is 1. */
+const isDue = ({ type, weekday, hour, minute }, wall: Date) =>
+	hour === wall.getHours() &&
+	minute === wall.getMinutes() &&
+	(type === 'daily' || weekday === wall.getDay() + 1);
 
 export const notificationCentre = {
 	...fresh(),
@@ -24,6 +35,14 @@ export const notificationCentre = {
 			notification: { request, date: Date.now() },
 		});
 	},
+	async deliverSince(from: number) {
+		for (let at = from - (from % MINUTE) + MINUTE; at <= Date.now(); at += MINUTE) {
+			for (const request of notificationCentre.scheduled.values())
+				if (isDue(request.trigger, new Date(at))) notificationCentre.deliver(request);
+		}
+		// The app's handler has its say.
+		await setImmediate();
+	},
 	tap(request, date = Date.now()) {
 		notificationCentre.lastResponse = { notification: { request, date } };
 		emitter.emit('onDidReceiveNotificationResponse', notificationCentre.lastResponse);
@@ -32,8 +51,7 @@ export const notificationCentre = {
 
 const handler = nativeModule({
 	async handleNotificationAsync(id, { shouldShowBanner }) {
-		if (shouldShowBanner)
-			notificationCentre.shown.push(notificationCentre.scheduled.get(id).content.body);
+		if (shouldShowBanner) notificationCentre.shown.push(notificationCentre.scheduled.get(id));
 	},
 });
 
@@ -53,7 +71,11 @@ function permission() {
 }
 
 export const NOTIFICATION_MODULES = {
-	ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+	ExpoNotificationChannelManager: {
+		setNotificationChannelAsync: async (id, channel) =>
+			void notificationCentre.channels.set(id, channel),
+		getNotificationChannelAsync: async (id) => notificationCentre.channels.get(id) ?? null,
+	},
 	ExpoNotificationChannelGroupManager: {},
 	ExpoNotificationsEmitter: emitter,
 	ExpoNotificationsHandlerModule: handler,
@@ -64,6 +86,9 @@ export const NOTIFICATION_MODULES = {
 				notificationCentre.status = notificationCentre.answer;
 			return permission();
 		},
+	},
+	ExpoNotificationPresenter: {
+		dismissAllNotificationsAsync: async () => void (notificationCentre.shown = []),
 	},
 	ExpoNotificationScheduler: {
 		getAllScheduledNotificationsAsync: async () => [...notificationCentre.scheduled.values()],

@@ -1,9 +1,11 @@
-import assert from 'node:assert/strict';
+import { assert } from 'chai';
 
 import type { Ports } from '../../src/ports';
-import type { SqlConnection } from '../../src/ports/sql';
+import { type SqlConnection, UnreadableDatabaseError } from '../../src/ports/sql';
+import { failureOf } from './support/outcomes';
+import type { Suite } from './support/world';
 
-export type Storage = Pick<Ports, 'databases' | 'files' | 'secrets'>;
+type Storage = Pick<Ports, 'databases'>;
 
 export const KEY = new Uint8Array(32).fill(7);
 const OTHER_KEY = new Uint8Array(32).fill(8);
@@ -33,10 +35,7 @@ async function countOnReopening(storage: Storage, name: string, key = KEY) {
 	return countNotes(connection).finally(() => connection.close());
 }
 
-type Cases = Record<string, (storage: Storage) => Promise<void>>;
-
-/** What all storage must do, even Node's, which has no key so that tests can search its files. */
-export const keylessCases: Cases = {
+export const databases: Suite = {
 	async 'values come back as they were stored'(storage) {
 		const values = [
 			null,
@@ -59,23 +58,18 @@ export const keylessCases: Cases = {
 	async 'a failed batch rolls back, and its statement can run again'(storage) {
 		const connection = await openNotes(storage, 'batch');
 		await connection.query('BEGIN IMMEDIATE', []);
-		await assert.rejects(
-			connection.runEach(
-				INSERT,
-				[1, 2, 1].map((id) => [id, 'text']),
-			),
-			/UNIQUE/,
-		);
+		const rows = [1, 2, 1].map((id) => [id, 'text']);
+		assert.match(String(await failureOf(connection.runEach(INSERT, rows))), /UNIQUE/);
 		await connection.query('ROLLBACK', []);
 		await connection.query(INSERT, [1, 'text']);
-		assert.equal(await countNotes(connection), 1);
+		assert.strictEqual(await countNotes(connection), 1);
 		await connection.close();
 	},
 
 	async 'more statements than stay prepared all run'(storage) {
 		const connection = await openNotes(storage, 'many');
 		for (let turn = 0; turn < 160; turn++) {
-			assert.equal(await valueOf(connection, `SELECT ${turn % 150}`), turn % 150);
+			assert.strictEqual(await valueOf(connection, `SELECT ${turn % 150}`), turn % 150);
 		}
 		await connection.close();
 	},
@@ -87,7 +81,7 @@ export const keylessCases: Cases = {
 			[],
 		);
 		await connection.query('INSERT INTO words VALUES (?)', ['a day at the beach']);
-		assert.equal(await valueOf(connection, "SELECT count(*) FROM words('beach')"), 1);
+		assert.strictEqual(await valueOf(connection, "SELECT count(*) FROM words('beach')"), 1);
 		await connection.close();
 	},
 
@@ -95,19 +89,19 @@ export const keylessCases: Cases = {
 		const connection = await openNotes(storage, 'features');
 		const insert = `INSERT INTO notes (body) SELECT value FROM json_each('["海", "sea"]')
 			RETURNING octet_length(body)`;
-		assert.equal(await valueOf(connection, insert), 3);
-		assert.equal(await countNotes(connection), 2);
+		assert.strictEqual(await valueOf(connection, insert), 3);
+		assert.strictEqual(await countNotes(connection), 2);
 		await connection.query('VACUUM', []);
-		assert.equal(await valueOf(connection, 'PRAGMA wal_checkpoint(TRUNCATE)'), 0);
+		assert.strictEqual(await valueOf(connection, 'PRAGMA wal_checkpoint(TRUNCATE)'), 0);
 		await connection.query(insert, []);
-		assert.equal(await countNotes(connection), 4);
+		assert.strictEqual(await countNotes(connection), 4);
 		await connection.close();
 	},
 
 	async 'a database that was set aside starts afresh under a new key'(storage) {
 		await writeOneNote(storage, 'aside');
 		await storage.databases.setAside('aside');
-		assert.equal(await countOnReopening(storage, 'aside', OTHER_KEY), 0);
+		assert.strictEqual(await countOnReopening(storage, 'aside', OTHER_KEY), 0);
 	},
 
 	async 'removing a database, even twice, spares one with a longer name'(storage) {
@@ -115,46 +109,14 @@ export const keylessCases: Cases = {
 		await writeOneNote(storage, 'anna');
 		await storage.databases.remove('ann');
 		await storage.databases.remove('ann');
-		assert.equal(await countOnReopening(storage, 'ann'), 0);
-		assert.equal(await countOnReopening(storage, 'anna'), 1);
+		assert.strictEqual(await countOnReopening(storage, 'ann'), 0);
+		assert.strictEqual(await countOnReopening(storage, 'anna'), 1);
 	},
-
-	async 'a file can be written, replaced by a shorter one and removed'({ files }) {
-		assert.equal(await files.read('album', 'one'), null);
-		await files.write('album', 'one', new Uint8Array([1, 2, 3, 4]));
-		await files.write('album', 'one', new Uint8Array([9, 0, 255, 9]).subarray(1, 3));
-		assert.deepEqual([...(await files.read('album', 'one'))], [0, 255]);
-		assert.deepEqual([...(await files.list('album'))], ['one']);
-		await files.remove('album', 'one');
-		await files.remove('album', 'one');
-		assert.equal(await files.read('album', 'one'), null);
-	},
-
-	async 'removing a folder, even twice, spares the others'({ files }) {
-		for (const folder of ['ann', 'anna']) await files.write(folder, 'one', new Uint8Array([1]));
-		await files.removeFolder('ann');
-		await files.removeFolder('ann');
-		assert.deepEqual([...(await files.list('ann'))], []);
-		assert.deepEqual([...(await files.list('anna'))], ['one']);
-	},
-
-	async 'a secret can be set, replaced and removed'({ secrets }) {
-		assert.equal(await secrets.get('token'), null);
-		await secrets.set('token', 'first');
-		await secrets.set('token', 'sëcond');
-		assert.equal(await secrets.get('token'), 'sëcond');
-		await secrets.remove('token');
-		assert.equal(await secrets.get('token'), null);
-	},
-};
-
-/** What a phone's and a browser's storage must do. */
-export const storageCases: Cases = {
-	...keylessCases,
 
 	async 'another key is refused, and harms nothing'(storage) {
 		await writeOneNote(storage, 'keyed');
-		await assert.rejects(storage.databases.open('keyed', OTHER_KEY), /UnreadableDatabaseError/);
-		assert.equal(await countOnReopening(storage, 'keyed'), 1);
+		const failure = await failureOf(storage.databases.open('keyed', OTHER_KEY));
+		assert.instanceOf(failure, UnreadableDatabaseError);
+		assert.strictEqual(await countOnReopening(storage, 'keyed'), 1);
 	},
 };

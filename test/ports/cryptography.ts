@@ -1,9 +1,13 @@
+import { assert } from 'chai';
+
 import { fromBase64, toBase64 } from '../../src/services/crypto/base64';
 import { createCipher } from '../../src/services/crypto/sealed';
 import { deriveVerifier, secretBytes } from '../../src/services/crypto/verifier';
+import vectors from '../fixtures/vectors.json' with { type: 'json' };
+import type { Suite } from './support/world';
 
 /** Gives the vectors back with every answer worked out afresh. */
-export async function recomputeWith(cryptography, vectors) {
+async function recomputeWith(cryptography) {
 	const { secret, kdfSalt, journalId, journalKey, selfCheck } = vectors;
 	const derive = async (kdf) =>
 		toBase64(await cryptography.argon2id(secretBytes(secret), fromBase64(kdfSalt), kdf));
@@ -31,3 +35,22 @@ export async function recomputeWith(cryptography, vectors) {
 		off: await reseal('off', journalKey),
 	};
 }
+
+export const cryptography: Suite = {
+	async 'it gives the known answers'({ cryptography }) {
+		assert.deepEqual(await recomputeWith(cryptography), vectors);
+	},
+
+	async 'what was sealed does not open once a bit of it has changed'(ports) {
+		const cipher = await createCipher(ports, fromBase64(vectors.journalKey));
+		const label = {
+			purpose: 'entry',
+			journalId: vectors.journalId,
+			itemId: vectors.entry.itemId,
+		};
+		const sealed = fromBase64(vectors.entry.sealed);
+		assert.isNotNull(await cipher.open(label, sealed));
+		sealed[sealed.length - 1] ^= 1;
+		assert.isNull(await cipher.open(label, sealed));
+	},
+};
