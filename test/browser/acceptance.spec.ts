@@ -21,7 +21,7 @@ test('acceptance 1: the first journal shows as one card with no entries', async 
 });
 
 test('acceptance 2: an entry written offline is pending, then synced', async ({ openDevice }) => {
-	const { page, context } = await openDevice('A');
+	const { page, context } = await openDevice('A', { isInstalled: true });
 	await openNewJournal(page);
 	await context.setOffline(true);
 	await writeEntry(page, 'In the air', 'Clouds all the way.', ['trip', 'sky']);
@@ -48,8 +48,8 @@ test('acceptance 3: a refresh brings an entry with its text and tags', async ({ 
 });
 
 test('acceptance 4: Keep both turns two offline edits into two entries', async ({ openDevice }) => {
-	const a = await openDevice('A');
-	const b = await openDevice('B');
+	const a = await openDevice('A', { isInstalled: true });
+	const b = await openDevice('B', { isInstalled: true });
 	await shareEntry(a.page, b.page);
 	await a.context.setOffline(true);
 	await b.context.setOffline(true);

@@ -141,7 +141,7 @@ test('the main job works by keyboard alone, and axe passes every screen', async 
 }) => {
 	test.slow();
 	const api = await connectToApi(backend, email);
-	const { page, context } = await openDevice('A', { isSignedIn: false });
+	const { page, context } = await openDevice('A', { isInstalled: true, isSignedIn: false });
 	await audit(field(page, 'Email'));
 	const code = backend.mail.nextCode(email);
 	await typeAt(field(page, 'Email'), `${email}\n`);

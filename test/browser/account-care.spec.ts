@@ -32,7 +32,7 @@ test('social sign-in comes back from a refusal, and then signs in', async ({
 	openDevice,
 	email,
 }) => {
-	const { page } = await openDevice('A', { isSignedIn: false });
+	const { page } = await openDevice('A', { isInstalled: true, isSignedIn: false });
 	await button(page, 'Continue with Test provider').click();
 	await button(page, 'Deny').click();
 	await expect(shown(page, 'Sign-in was cancelled')).toBeVisible();

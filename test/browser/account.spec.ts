@@ -8,7 +8,7 @@ test('sign-in says what went wrong, and takes a pasted code', async ({
 	email,
 	request,
 }) => {
-	const { page, context } = await openDevice('A', { isSignedIn: false });
+	const { page, context } = await openDevice('A', { isInstalled: true, isSignedIn: false });
 	const alert = page.getByRole('alert');
 	await field(page, 'Email').fill('not an address');
 	await button(page, 'Send code').click();
@@ -39,7 +39,7 @@ test('signing out warns of unsynced changes, and then removes them', async ({
 	backend,
 	email,
 }) => {
-	const { page, context } = await openDevice('A');
+	const { page, context } = await openDevice('A', { isInstalled: true });
 	await context.setOffline(true);
 	await openNewJournal(page);
 	await writeEntry(page, 'Walk', 'To the pier.');

@@ -5,7 +5,7 @@ test('the resolver follows a third change, here a deletion, and works offline', 
 	openDevice,
 }) => {
 	const { page: a } = await openDevice('A');
-	const { page: b, context } = await openDevice('B');
+	const { page: b, context } = await openDevice('B', { isInstalled: true });
 	await shareEntry(a, b);
 	await context.setOffline(true);
 	await rewriteEntry(b, 'Walk', 'From B');

@@ -56,7 +56,7 @@ test('tags are tidied, limited, suggested, and kept when left in the field', asy
 test('a reload offline comes back to a new entry, and Back still leads up', async ({
 	openDevice,
 }) => {
-	const { page, context } = await openDevice('A');
+	const { page, context } = await openDevice('A', { isInstalled: true });
 	await openNewJournal(page);
 	await context.setOffline(true);
 	await button(page, 'New entry').click();

@@ -53,7 +53,7 @@ test('an entry under another passphrase asks for it, and a damaged one can be de
 	email,
 }) => {
 	const { page: a } = await openDevice('A');
-	const { page: b, context } = await openDevice('B');
+	const { page: b, context } = await openDevice('B', { isInstalled: true });
 	await shareEntry(a, b);
 	await context.setOffline(true);
 	await protect(b, 'Encrypted', 'second words');

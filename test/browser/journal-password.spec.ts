@@ -16,7 +16,7 @@ import { everyRoute, MARKER, watchForMarker } from './support/marker-watch';
 test('acceptance 6: a password is asked for to open, change and delete its journal', async ({
 	openDevice,
 }) => {
-	const { page, context } = await openDevice('A');
+	const { page, context } = await openDevice('A', { isInstalled: true });
 	// Only a finished first sync says this.
 	await expect(shown(page, 'No journals yet')).toBeVisible();
 	await context.setOffline(true);
@@ -55,7 +55,7 @@ test('acceptance 6: a password is asked for to open, change and delete its journ
 test('no route ever draws a locked journal’s writing', async ({ openDevice }) => {
 	test.slow();
 	const { page: other } = await openDevice('A');
-	const { page, context } = await openDevice('B');
+	const { page, context } = await openDevice('B', { isInstalled: true });
 	const sightings = await watchForMarker(context);
 	await page.reload();
 	await startJournal(page, 'Open');

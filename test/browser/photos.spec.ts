@@ -77,7 +77,7 @@ test('acceptance 3: photos in all eight orientations are upright and without EXI
 });
 
 test('every format is taken offline, and a bad file is named', async ({ openDevice }) => {
-	const { page, context } = await openDevice('A');
+	const { page, context } = await openDevice('A', { isInstalled: true });
 	await openNewEntry(page);
 	await context.setOffline(true);
 	await addPhotos(page, {

@@ -14,7 +14,7 @@ async function addJournal(page: Page) {
 }
 
 test('the app starts with no network, on a deep route too', async ({ openDevice }) => {
-	const { page, context } = await openDevice('A');
+	const { page, context } = await openDevice('A', { isInstalled: true });
 	await addJournal(page);
 	await context.setOffline(true);
 
@@ -27,7 +27,7 @@ test('the app starts with no network, on a deep route too', async ({ openDevice 
 });
 
 test('the offline cache holds SQLite and the fonts, and no API reply', async ({ openDevice }) => {
-	const { page } = await openDevice('A');
+	const { page } = await openDevice('A', { isInstalled: true });
 	const paths = await page.evaluate(async () => {
 		const all = await Promise.all(
 			(await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
@@ -43,7 +43,7 @@ test('the offline cache holds SQLite and the fonts, and no API reply', async ({ 
 });
 
 test('two tabs share the sign-in and the journals, with no server', async ({ openDevice }) => {
-	const { page, context } = await openDevice('A');
+	const { page, context } = await openDevice('A', { isInstalled: true });
 	await context.setOffline(true);
 	const second = await context.newPage();
 	await second.goto('/');

@@ -15,6 +15,7 @@ test('acceptance 9: a reminder for two minutes ahead arrives offline, and a tap 
 	openDevice,
 }) => {
 	const { page, context } = await openDevice('A', {
+		isInstalled: true,
 		permissions: ['notifications'],
 		timezoneId: 'Asia/Kathmandu',
 	});

@@ -1,10 +1,9 @@
 import { openAdapterTab, serveAdapters } from './adapter-page';
 import type { Device } from './fixtures';
 
-/** Ends the app on a device, then reads each table of its database, under the device key, as text. */
+/** Ends the app on a device that hasn't installed it, and reads each table of its database as text. */
 export async function readEveryTable({ page, context }: Device) {
 	const { origin } = new URL(page.url());
-	await page.evaluate(async () => (await navigator.serviceWorker.ready).unregister());
 	await page.goto('about:blank');
 
 	// Storage belongs to an origin, so the adapters are served in the app's place.

@@ -22,6 +22,8 @@ interface DeviceOptions extends BrowserContextOptions {
 	readonly email?: string;
 	/** False leaves the device at the sign-in screen. */
 	readonly isSignedIn?: boolean;
+	/** The service worker has saved the app, as going offline needs. That doubles a device's cost. */
+	readonly isInstalled?: boolean;
 }
 
 interface Fixtures {
@@ -51,15 +53,17 @@ export const test = base.extend<Fixtures, { backend: BuiltBackend }>({
 
 	async openDevice({ browser, backend, problems, email: ownEmail }, use) {
 		const contexts: BrowserContext[] = [];
-		await use(async (name, { email = ownEmail, isSignedIn = true, ...options } = {}) => {
-			const context = await browser.newContext(options);
+		await use(async (name, options = {}) => {
+			const { email = ownEmail, isSignedIn = true, isInstalled, ...contextOptions } = options;
+			const serviceWorkers = isInstalled ? 'allow' : 'block';
+			const context = await browser.newContext({ serviceWorkers, ...contextOptions });
 			contexts.push(context);
 			problems.watch(name, context);
 			const page = await context.newPage();
 			await page.goto('/');
 			if (isSignedIn) await signIn(page, backend.mail, email);
-			// From here on, a test may go offline and reload.
-			await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+			if (isInstalled)
+				await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 			return { page, context };
 		});
 		await Promise.all(contexts.map((context) => context.close()));
