@@ -48,11 +48,14 @@ export async function flagUnsealedArrivals(
 /** Unsealed entries are to be expected once a holder of the key has turned encryption off. */
 export async function pardonIfTurnedOff(
 	queries: Queries,
-	{ journal, guard }: JournalLock,
+	{ journal, guard, protection }: JournalLock,
 	keys: Keyring,
 ): Promise<void> {
-	const key = keys.get(guard.sealedKeyId ?? '');
-	if (!key || !(await hasOffProof(key, journal.data.retiredKeys))) return;
+	if (guard.sealedKeyId === null) return;
+	const key = keys.get(guard.sealedKeyId);
+	const hasBeenOff =
+		protection.keyId === null || (key && (await hasOffProof(key, protection.retiredKeys)));
+	if (!hasBeenOff) return;
 	const own = queries
 		.select({ id: records.id })
 		.from(records)

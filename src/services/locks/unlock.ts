@@ -39,9 +39,11 @@ async function settleDispute(context: Context, proven: ProvenLock, secret: strin
 	const key = proven.keys.get(proven.protection.keyId ?? '');
 	if (key && data.keyId === null && (await hasOffProof(key, data.retiredKeys))) {
 		await commitEdit(context, async (queries) => {
-			await pardonIfTurnedOff(queries, await reloadLock(queries, proven), proven.keys);
+			await reloadLock(queries, proven);
 			await writeGuard(queries, id, { heldKey: null });
-			context.gate.open(await requireLock(queries, id), proven.keys);
+			const lock = await requireLock(queries, id);
+			await pardonIfTurnedOff(queries, lock, proven.keys);
+			context.gate.open(lock, proven.keys);
 		});
 		return rememberKey(context, id, null);
 	}

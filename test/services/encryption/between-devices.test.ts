@@ -92,6 +92,9 @@ onBothServers('encryption between devices', (beginEmpty) => {
 		await syncInTurn(b, a);
 		for (const device of [a, b]) {
 			expect(await device.texts(journalId)).toEqual(texts);
+			expect((await device.entries(journalId)).filter((entry) => entry.isSuspect)).toEqual(
+				[],
+			);
 			expect(await device.summary()).toMatchObject({ unsynced: 0 });
 			expect(await getConversionStatus(device.account, journalId)).toBeNull();
 		}
