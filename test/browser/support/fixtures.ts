@@ -12,6 +12,9 @@ import { type BuiltBackend, startBuiltBackend } from './backend';
 import { createProblemLog, type ProblemLog } from './problems';
 import { signIn } from './sign-in';
 
+const INSTALLING_MS = 60_000;
+const isControlled = () => navigator.serviceWorker.controller !== null;
+
 export interface Device {
 	readonly page: Page;
 	readonly context: BrowserContext;
@@ -63,7 +66,7 @@ export const test = base.extend<Fixtures, { backend: BuiltBackend }>({
 			await page.goto('/');
 			if (isSignedIn) await signIn(page, backend.mail, email);
 			if (isInstalled)
-				await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+				await page.waitForFunction(isControlled, null, { timeout: INSTALLING_MS });
 			return { page, context };
 		});
 		await Promise.all(contexts.map((context) => context.close()));
