@@ -44,7 +44,7 @@ test('social sign-in comes back from a refusal, and then signs in', async ({
 	await expect(page).toHaveURL('/journals');
 });
 
-test('a device signed out before the account was deleted asks about its journals', async ({
+test('a device whose account is gone, with no word of a deletion, asks about its journals', async ({
 	openDevice,
 	backend,
 	email,
@@ -67,6 +67,8 @@ test('a device signed out before the account was deleted asks about its journals
 	await button(a, 'Delete account').click();
 	await expect(shown(a, 'Your account has been deleted')).toBeVisible();
 
+	// As a server would answer that had been restored to before the account began.
+	await b.context().route('**/auth/check-account', (route) => route.fulfill({ status: 204 }));
 	await nudgeSync(b);
 	const code = await requestCode(b, backend.mail, email);
 	await field(b, 'Code').fill(code);
