@@ -1,5 +1,5 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { zip } from 'es-toolkit';
@@ -23,18 +23,27 @@ async function filesOf(platform: string): Promise<[string, string][]> {
 
 const sourcesOf = async (platform: string) => (await filesOf(platform)).map(([path]) => path);
 
-function exportTo(folder: string, options: string[], env = {}) {
-	return runExpo(['export', '--source-maps', '--output-dir', join(output, folder), ...options], {
-		env: { NODE_ENV: 'production', ...env },
-		stdio: 'pipe',
-	});
+function exportTo(folder: string, options: string[]) {
+	// Left to itself, Metro would use only one of two cores.
+	const workers = `--max-workers=${Math.min(availableParallelism(), 4)}`;
+	return runExpo(
+		['export', '--source-maps', workers, '--output-dir', join(output, folder), ...options],
+		{
+			env: { NODE_ENV: 'production' },
+			stdio: 'pipe',
+		},
+	);
 }
 
 beforeAll(async () => {
 	// Hermes's compiler has no build for Linux on Arm.
-	const phones = ['--platform=ios', '--platform=android', '--no-bytecode', '--no-minify'];
-	await exportTo('phone', phones, { EXPO_OVERRIDE_METRO_CONFIG: 'test/build/metro.config.cjs' });
-	// Minified as `npm run build` does it, which by now has filled Metro's cache.
+	await exportTo('phone', [
+		'--platform=ios',
+		'--platform=android',
+		'--no-bytecode',
+		'--no-minify',
+	]);
+	// Minified as `npm run build` does it, so that Metro's cache has it all.
 	await exportTo('web', ['--platform=web']);
 }, EXPORT_LIMIT_MS);
 afterAll(() => rm(output, { recursive: true }));
