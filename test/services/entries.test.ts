@@ -33,7 +33,9 @@ test('pages run newest first and miss nothing, with equal dates and new entries 
 
 test.each([
 	['\n  Two\n\nlines ', 'Two lines', 2],
-	['🌊'.repeat(121), `${'🌊'.repeat(120)}…`, 1],
+	['🌊'.repeat(150), `${'🌊'.repeat(120)}…`, 1],
+	[`${'a '.repeat(58)}lighthouse, far off`, `${'a '.repeat(58)}lighthouse…`, 61],
+	[`${'a '.repeat(60)}lighthouse`, `${'a '.repeat(59)}a…`, 61],
 	['今天去了海边。', '今天去了海边。', 6],
 ])('the list shows the start of %j, and counts its words', async (body, excerpt, wordCount) => {
 	const { a, journalId } = await beginStory();

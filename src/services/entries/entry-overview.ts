@@ -10,7 +10,7 @@ import { type EntryFields, readFields } from './entry-fields';
 export interface EntryOverview extends Omit<EntryFields, 'body'> {
 	readonly id: string;
 	readonly journalId: string;
-	/** The first 120 characters on one line, with an ellipsis if there are more. */
+	/** The first 120 characters and the rest of that word, on one line. An ellipsis stands for more. */
 	readonly excerpt: string;
 	readonly wordCount: number;
 	readonly syncState: SyncState;
@@ -21,14 +21,16 @@ export interface EntryOverview extends Omit<EntryFields, 'body'> {
 }
 
 const UNKNOWN = { title: '', body: '', tags: [], photos: [], utcOffsetMinutes: 0 };
-const EXCERPT = /^(?:\s+|\S){0,120}/u;
+/** A run too long to be a word, as in Chinese or a link, is cut where it stands. */
+const EXCERPT = /^(?:\s+|\S){0,119}(?:\S{1,20}(?!\S)|\S)?/u;
 /** Chinese and Japanese put no spaces between words, and count each character as one. */
 const WORDS = /[\u3040-\u30FF\u3400-\u9FFF]|[^\s\u3000-\u30FF\u3400-\u9FFF\uFF01-\uFF0F]+/g;
 
 function excerptOf(body: string): string {
 	const text = body.trim();
 	const start = EXCERPT.exec(text)?.[0] ?? '';
-	return start.replace(/\s+/g, ' ').trimEnd() + (start.length < text.length ? '…' : '');
+	const line = start.replace(/\s+/g, ' ');
+	return start.length < text.length ? line.replace(/[ .,;:]*$/, '…') : line;
 }
 
 function countWords(text: string): number {

@@ -11,6 +11,7 @@ const CHARACTERS = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}\p{Emoji_Modifier}]|\u200
 const REST_OF_WORD = new RegExp(`${SPACED}*`, 'uy');
 const SHOWN_CHARACTERS = 120;
 const LEAD_CHARACTERS = 40;
+const LONGEST_WORD = 20;
 
 /** The first matches in folded text, each carried on to the end of its word. */
 function spansIn(folded: string, { pattern }: Term): Span[] {
@@ -55,6 +56,15 @@ function startOfExcerpt(characters: readonly Run[]): number {
 	return start + characters.slice(start, match).findIndex(({ text }) => text === ' ') + 1;
 }
 
+/** At the end of a word, if one is near. */
+function endOfExcerpt(characters: readonly Run[], start: number): number {
+	const end = start + SHOWN_CHARACTERS;
+	if (end >= characters.length) return end;
+	const backwards = characters.slice(end - LONGEST_WORD, end + 1).reverse();
+	const toSpace = backwards.findIndex(({ text }) => text === ' ');
+	return end - Math.max(toSpace, 0);
+}
+
 function joined(characters: readonly Run[]): Run[] {
 	const runs: { text: string; isMarked: boolean }[] = [];
 	for (const character of characters) {
@@ -69,7 +79,7 @@ function joined(characters: readonly Run[]): Run[] {
 export function highlight(text: string, terms: readonly Term[]): Run[] {
 	const characters = markCharacters(text.replace(/\s+/g, ' ').trim(), terms);
 	const start = startOfExcerpt(characters);
-	const end = start + SHOWN_CHARACTERS;
+	const end = endOfExcerpt(characters, start);
 	const ellipsisIf = (isCut: boolean): Run[] => (isCut ? [{ text: '…', isMarked: false }] : []);
 	return joined([
 		...ellipsisIf(start > 0),

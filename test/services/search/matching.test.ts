@@ -122,7 +122,7 @@ test('a long entry is shown from just before its match', async () => {
 	);
 	const [excerpt] = await excerpts(a, { query: 'beach' });
 	expect(excerpt).toMatch(
-		/^…café\. (Straße café\. ){2}The \[beach\] was empty\. word .{50,70}…$/,
+		/^…café\. (Straße café\. ){2}The \[beach\] was empty\. (word ){10,14}word…$/,
 	);
 });
 
