@@ -1,4 +1,5 @@
-import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
+import { cn } from 'heroui-native/utils';
+import { createContext, type PropsWithChildren, type ReactNode, use, useEffect } from 'react';
 import { Modal, type ModalProps, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -11,6 +12,13 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 
 const IsInLayer = createContext(false);
 
+let openLayers = 0;
+
+/** A sheet, a menu or a photo has the writer's attention. */
+export function isLayerOpen(): boolean {
+	return openLayers > 0;
+}
+
 interface Props extends PropsWithChildren {
 	readonly label: string;
 	/** For Android's Back, the Escape key and VoiceOver's scrub. */
@@ -21,8 +29,15 @@ interface Props extends PropsWithChildren {
 /** Fills the window, above everything else, for as long as it is mounted. */
 export function Layer({ label, onClose, fades = false, children }: Props): ReactNode {
 	const isNested = use(IsInLayer);
+	useEffect(() => {
+		openLayers += 1;
+		return (): void => void (openLayers -= 1);
+	}, []);
 	const content = (
-		<View className="flex-1" onAccessibilityEscape={onClose}>
+		<View
+			className={cn('flex-1', fades && 'web:animate-arrive')}
+			onAccessibilityEscape={onClose}
+		>
 			<IsInLayer value>{children}</IsInLayer>
 		</View>
 	);
@@ -35,7 +50,8 @@ export function Layer({ label, onClose, fades = false, children }: Props): React
 			statusBarTranslucent
 			navigationBarTranslucent
 			supportedOrientations={ORIENTATIONS}
-			animationType={fades ? 'fade' : 'none'}
+			// In a browser, the modal's own fade would hold back Escape and the focus until it ends.
+			animationType={fades && Platform.OS !== 'web' ? 'fade' : 'none'}
 			aria-label={label}
 			onRequestClose={onClose}
 		>
