@@ -11,6 +11,14 @@
 	--font-display: 'DMSerifDisplay_400Regular';
 	--font-prose: 'LibreBaskerville_400Regular';
 
+	/* In px, so that a browser's text size enlarges only the text, as a phone's does. */
+	--spacing: 4px;
+	--breakpoint-xs: 360px;
+	--breakpoint-sm: 640px;
+	--breakpoint-md: 768px;
+	--breakpoint-lg: 1024px;
+	--breakpoint-xl: 1280px;
+
 	--radius-control: 14px;
 	--radius-card: 20px;
 	--radius-panel: 28px;
@@ -19,6 +27,14 @@
 	--color-scrim: #221d18b8;
 
 	--shadow-book: 0 1px 2px 0 #1a0f0440, 0 10px 18px -6px #1a0f0459;
+
+	--animate-arrive: arrive 150ms ease-out;
+
+	@keyframes arrive {
+		from {
+			opacity: 0;
+		}
+	}
 }
 
 @layer theme {
@@ -97,6 +113,10 @@
 			--font-medium: 'GoogleSansFlex_500Medium', system-ui, sans-serif;
 			--font-display: 'DMSerifDisplay_400Regular', Georgia, serif;
 			--font-prose: 'LibreBaskerville_400Regular', Georgia, serif;
+
+			/* The limits that `Text` sets on a phone. */
+			--text-5xl: min(3rem, 58px);
+			--text-3xl: min(1.875rem, 45px);
 		}
 	}
 }
@@ -124,11 +144,12 @@
 			width: min(720px, 100% - 32px);
 			border-radius: var(--radius-panel);
 			background-color: var(--overlay);
+			box-shadow: var(--overlay-shadow);
 			font-family: var(--font-medium);
 		}
 
 		dialog.viewfinder::backdrop {
-			background-color: var(--color-scrim);
+			background-color: var(--backdrop);
 		}
 
 		dialog.viewfinder video {

@@ -48,7 +48,7 @@ export function DateForm({ wallClock, onChange, onDone }: Props): ReactNode {
 					onSubmitEditing={submit}
 					className="flex-1"
 				/>
-				<Button label="Done" onPress={submit} className="mt-7 min-h-13 flex-1" />
+				<Button label="Done" onPress={submit} className="mt-[1.75rem] min-h-13 flex-1" />
 			</View>
 		</>
 	);

@@ -27,7 +27,7 @@ function ShelfBook({ journal }: { readonly journal: Journal }): ReactNode {
 			<BookCover preset={journal.coverPreset} hasClasp={isProtected} isUnlocked={!isLocked}>
 				<CoverPicture journal={journal} isSharp />
 			</BookCover>
-			<Text variant="heading" numberOfLines={2} className="mt-3 text-left leading-6">
+			<Text variant="heading" numberOfLines={2} className="mt-3 text-left leading-[1.5rem]">
 				{journal.title}
 			</Text>
 			<Text variant="detail" tone="muted" className="mt-0.5">

@@ -30,7 +30,7 @@ export function Field({ label, error, accessory, className, ...props }: FieldPro
 					autoComplete="off"
 					isInvalid={isInvalid}
 					className={cn(
-						'min-h-13 border px-4 text-[16px] web:-outline-offset-1',
+						'min-h-13 border px-4 text-[1rem] web:-outline-offset-1',
 						accessory !== undefined && 'pr-13',
 						isInvalid
 							? 'border-danger web:outline-danger'

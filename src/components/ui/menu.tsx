@@ -47,7 +47,7 @@ export function Menu({ label, items }: Props): ReactNode {
 						onResponderRelease={close}
 					/>
 					<View
-						className="absolute w-60 rounded-card bg-overlay p-1 shadow-overlay"
+						className="absolute min-w-60 rounded-card bg-overlay p-1 shadow-overlay"
 						style={corner}
 					>
 						{items.map((item) => (

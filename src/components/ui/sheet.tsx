@@ -48,7 +48,7 @@ export function Sheet({ title, onClose, isCentred = false, children }: Props): R
 								role="heading"
 								aria-level={2}
 								variant="title"
-								className="flex-1 pt-0.5"
+								className="min-w-0 flex-1 pt-1.5 text-2xl leading-tight xs:pt-0.5 xs:text-3xl"
 							>
 								{title}
 							</Text>
