@@ -12,6 +12,9 @@ test('the resolver follows a third change, here a deletion, and works offline', 
 	await rewriteEntry(a, 'Walk', 'From A');
 	await expect(card(a, 'Walk')).toContainText('synced');
 	await context.setOffline(false);
+	await expect(button(b, 'Keep both')).toBeVisible();
+	await button(b, 'Back').click();
+	await expect(card(b, 'Walk')).toContainText('conflict');
 	await b.goto('/settings');
 	await button(b, /^Conflicts/).click();
 	const other = b.getByRole('group', { name: 'Other device' });

@@ -52,7 +52,8 @@ export function ResolutionBar({ conflict, isBusy, error, onChoose }: Props): Rea
 							variant={resolution === safest ? 'primary' : 'tertiary'}
 							isDisabled={isBusy || isUnread}
 							onPress={() => onChoose(resolution)}
-							className="grow basis-32 px-1.5"
+							className="grow basis-[40%] px-1.5"
+							labelClassName="text-sm xs:text-base"
 						/>
 					))}
 				</View>

@@ -26,7 +26,7 @@ function describeChoice(conflict: Conflict): string {
 	if ([conflict.mine, conflict.other].some(isDeletion))
 		return 'This entry was edited in one place and deleted in another.';
 	return safestFor(conflict) === 'both'
-		? 'This entry was changed in two places. Keep one version, or both as two entries.'
+		? 'This was changed in two places. Keep one version, or both as two entries.'
 		: 'This entry was changed in two places, and a damaged version can’t be read.';
 }
 

@@ -30,7 +30,7 @@ interface Props {
 }
 
 function dateOf(fields: EntryFields): string {
-	return format(wallClockOf(fields), 'd MMMM yyyy, HH:mm');
+	return format(wallClockOf(fields), 'd MMM yyyy, HH:mm');
 }
 
 export function VersionCard({
@@ -47,7 +47,7 @@ export function VersionCard({
 		<View
 			role="group"
 			aria-label={name}
-			className="grow basis-38 rounded-card bg-surface px-3 shadow-surface md:px-6"
+			className="grow basis-[8rem] rounded-card bg-surface px-2.5 shadow-surface xs:px-3 md:px-6"
 		>
 			<View className="border-b border-border py-3 md:py-4">
 				<Text role="heading" aria-level={2} variant="label">
@@ -79,7 +79,7 @@ export function VersionCard({
 						selectable
 						variant="excerpt"
 						runs={body}
-						className="text-[13px] leading-[22px] md:text-base md:leading-7"
+						className="text-[0.8125rem] leading-[1.375rem] md:text-base md:leading-[1.75rem]"
 					/>
 					<TagChips
 						tags={fields.tags}

@@ -5,6 +5,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useCallback } from 'react';
 import { Platform } from 'react-native';
 
+import { useConflictArrivals } from '@/components/conflicts/use-conflict-arrivals';
 import { Page } from '@/components/layout/page';
 import { OfflineMark } from '@/components/sync/offline-mark';
 import { IconButton } from '@/components/ui/icon-button';
@@ -31,6 +32,7 @@ export function EntryListPage({ journalId }: { readonly journalId: string }): Re
 		() => router.push(entryPath({ journalId, entryId: newEntryId(account) })),
 		[router, journalId, account],
 	);
+	useConflictArrivals(journalId);
 	if (!journal.data)
 		return (
 			<Page parent="/journals">

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 
+import { useConflictArrivals } from '@/components/conflicts/use-conflict-arrivals';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
@@ -19,6 +20,7 @@ export function JournalsPage(): ReactNode {
 	const router = useRouter();
 	const journals = useShelf();
 	const sync = useSyncNow();
+	useConflictArrivals();
 	const onPress = (): void => router.navigate('/journals/new');
 	return (
 		<Page isBroad add={{ label: 'New journal', onPress }}>

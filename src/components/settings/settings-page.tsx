@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useConflictArrivals } from '@/components/conflicts/use-conflict-arrivals';
 import { Page } from '@/components/layout/page';
 import { PageScroll } from '@/components/layout/page-scroll';
 import { PageTitle } from '@/components/layout/page-title';
@@ -13,6 +14,7 @@ import { ThemeGroup } from './theme-group';
 import { WritingGroup } from './writing-group';
 
 export function SettingsPage(): ReactNode {
+	useConflictArrivals();
 	return (
 		<Page>
 			<PageScroll className="pt-6">

@@ -16,6 +16,7 @@ interface Props extends Action {
 	readonly isDisabled?: boolean;
 	readonly isBusy?: boolean;
 	readonly className?: string;
+	readonly labelClassName?: string;
 }
 
 export function Button({
@@ -25,6 +26,7 @@ export function Button({
 	isDisabled = false,
 	isBusy = false,
 	className,
+	labelClassName,
 }: Props): ReactNode {
 	const palette = usePalette();
 	const isFilled = variant !== 'tertiary';
@@ -39,7 +41,9 @@ export function Button({
 			{isBusy && (
 				<ActivityIndicator aria-hidden color={isFilled ? palette.inverse : palette.ink} />
 			)}
-			<HeroButton.Label className="shrink text-center">{label}</HeroButton.Label>
+			<HeroButton.Label className={cn('shrink text-center', labelClassName)}>
+				{label}
+			</HeroButton.Label>
 		</HeroButton>
 	);
 }
