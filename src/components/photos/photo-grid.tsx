@@ -4,6 +4,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useReveal } from '@/components/layout/use-reveal';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { counted } from '@/components/ui/wording';
@@ -35,6 +36,7 @@ export const PhotoGrid = memo(function PhotoGrid({
 
 	const count = photos.length;
 	const coming = Math.min(total - done, LIMITS.photosPerEntry - count);
+	const grid = useReveal(coming > 0);
 	if (count + coming === 0) return null;
 	const isOrdering = wantsOrdering && count > 1;
 
@@ -49,7 +51,7 @@ export const PhotoGrid = memo(function PhotoGrid({
 	});
 
 	return (
-		<View role="group" aria-label="Photos" className="pb-5">
+		<View ref={grid} role="group" aria-label="Photos" className="pb-5">
 			<View className="-mr-3 min-h-11 flex-row items-center justify-between">
 				<Text variant="capitals" tone="muted" className="shrink">
 					{isOrdering ? 'Drag, or use the arrows' : counted(count + coming, 'photo')}

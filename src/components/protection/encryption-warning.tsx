@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useReveal } from '@/components/layout/use-reveal';
 import { FieldMessage } from '@/components/ui/field-message';
 import { Icon } from '@/components/ui/icon';
 import { OptionRow } from '@/components/ui/option-row';
@@ -14,9 +15,10 @@ interface Props extends Pick<ProtectionForm, 'control'> {
 }
 
 export function EncryptionWarning({ control, hasPlainPast }: Props): ReactNode {
-	const { field, fieldState } = useController({ control, name: 'isAcknowledged' });
+	const { field, fieldState, formState } = useController({ control, name: 'isAcknowledged' });
+	const warning = useReveal(fieldState.invalid && formState.submitCount);
 	return (
-		<View className="gap-2">
+		<View ref={warning} collapsable={false} className="gap-2">
 			<View className="rounded-card bg-warning-wash p-1">
 				<View className="gap-2 px-3 pt-3 pb-2">
 					<View className="flex-row items-center gap-2">

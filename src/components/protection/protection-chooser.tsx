@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useReveal } from '@/components/layout/use-reveal';
 import { FormField } from '@/components/ui/form-field';
 import { OptionRow } from '@/components/ui/option-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -31,6 +32,8 @@ export function ProtectionChooser({ form, journal, onSubmit }: Props): ReactNode
 	const from = journal?.protection ?? 'none';
 	const name = secretName(kind);
 	const field = { control, as: SecretField, onSubmitEditing: onSubmit };
+	// What a choice asks for appears beneath the options, which on a phone is out of sight.
+	const foot = useReveal(kind !== from && kind);
 
 	return (
 		<View className="gap-5">
@@ -48,6 +51,7 @@ export function ProtectionChooser({ form, journal, onSubmit }: Props): ReactNode
 						/>
 					))}
 				</RowGroup>
+				<View ref={foot} collapsable={false} />
 			</View>
 			{kind === 'encrypted' && (
 				<EncryptionWarning
