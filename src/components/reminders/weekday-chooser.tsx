@@ -1,10 +1,9 @@
 import { xor } from 'es-toolkit';
-import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Choice } from '@/components/ui/choice';
 import { FieldMessage } from '@/components/ui/field-message';
+import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 
 import { WEEKDAYS } from './weekdays';
@@ -21,30 +20,16 @@ export function WeekdayChooser({ value, error, onChange }: Props): ReactNode {
 			<Text aria-hidden variant="label" className="text-sm">
 				Days
 			</Text>
-			<View className="flex-row flex-wrap gap-1">
-				{WEEKDAYS.map(({ name, short, day }) => {
-					const isSelected = value.includes(day);
-					return (
-						<Choice
-							key={day}
-							label={name}
-							isSelected={isSelected}
-							onPress={() => onChange(xor(value, [day]))}
-							className={cn(
-								'min-h-11 min-w-11 items-center justify-center rounded-full px-1 hover:opacity-85 active:opacity-60',
-								isSelected ? 'bg-accent' : 'bg-default',
-							)}
-						>
-							<Text
-								variant="label"
-								tone={isSelected ? 'inverse' : 'ink'}
-								className="text-xs"
-							>
-								{short}
-							</Text>
-						</Choice>
-					);
-				})}
+			<View className="flex-row flex-wrap gap-1 xs:justify-between xs:gap-x-0">
+				{WEEKDAYS.map(({ name, short, day }) => (
+					<Pill
+						key={day}
+						label={name}
+						short={short}
+						isSelected={value.includes(day)}
+						onPress={() => onChange(xor(value, [day]))}
+					/>
+				))}
 			</View>
 			<FieldMessage error={error} />
 		</View>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LazyDayPicker } from '@/components/ui/lazy-day-picker';
-import { Row } from '@/components/ui/row';
+import { OptionRow } from '@/components/ui/option-row';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useShelf } from '@/hooks/use-shelf';
@@ -35,7 +35,7 @@ export function SearchFilters({ request, onChange }: Props): ReactNode {
 	return (
 		<View role="group" aria-label="Filters" className="flex-row flex-wrap gap-x-1.5">
 			<FilterChip name="Tag" chosen={request.tag} onChange={(tag) => onChange({ tag })}>
-				{(choose) => <TagOptions onChoose={choose} />}
+				{(choose) => <TagOptions chosen={request.tag} onChoose={choose} />}
 			</FilterChip>
 			<FilterChip
 				name="Journal"
@@ -48,10 +48,11 @@ export function SearchFilters({ request, onChange }: Props): ReactNode {
 					) : (
 						<View className="-mx-3">
 							{journals.map(({ id, title }) => (
-								<Row
+								<OptionRow
 									key={id}
 									icon={Book}
 									label={title}
+									isSelected={id === request.journalId}
 									onPress={() => choose(id)}
 								/>
 							))}

@@ -1,24 +1,24 @@
 import { orderBy } from 'es-toolkit';
-import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
 import { Unloaded } from '@/components/ui/loaded';
-import { Row } from '@/components/ui/row';
+import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useAccountQuery } from '@/hooks/use-account-query';
 import { tagName } from '@/services/tags/add-tags';
 import { countTags } from '@/services/tags/suggest-tags';
 
-const LISTED = 12;
+const LISTED = 24;
 
 interface Props {
+	readonly chosen: string | undefined;
 	readonly onChoose: (tag: string) => void;
 }
 
 /** The most used tags, and a field to find the rest if there are more. */
-export function TagOptions({ onChoose }: Props): ReactNode {
+export function TagOptions({ chosen, onChoose }: Props): ReactNode {
 	const counts = useAccountQuery(['tags'], countTags);
 	const [typed, setTyped] = useState('');
 	if (!counts.data) return <Unloaded from={counts} />;
@@ -47,9 +47,14 @@ export function TagOptions({ onChoose }: Props): ReactNode {
 					{text === '' ? 'Tags that you add to entries appear here.' : 'No tags match'}
 				</Text>
 			)}
-			<View className="-mx-3">
+			<View className="flex-row flex-wrap gap-2">
 				{tags.slice(0, LISTED).map(({ name }) => (
-					<Row key={name} icon={Tag} label={name} onPress={() => onChoose(name)} />
+					<Pill
+						key={name}
+						label={name}
+						isSelected={name === chosen}
+						onPress={() => onChoose(name)}
+					/>
 				))}
 			</View>
 		</>
