@@ -25,7 +25,7 @@ for (const timezoneId of ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Kirit
 		await button(page, 'Done').click();
 		await expect(button(page, /^Entry date/)).toHaveText('Sunday 3 November 2024, 23:45');
 		await button(page, 'Back').click();
-		await expect(card(page, 'Bonfire')).toContainText('3 November, 23:45');
+		await expect(card(page, 'Bonfire')).toContainText('3 Nov, 23:45');
 	});
 }
 
@@ -39,7 +39,7 @@ test('00:30 on 1 January in Auckland reads the same in Kathmandu', async ({ open
 	const { page: b } = await openDevice('B', { timezoneId: 'Asia/Kathmandu' });
 	await card(b, 'Daily').click();
 	await expect(b.getByRole('heading', { name: 'January 2025' })).toBeVisible();
-	await expect(card(b, 'New year')).toContainText('1 January, 00:30');
+	await expect(card(b, 'New year')).toContainText('1 Jan, 00:30');
 	await card(b, 'New year').click();
 	await expect(button(b, /^Entry date/)).toHaveText('Wednesday 1 January 2025, 00:30');
 });

@@ -10,6 +10,7 @@ import { DeletionField } from '@/components/ui/deletion-field';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { SecretField } from '@/components/ui/secret-field';
+import { Text } from '@/components/ui/text';
 import { counted } from '@/components/ui/wording';
 import { useAccount } from '@/hooks/use-account';
 import { useClient } from '@/hooks/use-client';
@@ -60,6 +61,11 @@ export function DeletionForm({ journals }: { readonly journals: readonly Journal
 					onChangeText={(secret) => typeSecret(id, secret)}
 				/>
 			))}
+			{guarded.length > 0 && (
+				<Text variant="detail" tone="muted" className="-mt-2">
+					If you’ve forgotten one, open that journal and follow its “Forgot” link first.
+				</Text>
+			)}
 			<DeletionField
 				value={confirmation}
 				onChangeText={setConfirmation}

@@ -6,11 +6,13 @@ import Svg, { Path } from 'react-native-svg';
 export function CoverClasp({ isUnlocked }: { readonly isUnlocked: boolean }): ReactNode {
 	return (
 		<View className="absolute inset-y-0 right-[-2.5%] w-[30%]">
-			<Svg viewBox="0 0 36 30" width="100%" height="100%">
+			<Svg viewBox="-0.5 0 37 30" width="100%" height="100%">
 				<Path d="M13 4h20v26H13a13 13 0 0 1 0-26z" fill="#0000004d" />
 				<Path
 					d="M13 2h20a3 3 0 0 1 3 3v20a3 3 0 0 1-3 3H13a13 13 0 0 1 0-26z"
 					fill="#e2b764"
+					stroke="#6b471680"
+					strokeWidth={0.8}
 				/>
 				<Path d="M33 2a3 3 0 0 1 3 3v20a3 3 0 0 1-3 3z" fill="#b98c3d" />
 				<Path

@@ -35,7 +35,7 @@ export function DateLine({ draft }: { readonly draft: OpenDraft }): ReactNode {
 				role="button"
 				aria-label={`Entry date: ${words}`}
 				onPress={open}
-				className="min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-lg hover:opacity-75 active:opacity-50"
+				className="-ml-2 min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-lg pl-2 hover:opacity-75 active:opacity-50 web:-outline-offset-2"
 			>
 				<Text variant="detail" tone="muted" className="shrink">
 					{words}

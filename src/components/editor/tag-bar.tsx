@@ -1,4 +1,5 @@
 import { without } from 'es-toolkit';
+import { cn } from 'heroui-native/utils';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
@@ -17,6 +18,9 @@ import { BareInput } from './bare-input';
 import { TagButton } from './tag-button';
 import { TagSuggestions } from './tag-suggestions';
 
+/** With more, some may have scrolled out of sight, so the field counts them. */
+const FEW_TAGS = 5;
+
 interface Props {
 	readonly draft: OpenDraft;
 	readonly field: TagField;
@@ -29,6 +33,7 @@ export function TagBar({ draft, field, onHeight }: Props): ReactNode {
 	const input = useRef<TextInput>(null);
 	const scroller = useRef<ScrollView>(null);
 	const { bottom } = useSafeAreaInsets();
+	const hasMany = tags.length > FEW_TAGS;
 
 	function pick(tag: string): void {
 		field.add(tag);
@@ -74,7 +79,9 @@ export function TagBar({ draft, field, onHeight }: Props): ReactNode {
 								ref={input}
 								variant="body"
 								aria-label="Add tag"
-								placeholder="Add tag"
+								placeholder={
+									hasMany ? `Add tag (${tags.length} so far)` : 'Add tag'
+								}
 								autoCapitalize="none"
 								autoCorrect={false}
 								enterKeyHint="done"
@@ -82,7 +89,10 @@ export function TagBar({ draft, field, onHeight }: Props): ReactNode {
 								value={field.text}
 								onChangeText={field.type}
 								onSubmitEditing={() => field.add()}
-								className="min-h-11 w-20 grow text-[16px]"
+								className={cn(
+									'min-h-11 max-w-full grow text-[1rem]',
+									hasMany ? 'w-[9rem]' : 'w-[5rem]',
+								)}
 							/>
 						</ScrollView>
 					</PhotoTools>

@@ -21,7 +21,7 @@ const TAGS_SHOWN = 6;
 function captionOf(entry: EntryOverview, journalTitle?: string): string {
 	const date = wallClockOf(entry);
 	if (journalTitle !== undefined) return `${format(date, 'd MMMM yyyy')} · ${journalTitle}`;
-	const when = format(date, 'EEE d MMMM, HH:mm');
+	const when = format(date, 'EEE d MMM, HH:mm');
 	return entry.unreadable
 		? when
 		: `${when} · ${counted(entry.wordCount, 'word').replace(' ', '\u00A0')}`;
@@ -49,7 +49,7 @@ export const EntryPreview = memo(function EntryPreview({
 			onPress={() => router.navigate(pathOf({ journalId, entryId }))}
 			className="gap-3 rounded-card bg-surface px-4.5 py-4 shadow-surface hover:ring-1 hover:ring-separator active:opacity-70"
 		>
-			<View className="flex-row items-start gap-4">
+			<View className="flex-row items-start gap-3">
 				<View className="flex-1 gap-1">
 					{title !== '' && (
 						<MarkedText

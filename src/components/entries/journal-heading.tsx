@@ -26,7 +26,9 @@ export function JournalHeading({ journal }: { readonly journal: Journal }): Reac
 					</BookCover>
 				</View>
 				<View className="flex-1">
-					<PageTitle className="text-left">{journal.title}</PageTitle>
+					<PageTitle inset={100} className="text-left">
+						{journal.title}
+					</PageTitle>
 					<Text variant="detail" tone="muted">
 						{counted(journal.entryCount, 'entry', 'entries')}
 					</Text>

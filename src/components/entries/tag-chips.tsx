@@ -21,7 +21,7 @@ export function TagChips({ tags, marked = [], most = Infinity }: Props): ReactNo
 					key={index}
 					className={cn(
 						'max-w-full rounded-xl px-2.5 py-1',
-						marked.includes(tag) ? 'bg-highlight' : 'bg-surface-secondary',
+						marked.includes(tag) ? 'bg-highlight' : 'bg-default',
 					)}
 				>
 					<Text variant="caption">{tag}</Text>

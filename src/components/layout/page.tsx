@@ -39,7 +39,7 @@ export function Page({ parent, leavesStack, tools, add, isBroad, children }: Pro
 			{/* Ahead of the content, so that the keyboard reaches it before an endless list. */}
 			{add && (
 				<Column
-					isBroad={isBroad}
+					isBroad
 					style={styles.passThrough}
 					className={cn(
 						'absolute z-10 items-end',

@@ -21,7 +21,7 @@ export function EntryThumbnail({ journalId, photo, count }: Props): ReactNode {
 	const sight = usePhoto({ journalId, photo, size: 'thumbnail', delayMs: SETTLE_MS });
 	return (
 		<View role="img" aria-label={counted(count, 'photo')}>
-			<Thumbnail {...sight} className="size-18 md:size-22">
+			<Thumbnail {...sight} className="size-13 xs:size-18 md:size-22">
 				{count > 1 && (
 					<View className="absolute right-1 bottom-1 rounded-full bg-scrim px-1.5 py-0.5">
 						<Text variant="caption" className="text-white">{`+${count - 1}`}</Text>

@@ -25,7 +25,7 @@ export function PhotoSources({
 					key={source}
 					role="button"
 					onPress={() => onPick(source)}
-					className="min-h-11 grow flex-row items-center justify-center gap-2 rounded-full bg-default px-3 hover:opacity-80 active:opacity-60"
+					className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full bg-default px-2 hover:opacity-80 active:opacity-60"
 				>
 					<Icon as={icon} size={18} />
 					<Text variant="label" className="text-sm">

@@ -1,7 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import type { Action } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useAccount } from '@/hooks/use-account';
 import { describeError } from '@/services/errors';
@@ -16,17 +15,14 @@ export function PickProblems({ problems, onDismiss }: Props): ReactNode {
 	const { openSettings } = useAccount().ports.images;
 	if (problems.length === 0) return null;
 
-	function actionFor(): Action | undefined {
-		if (!openSettings || !problems.some((problem) => problem instanceof CameraDeniedError))
-			return onDismiss && { label: 'Dismiss', onPress: onDismiss };
-		return { label: 'Open Settings', onPress: () => void openSettings().then(onDismiss) };
-	}
-
+	const message = uniq(problems.map(describeError)).join('\n');
+	if (!openSettings || !problems.some((problem) => problem instanceof CameraDeniedError))
+		return <Notice tone="danger" message={message} onDismiss={onDismiss} />;
 	return (
 		<Notice
 			tone="danger"
-			message={uniq(problems.map(describeError)).join('\n')}
-			action={actionFor()}
+			message={message}
+			action={{ label: 'Open Settings', onPress: () => void openSettings().then(onDismiss) }}
 		/>
 	);
 }

@@ -15,9 +15,11 @@ const TALL = 720;
 export interface KeyAction extends Action {
 	readonly icon?: LucideIcon;
 	readonly isDisabled?: boolean;
+	/** Fills it, as the key to press next. */
+	readonly isNext?: boolean;
 }
 
-function Key({ label, onPress, icon, isDisabled = false }: KeyAction): ReactNode {
+function Key({ label, onPress, icon, isDisabled = false, isNext = false }: KeyAction): ReactNode {
 	const isTall = useWindowDimensions().height >= TALL;
 	return (
 		<View className="w-[33.33%] items-center">
@@ -33,11 +35,12 @@ function Key({ label, onPress, icon, isDisabled = false }: KeyAction): ReactNode
 					'items-center justify-center rounded-full select-none active:scale-95 active:bg-separator web:transition',
 					isTall ? 'size-19' : 'size-14',
 					icon ? 'hover:bg-fill' : 'bg-default',
+					isNext && 'bg-accent hover:bg-accent hover:opacity-90',
 					isDisabled && 'opacity-40',
 				)}
 			>
 				{icon ? (
-					<Icon as={icon} size={26} />
+					<Icon as={icon} size={26} tone={isNext ? 'inverse' : 'ink'} />
 				) : (
 					<Text variant="title" maxFontSizeMultiplier={1.4}>
 						{label}

@@ -25,7 +25,13 @@ interface Props {
 export function Keypad({ length, hint, onSubmit, shortcut }: Props): ReactNode {
 	const lockout = useLockout(useAccount().appLock.tries);
 	const { digits, error, canSubmit, type, submit } = useDigitEntry(onSubmit, length);
-	const next = { label: 'Continue', icon: ArrowRight, onPress: submit, isDisabled: !canSubmit };
+	const next = {
+		label: 'Continue',
+		icon: ArrowRight,
+		onPress: submit,
+		isDisabled: !canSubmit,
+		isNext: canSubmit,
+	};
 	return (
 		<View className="w-full items-center">
 			<MaskedDigits

@@ -31,7 +31,6 @@ export function UnreadableEntry({ address, error, onRetry }: Props): ReactNode {
 	});
 	const isSealed = error.reason === 'sealed';
 	const enter = { label: 'Enter passphrase', onPress: (): void => setSheet('passphrase') };
-	const remove = { label: 'Delete entry', onPress: (): void => setSheet('deletion') };
 
 	function close(): void {
 		setSheet(null);
@@ -47,9 +46,13 @@ export function UnreadableEntry({ address, error, onRetry }: Props): ReactNode {
 						? 'Enter the one that this journal had when you wrote it.'
 						: error.message
 				}
-				action={isSealed ? enter : remove}
+				action={isSealed ? enter : undefined}
 			>
-				{isSealed && <TextButton {...remove} tone="danger" />}
+				<TextButton
+					label="Delete entry"
+					tone="danger"
+					onPress={() => setSheet('deletion')}
+				/>
 			</Signpost>
 			{sheet === 'passphrase' && (
 				<EarlierPassphraseSheet journalId={address.journalId} onClose={close} />

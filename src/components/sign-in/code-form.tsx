@@ -32,7 +32,7 @@ export function CodeForm({ busyLabel, children, ...calls }: Props): ReactNode {
 							{status[phase]}
 						</Text>
 					) : (
-						<FieldMessage error={error} />
+						<FieldMessage error={error} className="text-center" />
 					)}
 				</View>
 			</View>

@@ -55,7 +55,7 @@ export function EmailStep({ email, hasExpired, onSent }: Props): ReactNode {
 				<Notice message="Your account has been deleted, and its journals removed from this device." />
 			)}
 			{hasExpired && (
-				<Notice message="Your sign-in has expired. Your writing is still on this device, and syncs once you sign in again." />
+				<Notice message="You’ve been signed out. Your writing is still on this device, and syncs once you sign in again." />
 			)}
 			<View className="gap-4">
 				<FormField

@@ -51,7 +51,7 @@ export function SyncNotices(): ReactNode {
 					key={id}
 					icon={Info}
 					message={message}
-					action={{ label: 'Dismiss', onPress: () => dismiss.mutate(id) }}
+					onDismiss={() => dismiss.mutate(id)}
 				/>
 			))}
 			<ErrorNotice error={dismiss.error} />

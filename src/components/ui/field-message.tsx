@@ -5,12 +5,13 @@ import { Text } from './text';
 interface Props {
 	readonly error: string | null | undefined;
 	readonly id?: string;
+	readonly className?: string;
 }
 
-export function FieldMessage({ error, id }: Props): ReactNode {
+export function FieldMessage({ error, ...props }: Props): ReactNode {
 	if (!error) return null;
 	return (
-		<Text id={id} role="alert" aria-live="polite" variant="detail" tone="danger">
+		<Text {...props} role="alert" aria-live="polite" variant="detail" tone="danger">
 			{error}
 		</Text>
 	);

@@ -1,11 +1,13 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Action } from './button';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import { Text } from './text';
 import { TextButton } from './text-button';
 
@@ -19,15 +21,22 @@ interface Props {
 	readonly tone?: keyof typeof GROUNDS;
 	readonly icon?: LucideIcon;
 	readonly action?: Action;
+	readonly onDismiss?: () => void;
 }
 
-export function Notice({ message, tone = 'muted', icon = CircleAlert, action }: Props): ReactNode {
+export function Notice({
+	message,
+	tone = 'muted',
+	icon = CircleAlert,
+	action,
+	onDismiss,
+}: Props): ReactNode {
 	const { fontScale } = useWindowDimensions();
 	return (
 		<View
 			className={cn(
 				'flex-row flex-wrap items-center justify-end gap-x-3 rounded-control pl-4',
-				action ? 'pr-1' : 'pr-4',
+				action || onDismiss ? 'pr-1' : 'pr-4',
 				GROUNDS[tone],
 			)}
 		>
@@ -36,12 +45,13 @@ export function Notice({ message, tone = 'muted', icon = CircleAlert, action }: 
 				role={tone === 'danger' ? 'alert' : 'status'}
 				aria-live="polite"
 				variant="detail"
-				className="grow py-3"
+				className="grow py-3 web:min-w-[7rem]"
 				style={{ width: NARROWEST_MESSAGE * Math.min(fontScale, 2) }}
 			>
 				{message}
 			</Text>
 			{action && <TextButton {...action} />}
+			{onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} />}
 		</View>
 	);
 }

@@ -20,11 +20,11 @@ export function Signpost({ icon, title, detail, action, children }: Props): Reac
 			<View className="mb-4 size-24 items-center justify-center rounded-full bg-default">
 				<Icon as={icon} size={40} tone="muted" />
 			</View>
-			<Text variant="heading" className="max-w-xs text-center text-2xl">
+			<Text variant="heading" className="max-w-80 text-center xs:text-2xl">
 				{title}
 			</Text>
 			{detail !== undefined && (
-				<Text tone="muted" className="max-w-xs text-center">
+				<Text tone="muted" className="max-w-80 text-center web:text-balance">
 					{detail}
 				</Text>
 			)}

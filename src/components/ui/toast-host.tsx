@@ -1,8 +1,8 @@
+import { usePathname } from 'expo-router';
 import { cn } from 'heroui-native/utils';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
-import { useIsOnTab } from '@/hooks/use-is-on-tab';
 import { useCurrentToast, useShowToast } from '@/hooks/use-toast';
 
 import { Text } from './text';
@@ -16,10 +16,20 @@ const styles = StyleSheet.create({
 	untouchable: { pointerEvents: 'none' },
 });
 
+function placeOn(path: string): string {
+	// The foot of the editor belongs to its photos, its tags and the keyboard.
+	if (path.includes('/entries/')) return 'top-safe-offset-14 md:top-18';
+	// Only the shelf has both the tab bar and the round button to stay clear of.
+	return cn(
+		path === '/journals' ? 'bottom-safe-offset-40' : 'bottom-safe-offset-22',
+		'md:bottom-9',
+	);
+}
+
 export function ToastHost(): ReactNode {
 	const toast = useCurrentToast();
 	const show = useShowToast();
-	const isOnTab = useIsOnTab();
+	const place = placeOn(usePathname());
 
 	useEffect(() => {
 		if (!toast) return undefined;
@@ -38,10 +48,7 @@ export function ToastHost(): ReactNode {
 		<View
 			aria-live="polite"
 			style={toast?.action ? styles.passThrough : styles.untouchable}
-			className={cn(
-				'absolute inset-x-5 items-center md:bottom-9',
-				isOnTab ? 'bottom-safe-offset-40' : 'bottom-safe-offset-24',
-			)}
+			className={cn('absolute inset-x-5 items-center', place)}
 		>
 			{toast && (
 				<View className="w-full max-w-sm flex-row items-center gap-2 rounded-control bg-accent pr-2 pl-5 shadow-overlay">
