@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useCallback, useLayoutEffect } from 'react';
+import { Platform } from 'react-native';
 import { Uniwind, useUniwind } from 'uniwind';
 import { useStore } from 'zustand';
 
@@ -13,6 +14,11 @@ import { describeError } from '@/services/errors';
 
 import { Breakdown } from './breakdown';
 
+const ADVICE = Platform.select({
+	web: ' If it keeps happening, check that your browser lets this site store data.',
+	default: '',
+});
+
 function Started({ client, children }: PropsWithChildren<{ readonly client: Client }>): ReactNode {
 	const state = useStore(client.state);
 	const appearance = useStore(client.preferences, (preferences) => preferences.appearance);
@@ -23,7 +29,7 @@ function Started({ client, children }: PropsWithChildren<{ readonly client: Clie
 		return (
 			<Breakdown
 				title="Your journals didn’t open"
-				message={state.message}
+				message={state.message + ADVICE}
 				onRetry={client.retry}
 			/>
 		);
@@ -48,7 +54,7 @@ export function StartUp({
 	return (
 		<Breakdown
 			title="Clasp couldn’t start"
-			message={describeError(client.error)}
+			message={describeError(client.error) + ADVICE}
 			onRetry={client.refetch}
 		/>
 	);

@@ -1,5 +1,12 @@
 import { cn } from 'heroui-native/utils';
-import { createContext, type PropsWithChildren, type ReactNode, use, useEffect } from 'react';
+import {
+	createContext,
+	type PropsWithChildren,
+	type ReactNode,
+	use,
+	useEffect,
+	useState,
+} from 'react';
 import { Modal, type ModalProps, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -10,7 +17,8 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 	'landscape',
 ];
 
-const IsInLayer = createContext(false);
+/** Lets a layer tell the one that opened it when it is covered. */
+const SetCovered = createContext<((isCovered: boolean) => void) | null>(null);
 
 let openLayers = 0;
 
@@ -28,17 +36,23 @@ interface Props extends PropsWithChildren {
 
 /** Fills the window, above everything else, for as long as it is mounted. */
 export function Layer({ label, onClose, fades = false, children }: Props): ReactNode {
-	const isNested = use(IsInLayer);
+	const coverOuter = use(SetCovered);
+	const isNested = coverOuter !== null;
+	const [isCovered, setIsCovered] = useState(false);
 	useEffect(() => {
 		openLayers += 1;
-		return (): void => void (openLayers -= 1);
-	}, []);
+		coverOuter?.(true);
+		return (): void => {
+			openLayers -= 1;
+			coverOuter?.(false);
+		};
+	}, [coverOuter]);
 	const content = (
 		<View
 			className={cn('flex-1', fades && 'web:animate-arrive')}
 			onAccessibilityEscape={onClose}
 		>
-			<IsInLayer value>{children}</IsInLayer>
+			<SetCovered value={setIsCovered}>{children}</SetCovered>
 		</View>
 	);
 	// Told to close a modal that has another above it, iOS closes only the upper one. The lower would
@@ -53,6 +67,7 @@ export function Layer({ label, onClose, fades = false, children }: Props): React
 			// In a browser, the modal's own fade would hold back Escape and the focus until it ends.
 			animationType={fades && Platform.OS !== 'web' ? 'fade' : 'none'}
 			aria-label={label}
+			aria-hidden={isCovered && Platform.OS === 'web'}
 			onRequestClose={onClose}
 		>
 			{content}
