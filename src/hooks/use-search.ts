@@ -1,12 +1,7 @@
-import {
-	type InfiniteData,
-	keepPreviousData,
-	useInfiniteQuery,
-	useQueryClient,
-} from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { noop, uniqBy } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { isEmptyRequest, type SearchRequest } from '@/services/search/criteria';
 import type { Place } from '@/services/search/place';
@@ -54,13 +49,21 @@ function useRehearsal(): void {
 	}, [account]);
 }
 
+/** Goes up each time that the search is emptied, or begun again. */
+function useAttempt(isAsked: boolean): number {
+	const [attempt, setAttempt] = useState({ isAsked, count: 0 });
+	if (attempt.isAsked !== isAsked) setAttempt({ isAsked, count: attempt.count + 1 });
+	return attempt.count;
+}
+
 export function useSearch(request: SearchRequest): Search {
 	const account = useAccount();
 	const isFocused = useIsFocused();
 	const isAsked = !isEmptyRequest(request);
+	const attempt = useAttempt(isAsked);
 	const { data, error, isPending, isPlaceholderData, isFetching, hasNextPage, fetchNextPage } =
 		useInfiniteQuery({
-			queryKey: ['search', useLockings(), request],
+			queryKey: ['search', useLockings(), request, attempt],
 			queryFn({ client, queryKey, pageParam: after, signal }) {
 				const search = (patience?: number): Promise<HitPage> =>
 					findEntries(account, request, { after, signal, patience });
@@ -73,7 +76,8 @@ export function useSearch(request: SearchRequest): Search {
 			initialPageParam: null as Place | null,
 			getNextPageParam: (page) => page.next,
 			enabled: isFocused && isAsked,
-			placeholderData: isAsked ? keepPreviousData : undefined,
+			placeholderData: (previous, query) =>
+				query?.queryKey.at(-1) === attempt ? previous : undefined,
 		});
 	useRepeatIfOvertaken(isFetching);
 	useRehearsal();
