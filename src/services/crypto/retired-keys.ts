@@ -27,12 +27,14 @@ function nextLabel({ journalId }: JournalKey, successorId: string): Label {
 	return { purpose: 'next', journalId, itemId: successorId };
 }
 
-/** Whether someone who held this key replaced it or turned it off. The server can only say so. */
+/** Whether someone who held this key replaced it or turned it off. */
 export async function wasGivenUp(
 	key: JournalKey,
 	retired: readonly RetiredKey[],
 ): Promise<boolean> {
-	for (const { link } of retired) {
+	for (const { keyId, link } of retired) {
+		// Earlier releases write no proof, and their apps and servers drop one that they are given.
+		if (link && link.proof === undefined && keyId === key.keyId) return true;
 		if (link?.proof && (await key.open(nextLabel(key, link.keyId), fromBase64(link.proof))))
 			return true;
 	}

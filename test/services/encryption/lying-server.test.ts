@@ -2,6 +2,7 @@ import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { noSuchBlob } from '@clasp/server/media/rules';
+import { omit } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { createJournalKey } from '@/services/crypto/journal-key';
@@ -186,15 +187,21 @@ test('a key that was swapped for a stranger’s locks no one out, and seals noth
 	expect(await photosIn(c, entry)).toEqual(['secret three']);
 });
 
-test('a passphrase that its holder changed opens nothing, even where it still seals writing', async () => {
-	const { a, b, journalId } = await begin();
-	await b.sync();
-	await b.protect(journalId, encrypted('other words'), 'first words');
-	await b.sync();
-	await a.write(journalId, 'secret three');
-	await a.sync();
-	await expect(a.unlock(journalId, 'first words')).rejects.toThrow('Incorrect password');
-});
+test.for(['with a proof', 'in an earlier release'])(
+	'a passphrase that its holder changed %s opens nothing, even where it still seals writing',
+	async (how) => {
+		const { a, b, journalId, stored, tamper } = await begin();
+		await b.sync();
+		await b.protect(journalId, encrypted('other words'), 'first words');
+		await b.sync();
+		const [{ link, ...key }] = stored(journalId).data.retiredKeys;
+		if (how !== 'with a proof')
+			await tamper(journalId, { retiredKeys: [{ ...key, link: omit(link, ['proof']) }] });
+		await a.write(journalId, 'secret three');
+		await a.sync();
+		await expect(a.unlock(journalId, 'first words')).rejects.toThrow('Incorrect password');
+	},
+);
 
 test('an unsealed picture can’t stand in for a sealed photo', async () => {
 	const { a, journalId } = await begin();
