@@ -25,6 +25,15 @@ const RELEASED = sql`
 	where state = 'pending' and instr(copies, '"mediaKeys":["')
 		and not exists (select 1 from blob_uses where blob_uses.key = named.value)`;
 
+/** Writing isn't held up for good by a deleted photo that can't be fetched or stored. */
+const MOST_FAILURES_IN_A_ROW = 3;
+
+export interface Rescue {
+	/** Whether what is pending now could erase a photo that `run` hasn't seen to. */
+	isDue(queries: Queries): Promise<boolean>;
+	run(): Promise<void>;
+}
+
 interface Erasure {
 	readonly lock: JournalLock;
 	readonly released: readonly string[];
@@ -32,7 +41,8 @@ interface Erasure {
 	readonly isTurningOn: boolean;
 }
 
-async function findErasures(queries: Queries): Promise<Erasure[]> {
+/** Leaves out the blobs and the journals in `covered`. */
+async function findErasures(queries: Queries, covered: ReadonlySet<string>): Promise<Erasure[]> {
 	const encrypted = (await loadLocks(queries)).filter(
 		({ journal, protection, isDisputed }) =>
 			protection.keyId !== null && !isDisputed && journal.deletedAt === null,
@@ -42,8 +52,13 @@ async function findErasures(queries: Queries): Promise<Erasure[]> {
 	return encrypted
 		.map((lock) => ({
 			lock,
-			released: rows.filter(([id]) => id === lock.journal.id).map(([, key]) => key),
-			isTurningOn: lock.guard.sealedKeyId === null && !isKeyShared(lock),
+			released: rows
+				.filter(([id, key]) => id === lock.journal.id && !covered.has(key))
+				.map(([, key]) => key),
+			isTurningOn:
+				lock.guard.sealedKeyId === null &&
+				!isKeyShared(lock) &&
+				!covered.has(lock.journal.id),
 		}))
 		.filter(({ released, isTurningOn }) => isTurningOn || released.length > 0);
 }
@@ -67,31 +82,54 @@ async function findLastCopies(
 	return plain.filter((blob) => lacking.has(sealedKey(blob)));
 }
 
-/** Resolves to whether anything had to be downloaded. */
-async function rescue(context: Context, erasure: Erasure): Promise<boolean> {
-	const last = await findLastCopies(context, erasure);
-	if (last.length === 0) return false;
-	await context.database.write((queries) => doubtUploads(queries, keysOf(last)));
-	const held = new Set(keysOf(await findHeld(context, isAmong(blobs.key, keysOf(last)))));
-	let hasDownloaded = false;
-	for (const blob of last.filter(({ key }) => !held.has(key))) {
-		const bytes = await download(context, blob);
-		if (!bytes) continue;
-		await holdBlob(context, { ...blob, state: 'doubted' }, bytes);
-		hasDownloaded = true;
+/** Resolves to whether any was kept. One that fails is tried again after the rest. */
+async function fetchAll(context: Context, wanted: readonly BlobName[]): Promise<boolean> {
+	const queue = [...wanted];
+	let hasKept = false;
+	let failures = 0;
+	for (const blob of queue) {
+		try {
+			const bytes = await download(context, blob);
+			if (!bytes) continue;
+			await holdBlob(context, { ...blob, state: 'doubted' }, bytes);
+			hasKept = true;
+			failures = 0;
+		} catch {
+			failures += 1;
+			if (failures === MOST_FAILURES_IN_A_ROW) break;
+			queue.push(blob);
+		}
 	}
-	return hasDownloaded;
+	return hasKept;
 }
 
-/** Call before a push. The photos' next round seals and uploads what this has kept. */
-export async function rescueDeletedPhotos(context: Context): Promise<void> {
-	for (const erasure of await context.database.read(findErasures)) {
-		const hasDownloaded = await rescue(context, erasure).catch((error: unknown) => {
-			if (error instanceof UnreachableError) throw error;
-			// Writing isn't held up for good by a deleted photo that can't be fetched or stored.
-			return false;
-		});
-		// More may have been deleted in the meantime.
-		if (hasDownloaded) return rescueDeletedPhotos(context);
-	}
+async function keepLastCopies(context: Context, erasure: Erasure): Promise<void> {
+	const last = await findLastCopies(context, erasure);
+	if (last.length === 0) return;
+	await context.database.write((queries) => doubtUploads(queries, keysOf(last)));
+	const held = new Set(keysOf(await findHeld(context, isAmong(blobs.key, keysOf(last)))));
+	const wanted = last.filter(({ key }) => !held.has(key));
+	// Another device may have deleted more in the meantime.
+	if (await fetchAll(context, wanted)) await keepLastCopies(context, erasure);
+}
+
+/** For one push. The photos' next round seals and uploads what it has kept. */
+export function createRescue(context: Context): Rescue {
+	const covered = new Set<string>();
+	return {
+		isDue: async (queries) => (await findErasures(queries, covered)).length > 0,
+		async run() {
+			const erasures = await context.database.read((queries) =>
+				findErasures(queries, covered),
+			);
+			for (const erasure of erasures) {
+				await keepLastCopies(context, erasure).catch((error: unknown) => {
+					// Any other failure, as of a server too old for the call, would hold up writing for good.
+					if (error instanceof UnreachableError) throw error;
+				});
+				if (erasure.isTurningOn) covered.add(erasure.lock.journal.id);
+				for (const key of erasure.released) covered.add(key);
+			}
+		},
+	};
 }

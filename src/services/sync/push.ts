@@ -6,10 +6,10 @@ import { outbox } from '@/db/schema';
 import { builtOnce } from '@/db/statements';
 
 import type { Context } from '../account/context';
-import { rescueDeletedPhotos } from '../photos/rescue-photos';
+import { createRescue, type Rescue } from '../photos/rescue-photos';
 import type { OnProgress } from '../progress';
 import { readCursor } from './cursor';
-import { type Batch, isUpToDate, OUTBOX_START, type OutboxPlace, takeBatch } from './push-batch';
+import { type Batch, isUpToDate, OUTBOX_START, takeBatch } from './push-batch';
 import { commitPushReply } from './push-reply';
 
 const countPending = builtOnce((queries) =>
@@ -27,11 +27,23 @@ export interface Opening {
 	readonly total: number;
 }
 
+/** The batch after `last`, or the first. A photo that was deleted up to now is rescued before that. */
+async function takeNext(context: Context, rescue?: Rescue, last?: Batch): Promise<Batch | null> {
+	const taken = await context.database.write(async (queries) => {
+		const isUnchanged = last && (await isUpToDate(queries, last));
+		if (!isUnchanged && (await rescue?.isDue(queries))) return 'rescue first';
+		return takeBatch(queries, last?.end ?? OUTBOX_START);
+	});
+	if (taken !== 'rescue first') return taken;
+	await rescue?.run();
+	return takeNext(context, rescue, last);
+}
+
 /** Null if there is nothing to push. */
-export async function openPush({ database }: Context): Promise<Opening | null> {
-	const [pending] = await database.read((queries) => countPending(queries).all());
+export async function openPush(context: Context, rescue?: Rescue): Promise<Opening | null> {
+	const [pending] = await context.database.read((queries) => countPending(queries).all());
 	if (!pending?.total) return null;
-	const batch = await database.write((queries) => takeBatch(queries, OUTBOX_START));
+	const batch = await takeNext(context, rescue);
 	return batch && { batch, total: pending.total };
 }
 
@@ -49,32 +61,34 @@ export async function pushAll(
 	const canSend = (batch: Batch): Promise<boolean> =>
 		database.read((queries) => isUpToDate(queries, batch));
 
-	await rescueDeletedPhotos(context);
+	const rescue = createRescue(context);
+	await rescue.run();
 	let since = (await database.read(readCursor)).cursor ?? undefined;
-	const opening = early && (await canSend(early.batch)) ? early : await openPush(context);
+	const opening = early && (await canSend(early.batch)) ? early : await openPush(context, rescue);
 	if (!opening) return false;
 	const { total } = opening;
 	let done = 0;
-	const take = async (after: OutboxPlace): Promise<Batch | null> =>
-		done < total ? database.write((queries) => takeBatch(queries, after)) : null;
+	const take = async (last: Batch): Promise<Batch | null> =>
+		done < total ? takeNext(context, rescue, last) : null;
 
 	let storeLastReply = asyncNoop;
 	let hasServerMovedOn = false;
 	for (let batch: Batch | null = opening.batch; batch;) {
-		const { records, end }: Batch = batch;
+		const sent: Batch = batch;
+		const { records } = sent;
 		if (records.length < total) onProgress({ done, total });
 		const request = api.sync.push({ since, records });
 		// If it fails meanwhile, the await below says so.
 		request.catch(noop);
 		done += records.length;
 		await storeLastReply();
-		const next = await take(end);
+		const next = await take(sent);
 		const reply = await request;
 		since = reply.cursor;
 		storeLastReply = once(() => commitPushReply(context, records, reply));
 		hasServerMovedOn ||= showsUnseenChanges(reply);
 		const canGoOn = next && !showsUnseenChanges(reply) && (await canSend(next));
-		batch = canGoOn ? next : await storeLastReply().then(() => next && take(end));
+		batch = canGoOn ? next : await storeLastReply().then(() => next && take(sent));
 	}
 	return hasServerMovedOn;
 }
