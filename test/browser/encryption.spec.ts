@@ -69,7 +69,7 @@ test('an entry under another passphrase asks for it, and a damaged one can be de
 		if (await button(b, 'Unlock').isVisible()) await unlock(b, 'first words');
 		await expect(button(b, 'Lock now')).toBeVisible({ timeout: 5000 });
 	}).toPass();
-	await card(b, 'Needs an earlier passphrase').first().click();
+	await card(b, 'Needs another passphrase').first().click();
 	await button(b, 'Enter passphrase').click();
 	await unlock(b, 'second words');
 	await expect(b.getByRole('textbox', { name: 'Entry text' })).toHaveValue('The water was cold.');

@@ -9,8 +9,8 @@ import { enterEarlierPassphrase } from '@/services/locks/unlock';
 
 const WORDING = {
 	earlier: {
-		notice: 'Some writing here needs an earlier passphrase.',
-		title: 'Earlier passphrase',
+		notice: 'Some writing here needs another passphrase.',
+		title: 'Other passphrase',
 		advice: 'Some of this journal was encrypted with another passphrase, perhaps on another device. Enter that one once, and it all moves to the current one.',
 	},
 	current: {

@@ -2,6 +2,6 @@ import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-poi
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 export const UNREADABLE = {
-	sealed: { icon: KeyRound, title: 'Needs an earlier passphrase' },
+	sealed: { icon: KeyRound, title: 'Needs another passphrase' },
 	damaged: { icon: FileExclamationPoint, title: 'Damaged entry' },
 };

@@ -34,7 +34,7 @@ export interface EntrySnapshot {
 }
 
 const WHY_UNREADABLE: Record<Unreadable, string> = {
-	sealed: 'This entry is encrypted with an earlier passphrase.',
+	sealed: 'This entry is encrypted with another passphrase.',
 	damaged: 'This entry is damaged and can’t be decrypted.',
 };
 

@@ -16,7 +16,7 @@ const WHY_UNAVAILABLE = {
 	'not-uploaded': 'This photo hasn’t been uploaded yet from the device that added it.',
 	offline: 'This photo isn’t on this device. It will load when you’re online.',
 	damaged: 'This photo is damaged and can’t be decrypted.',
-	'earlier-passphrase': 'This photo is encrypted with an earlier passphrase.',
+	'earlier-passphrase': 'This photo is encrypted with another passphrase.',
 } as const;
 
 export type PhotoProblem = keyof typeof WHY_UNAVAILABLE;
