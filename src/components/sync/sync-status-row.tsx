@@ -33,10 +33,8 @@ function standingOf(
 ): keyof typeof HEADLINES {
 	if (phase !== 'idle') return phase;
 	if (!summary) return 'checking';
-	if (
-		summary.conflicts + summary.rejected + summary.unreadable + summary.awaitingUnlock.length >
-		0
-	)
+	const { conflicts, rejected, failedPhotos, unreadable, awaitingUnlock } = summary;
+	if (conflicts + rejected + failedPhotos + unreadable + awaitingUnlock.length > 0)
 		return 'stuck';
 	return summary.pending > 0 ? 'waiting' : 'done';
 }
