@@ -62,7 +62,9 @@ function endOfExcerpt(characters: readonly Run[], start: number): number {
 	if (end >= characters.length) return end;
 	const backwards = characters.slice(end - LONGEST_WORD, end + 1).reverse();
 	const toSpace = backwards.findIndex(({ text }) => text === ' ');
-	return end - Math.max(toSpace, 0);
+	if (toSpace < 0) return end;
+	// The ellipsis takes the place of a stop or a comma.
+	return end - toSpace - Number(/[.,;:]/.test(backwards[toSpace + 1]?.text ?? ''));
 }
 
 function joined(characters: readonly Run[]): Run[] {
