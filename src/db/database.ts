@@ -6,10 +6,14 @@ import type { SqlConnection, SqlRow } from '@/ports/sql';
 
 /** The database, for the length of one turn in its queue. */
 export interface Queries extends SqliteRemoteDatabase {
-	/** Runs a statement built with placeholders once for each set of values. */
+	/**
+	 * Runs a statement built with placeholders once for each set of values. One whose placeholders
+	 * come `rows` times over takes that many sets at each run.
+	 */
 	runEach(
 		statement: { toSQL(): Query },
 		values: readonly Record<string, unknown>[],
+		rows?: number,
 	): Promise<void>;
 }
 
@@ -30,7 +34,7 @@ export class DatabaseClosedError extends Error {
 }
 
 /** Encoding a whole page at once would hold up the screen, and keep a second copy of it in memory. */
-const ROWS_AT_ONCE = 250;
+export const ROWS_AT_ONCE = 250;
 
 type Filler = (values: Record<string, unknown>) => unknown;
 
@@ -47,13 +51,13 @@ function queriesOn(connection: SqlConnection): Queries {
 	const orm = drizzle(async (sql, params: SqlRow) => ({
 		rows: await connection.query(sql, params),
 	}));
-	const runEach: Queries['runEach'] = async (statement, values) => {
+	const runEach: Queries['runEach'] = async (statement, values, rows = 1) => {
 		if (values.length === 0) return;
 		const { sql, params } = statement.toSQL();
-		const fillers = params.map(fillerFor);
+		const fillers = params.slice(0, params.length / rows).map(fillerFor);
 		for (const some of chunk(values, ROWS_AT_ONCE)) {
-			const rows = some.map((value) => fillers.map((fill) => fill(value)) as SqlRow);
-			await connection.runEach(sql, rows);
+			const filled = some.flatMap((value) => fillers.map((fill) => fill(value))) as SqlRow;
+			await connection.runEach(sql, chunk(filled, params.length));
 		}
 	};
 	return Object.assign(orm, { runEach });

@@ -1,7 +1,7 @@
 import { type Column, type Placeholder, type Query, type SQL, sql } from 'drizzle-orm';
-import { mapValues, once } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
-import type { Queries } from './database';
+import { type Queries, ROWS_AT_ONCE } from './database';
 
 /** Builds a statement once for each connection. Building costs more than running a small one. */
 export function builtOnce<Statement>(
@@ -15,9 +15,24 @@ export function builtOnce<Statement>(
 	};
 }
 
-/** For `runEach`: the same statement, with its SQL written out just once. */
-export function asText(statement: { toSQL(): Query }): { toSQL(): Query } {
-	return { toSQL: once(() => statement.toSQL()) };
+/** SQLite opens its indexes and a statement journal once for all the rows of an insert. */
+const ROWS_PER_INSERT = ROWS_AT_ONCE / 5;
+
+/** An insert of any number of rows. `build` gives it with placeholders for `rows` of them. */
+export function bulkInsert(
+	build: (queries: Queries, rows: number) => { toSQL(): Query },
+): (queries: Queries, values: readonly Record<string, unknown>[]) => Promise<void> {
+	const many = builtOnce((queries) => build(queries, ROWS_PER_INSERT).toSQL());
+	const one = builtOnce((queries) => build(queries, 1).toSQL());
+	return async (queries, values) => {
+		const end = values.length - (values.length % ROWS_PER_INSERT);
+		await queries.runEach(
+			{ toSQL: () => many(queries) },
+			values.slice(0, end),
+			ROWS_PER_INSERT,
+		);
+		await queries.runEach({ toSQL: () => one(queries) }, values.slice(end));
+	};
 }
 
 const AS_JSON = { mapToDriverValue: (value: unknown): string => JSON.stringify(value) };

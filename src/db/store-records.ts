@@ -1,36 +1,26 @@
 import { getTableColumns } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { omit, range } from 'es-toolkit';
 
 import type { Queries } from './database';
 import { blobsNamedBy } from './named-blobs';
 import { type AnyRecord, isWaiting, shownData, syncStateOf } from './record-types';
 import { outbox, records, UNSEALED } from './schema';
-import { asText, builtOnce, IDS, isAmong, newValues, placeholders } from './statements';
+import { builtOnce, bulkInsert, IDS, isAmong, newValues, placeholders } from './statements';
 
 const RECORD_COLUMNS = getTableColumns(records);
 const OUTBOX_COLUMNS = omit(getTableColumns(outbox), ['position']);
 
-const upsertRecord = builtOnce((queries) =>
-	asText(
-		queries
-			.insert(records)
-			.values(placeholders(RECORD_COLUMNS))
-			.onConflictDoUpdate({
-				target: records.id,
-				set: newValues(omit(RECORD_COLUMNS, ['id'])),
-			}),
-	),
+const upsertRecords = bulkInsert((queries, rows) =>
+	queries
+		.insert(records)
+		.values(range(rows).map(() => placeholders(RECORD_COLUMNS)))
+		.onConflictDoUpdate({ target: records.id, set: newValues(omit(RECORD_COLUMNS, ['id'])) }),
 );
-const upsertOutboxRow = builtOnce((queries) =>
-	asText(
-		queries
-			.insert(outbox)
-			.values(placeholders(OUTBOX_COLUMNS))
-			.onConflictDoUpdate({
-				target: outbox.id,
-				set: newValues(omit(OUTBOX_COLUMNS, ['id'])),
-			}),
-	),
+const upsertOutboxRows = bulkInsert((queries, rows) =>
+	queries
+		.insert(outbox)
+		.values(range(rows).map(() => placeholders(OUTBOX_COLUMNS)))
+		.onConflictDoUpdate({ target: outbox.id, set: newValues(omit(OUTBOX_COLUMNS, ['id'])) }),
 );
 const deleteOutboxRows = builtOnce((queries) =>
 	queries.delete(outbox).where(isAmong(outbox.id, IDS)).prepare(),
@@ -66,8 +56,8 @@ function outboxRows(record: AnyRecord): (typeof outbox.$inferInsert)[] {
 
 /** Writes each record whole, in a few statements however many there are. */
 export async function storeRecords(queries: Queries, list: readonly AnyRecord[]): Promise<void> {
-	await queries.runEach(upsertRecord(queries), list.map(recordRow));
-	await queries.runEach(upsertOutboxRow(queries), list.flatMap(outboxRows));
+	await upsertRecords(queries, list.map(recordRow));
+	await upsertOutboxRows(queries, list.flatMap(outboxRows));
 	const syncedIds = list.filter((record) => !record.unsynced).map((record) => record.id);
 	if (syncedIds.length > 0) await deleteOutboxRows(queries).run({ ids: syncedIds });
 }

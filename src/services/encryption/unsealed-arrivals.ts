@@ -3,7 +3,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Queries } from '@/db/database';
 import type { AnyRecord } from '@/db/record-types';
 import { records, UNSEALED, unsealedArrivals } from '@/db/schema';
-import { isAmong } from '@/db/statements';
+import { builtOnce, IDS, isAmong } from '@/db/statements';
 
 import type { Account } from '../account/account';
 import { commitEdit, type Context } from '../account/context';
@@ -14,6 +14,16 @@ import { type JournalLock, loadLocks, writeGuard } from '../locks/journal-lock';
 /** Sealing one of these, or its photos, would pass it off as the writer's on every other device. */
 export const UNSEALED_SUSPECTS = sql`(
 	select id from unsealed_arrivals cross join records using (id) where records.key_id = ${UNSEALED})`;
+
+const flag = builtOnce((queries) =>
+	queries
+		.insert(unsealedArrivals)
+		.values({ id: sql.placeholder('id') })
+		.onConflictDoNothing(),
+);
+const unflag = builtOnce((queries) =>
+	queries.delete(unsealedArrivals).where(isAmong(unsealedArrivals.id, IDS)).prepare(),
+);
 
 /**
  * Anyone who runs the server can write an unsealed entry. Once a journal has been all sealed, one is
@@ -35,14 +45,8 @@ export async function flagUnsealedArrivals(
 		if (theirs.keyId === null) suspects.push({ id: entry.id });
 		else if (!entry.unsynced) sealedIds.push(entry.id);
 	}
-	await queries.delete(unsealedArrivals).where(isAmong(unsealedArrivals.id, sealedIds));
-	await queries.runEach(
-		queries
-			.insert(unsealedArrivals)
-			.values({ id: sql.placeholder('id') })
-			.onConflictDoNothing(),
-		suspects,
-	);
+	await unflag(queries).run({ ids: sealedIds });
+	await queries.runEach(flag(queries), suspects);
 }
 
 /** Unsealed entries are to be expected once a holder of the key has turned encryption off. */

@@ -13,8 +13,8 @@ import { toWire } from './wire';
 
 /** With the one record that passes it, this still stays under the server's limit for a push. */
 const BATCH_BYTES = LIMITS.pageBytes / 4;
-/** Nothing travels while the first batch is read, so it is small. */
-const FIRST_BATCH_RECORDS = 200;
+/** Nothing travels while the first batch is read. Of later ones, three are in memory at once. */
+const BATCH_RECORDS = { first: 200, later: 1000 };
 
 export interface OutboxPlace {
 	readonly stage: number;
@@ -76,7 +76,7 @@ async function newestWrite(queries: Queries): Promise<number | null> {
 /** The next pending records, marked as sent before they are, in case the reply never comes. */
 export async function takeBatch(queries: Queries, after: OutboxPlace): Promise<Batch | null> {
 	const keys = pushableKeys(await loadLocks(queries));
-	const limit = after === OUTBOX_START ? FIRST_BATCH_RECORDS : LIMITS.pageRecords;
+	const limit = after === OUTBOX_START ? BATCH_RECORDS.first : BATCH_RECORDS.later;
 	const rows = takeBytes(
 		await selectPending(queries).all({ ...after, keys, limit }),
 		BATCH_BYTES,
