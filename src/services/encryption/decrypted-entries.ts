@@ -1,7 +1,8 @@
-import { and, gt, max, sql } from 'drizzle-orm';
+import { and, gt, sql } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 
 import type { Queue } from '@/db/database';
+import { lastWrite } from '@/db/last-write';
 import { records, UNSEALED } from '@/db/schema';
 import { builtOnce } from '@/db/statements';
 
@@ -32,13 +33,6 @@ const RECALLED_AT_ONCE = 2000;
 /** Held by the pass, so that locking lets go of the text with the keys. */
 const memories = new WeakMap<Pass, Memory>();
 
-const selectLastWrite = builtOnce((queries) =>
-	queries
-		.select({ sequence: max(records.sequence) })
-		.from(records)
-		.prepare(),
-);
-
 const selectLater = builtOnce((queries) => {
 	const { id, journalId, keyId, sequence } = records;
 	const wanted = sql.placeholder('journalId');
@@ -57,7 +51,7 @@ async function followWrites(context: Context, pass: Pass, memory: Memory): Promi
 	const { journalId } = pass;
 	const { sequence, reached } = memory;
 	const { last, written, counts } = await context.database.read(async (queries) => ({
-		last: (await selectLastWrite(queries).all())[0]?.sequence ?? 0,
+		last: await lastWrite(queries),
 		written: sequence === null ? null : await selectLater(queries).all({ journalId, sequence }),
 		counts: await countByKey(queries, journalId),
 	}));

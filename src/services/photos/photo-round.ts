@@ -1,7 +1,7 @@
-import { max, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
-import { records } from '@/db/schema';
+import { lastWrite } from '@/db/last-write';
 
 import type { Context } from '../account/context';
 import { JournalLockedError } from '../locks/gate';
@@ -87,9 +87,7 @@ async function fetchAhead(
 export async function runPhotoRound(round: Round): Promise<void> {
 	const { context, queue, isOnline } = round;
 	if (!(await hasPhotos(context))) return;
-	const [last] = await context.database.read((queries) =>
-		queries.select({ sequence: max(records.sequence) }).from(records),
-	);
+	const last = await context.database.read(lastWrite);
 	const all = await context.database.read((queries) => loadLocks(queries));
 	const locks = all.filter((lock) => !lock.isDisputed);
 	const keyed = locks.filter(hasHadKey);
@@ -102,5 +100,5 @@ export async function runPhotoRound(round: Round): Promise<void> {
 		await dropStaleFiles(context, lock);
 	}
 	await trimCache(context);
-	if (await fetchAhead(round, locks)) round.onFetchedUpTo(last?.sequence ?? 0);
+	if (await fetchAhead(round, locks)) round.onFetchedUpTo(last);
 }

@@ -1,7 +1,8 @@
 import { LIMITS, type PushedRecord } from '@clasp/contract';
-import { and, asc, eq, max, notInArray, sql } from 'drizzle-orm';
+import { and, asc, eq, notInArray, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/db/database';
+import { lastWrite } from '@/db/last-write';
 import { loadRecordsById } from '@/db/load-records';
 import { outbox, records, unreadableRecords } from '@/db/schema';
 import { builtOnce, IDS, isAmong } from '@/db/statements';
@@ -27,7 +28,7 @@ export interface Batch {
 	readonly records: PushedRecord[];
 	readonly end: OutboxPlace;
 	/** The newest write to any record when it was taken. */
-	readonly sequence: number | null;
+	readonly sequence: number;
 }
 
 const selectPending = builtOnce((queries) => {
@@ -58,20 +59,9 @@ const selectPending = builtOnce((queries) => {
 		.limit(sql.placeholder('limit'))
 		.prepare();
 });
-const selectNewest = builtOnce((queries) =>
-	queries
-		.select({ sequence: max(records.sequence) })
-		.from(records)
-		.prepare(),
-);
 const markSent = builtOnce((queries) =>
 	queries.update(outbox).set({ isSent: true }).where(isAmong(outbox.id, IDS)).prepare(),
 );
-
-async function newestWrite(queries: Queries): Promise<number | null> {
-	const [row] = await selectNewest(queries).all();
-	return row?.sequence ?? null;
-}
 
 /** The next pending records, marked as sent before they are, in case the reply never comes. */
 export async function takeBatch(queries: Queries, after: OutboxPlace): Promise<Batch | null> {
@@ -88,10 +78,10 @@ export async function takeBatch(queries: Queries, after: OutboxPlace): Promise<B
 	await markSent(queries).run({ ids });
 	const found = await loadRecordsById(queries, ids);
 	const taken = ids.flatMap((id) => found.get(id) ?? []).map(toWire);
-	return { records: taken, end, sequence: await newestWrite(queries) };
+	return { records: taken, end, sequence: await lastWrite(queries) };
 }
 
 /** False after any save, which may have changed one of its entries or turned encryption on. */
 export async function isUpToDate(queries: Queries, batch: Batch): Promise<boolean> {
-	return batch.sequence === (await newestWrite(queries));
+	return batch.sequence === (await lastWrite(queries));
 }
