@@ -22,7 +22,7 @@ test('sign-in says what went wrong, and takes a pasted code', async ({
 
 	const code = await requestCode(page, backend.mail, email);
 	await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
-	await expect(alert).toContainText(/That code isn.t right/);
+	await expect(alert).toContainText('That code isn’t right');
 	await request.post('/auth/email/verify', { data: { email, code } });
 	await field(page, 'Code').fill(code);
 	await expect(alert).toHaveText('Code expired');

@@ -41,7 +41,7 @@ export function hasLock(journal: StoredJournal | undefined, { kdfSalt }: LockNam
 
 export function checkLock(journal: StoredJournal | undefined, lock: LockName): void {
 	if (hasLock(journal, lock)) return;
-	throw new ApiError('reset_void', "This journal's lock has changed. Sync, then try again.");
+	throw new ApiError('reset_void', 'This journal’s lock has changed. Sync, then try again.');
 }
 
 export function checkReady(reset: Reset | undefined, now: Date): void {
@@ -50,6 +50,6 @@ export function checkReady(reset: Reset | undefined, now: Date): void {
 		throw new ApiError('reset_void', message);
 	}
 	if (now < new Date(reset.readyAt)) {
-		throw new ApiError('reset_waiting', `The wait of ${LIMITS.resetDays} days isn't over yet.`);
+		throw new ApiError('reset_waiting', `The wait of ${LIMITS.resetDays} days isn’t over yet.`);
 	}
 }

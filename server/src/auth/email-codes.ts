@@ -34,7 +34,7 @@ export async function sendCode(
 	} catch (cause) {
 		// Trying during a mail outage mustn't lock the writer out once it is over.
 		await limit.refund(use);
-		const message = "The email couldn't be sent. Check the address, or try again in a moment.";
+		const message = 'The email couldn’t be sent. Check the address, or try again in a moment.';
 		throw new ApiError('unavailable', message, { cause });
 	}
 

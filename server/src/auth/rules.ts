@@ -28,7 +28,7 @@ export function refuseGuess(
 		return new ApiError('code_expired', 'Code expired');
 	}
 	if (isMatch) return null;
-	return new ApiError('code_incorrect', "That code isn't right. Check the newest email.");
+	return new ApiError('code_incorrect', 'That code isn’t right. Check the newest email.');
 }
 
 export function signInOver(): ApiError {

@@ -43,7 +43,7 @@ function whyUnreadable({ code }: ConnectionError): ApiError {
 	if (code === 'ERR_HTTP_REQUEST_TIMEOUT') {
 		return new ApiError('unavailable', 'The request took too long to arrive. Try again.');
 	}
-	return new ApiError('invalid_request', "The request isn't valid HTTP");
+	return new ApiError('invalid_request', 'The request isn’t valid HTTP');
 }
 
 /** What Node can't read as HTTP never becomes a request, so there is only the socket to answer on. */

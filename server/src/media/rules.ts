@@ -45,9 +45,9 @@ export function checkUpload(
 	journal: (Pick<RecordFacts, 'keyId' | 'buriedAt'> & { kind: string }) | undefined,
 ): void {
 	if (journal?.kind !== 'journal' || journal.buriedAt)
-		throw new ApiError('journal_missing', "The photo's journal is unknown or deleted");
+		throw new ApiError('journal_missing', 'The photo’s journal is unknown or deleted');
 	if (journal.keyId !== keyId)
-		throw new ApiError('key_mismatch', "The photo isn't under its journal's current key");
+		throw new ApiError('key_mismatch', 'The photo isn’t under its journal’s current key');
 }
 
 export function blobTooLarge(): ApiError {

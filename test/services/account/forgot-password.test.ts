@@ -42,7 +42,7 @@ onBothServers('forgot password', (begin) => {
 		expect(await pendingOn(a)).toMatchObject([{ title: 'Daily', isReady: false }]);
 
 		b.hardware.clock.jump(8 * millisecondsInDay);
-		await expect(confirmReset(b.account, reset)).rejects.toThrow("isn't over yet");
+		await expect(confirmReset(b.account, reset)).rejects.toThrow('isn’t over yet');
 		await backend.advanceDays(7);
 		await expect(confirmReset(a.account, reset)).rejects.toThrow(UnreachableError);
 		loseNextReply(b, 'resets.confirm');

@@ -40,7 +40,7 @@ export interface Head extends Commit {
 function unknownCursor(): ApiError {
 	return new ApiError(
 		'cursor_unknown',
-		"The server doesn't know this cursor; pull everything again",
+		'The server doesn’t know this cursor; pull everything again',
 	);
 }
 

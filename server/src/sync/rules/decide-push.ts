@@ -40,10 +40,10 @@ interface Ledger {
 
 const REASONS: Record<RejectionCode, string> = {
 	invalid_record: 'This id belongs to another kind of record',
-	key_mismatch: "The entry isn't under its journal's current key",
-	journal_missing: "The entry's journal is unknown or deleted",
+	key_mismatch: 'The entry isn’t under its journal’s current key',
+	journal_missing: 'The entry’s journal is unknown or deleted',
 	journal_not_empty: 'The journal still has entries',
-	conflict_omitted: "The server has another version, which didn't fit this reply; pull to get it",
+	conflict_omitted: 'The server has another version, which didn’t fit this reply; pull to get it',
 };
 
 function reject(id: string, code: RejectionCode): Rejection {
