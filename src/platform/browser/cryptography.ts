@@ -7,7 +7,7 @@ import { superviseWorker } from './worker-calls';
 export const cryptography: Cryptography = {
 	subtle: crypto.subtle,
 	/** The worker ends with its one job, and takes the passphrase and 64 MiB of memory with it. */
-	argon2id(secret, salt, kdf) {
+	async argon2id(secret, salt, kdf) {
 		const worker = new Worker(new URL('./argon2-worker', window.location.href));
 		const calls = superviseWorker(worker);
 		return calls

@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
 import { wrap } from 'comlink';
-import { retry } from 'es-toolkit';
+import { attempt, retry } from 'es-toolkit';
 
 import { type Databases, type SqlConnection, UnreadableDatabaseError } from '@/ports/sql';
 import type { Tabs } from '@/ports/tabs';
@@ -80,11 +80,13 @@ function createPrivateFolder(tabs: Tabs): DatabaseFolder {
 }
 
 export function createDatabases(tabs: Tabs): Databases {
-	// SQLite loads while the app starts, or while the writer signs in.
-	const spares = [startWorker()];
+	// SQLite loads while the app starts, or while the writer signs in. No screen could tell of a
+	// refusal yet, so that is left for `open` to meet again.
+	const [, early] = attempt(startWorker);
+	const spares = [early];
 	return {
 		...manageDatabaseFiles(createPrivateFolder(tabs)),
-		open(name, key) {
+		async open(name, key) {
 			// Otherwise the browser may evict unsynced writing. Firefox asks the writer, so don't wait.
 			void navigator.storage.persist();
 			const spare = spares.pop();
