@@ -27,7 +27,7 @@ function describeRemainder(status: ConversionStatus, isOffline: boolean): string
 	if (unsynced > 0) return `${counted(unsynced, 'entry', 'entries')} left to send.`;
 
 	if (unconverted > 0)
-		return `${counted(unconverted, 'entry', 'entries')} left. Confirm or delete the marked ones to finish.`;
+		return `${counted(unconverted, 'entry', 'entries')} left. Confirm or delete any marked ones to finish.`;
 	return 'Clearing away the older copies.';
 }
 
@@ -36,7 +36,13 @@ interface Props {
 	readonly className?: string;
 }
 
-function Standing({ journalId, status }: Props & { readonly status: ConversionStatus }): ReactNode {
+interface StandingProps extends Props {
+	readonly status: ConversionStatus;
+	/** Its counts date from before the run that has just ended. */
+	readonly isStale: boolean;
+}
+
+function Standing({ journalId, status, isStale }: StandingProps): ReactNode {
 	const { converter } = useAccount();
 	const run = useStore(converter.runs, (runs) => runs[journalId]);
 	const isOffline = useSyncOutcome().phase === 'offline';
@@ -56,7 +62,7 @@ function Standing({ journalId, status }: Props & { readonly status: ConversionSt
 	return (
 		<Notice
 			icon={ShieldEllipsis}
-			message={`${headline} ${describeRemainder(status, isOffline)}`}
+			message={isStale ? headline : `${headline} ${describeRemainder(status, isOffline)}`}
 		/>
 	);
 }
@@ -64,7 +70,7 @@ function Standing({ journalId, status }: Props & { readonly status: ConversionSt
 /** Stays until every copy of the journal, the server's too, has the protection that was chosen. */
 export function ConversionNotice({ journalId, className }: Props): ReactNode {
 	const isRunning = useStore(useAccount().converter.runs, (runs) => journalId in runs);
-	const { data: status } = useAccountQuery<ConversionStatus | null>(
+	const { data: status, isPlaceholderData } = useAccountQuery<ConversionStatus | null>(
 		['conversion', journalId, isRunning],
 		// A run shows its own progress, and counting what is unsynced costs more with each batch.
 		async (account, previous) =>
@@ -74,7 +80,7 @@ export function ConversionNotice({ journalId, className }: Props): ReactNode {
 	if (!status) return null;
 	return (
 		<View className={className}>
-			<Standing journalId={journalId} status={status} />
+			<Standing journalId={journalId} status={status} isStale={isPlaceholderData} />
 		</View>
 	);
 }

@@ -10,12 +10,10 @@ import { enterEarlierPassphrase } from '@/services/locks/unlock';
 const WORDING = {
 	earlier: {
 		notice: 'Some writing here needs another passphrase.',
-		title: 'Other passphrase',
 		advice: 'Some of this journal was encrypted with another passphrase, perhaps on another device. Enter that one once, and it all moves to the current one.',
 	},
 	current: {
 		notice: 'This journal was given another passphrase elsewhere, and needs it to sync.',
-		title: 'Other passphrase',
 		advice: 'Enter the passphrase that you chose on your other device. If you chose none, change the passphrase under Edit journal, and syncing goes on.',
 	},
 };
@@ -32,7 +30,7 @@ export function EarlierPassphraseSheet({
 	onClose,
 }: Props): ReactNode {
 	return (
-		<Sheet title={WORDING[wanted].title} onClose={onClose}>
+		<Sheet title="Other passphrase" onClose={onClose}>
 			<Text tone="muted">{WORDING[wanted].advice}</Text>
 			<SecretPrompt
 				journalId={journalId}
