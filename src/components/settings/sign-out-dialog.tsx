@@ -29,11 +29,17 @@ export function SignOutDialog({ onClose }: { readonly onClose: () => void }): Re
 			onClose={onClose}
 		>
 			{!summary && <Notice tone="warning" message="Any unsynced changes will be lost" />}
-			{summary && summary.unsynced + waiting > 0 && (
+			{summary && summary.unsynced > 0 && (
 				<Notice
 					tone="danger"
-					message={`${counted(summary.unsynced + waiting, 'unsynced change')} will be lost`}
+					message={`${counted(summary.unsynced, 'unsynced change')} will be lost`}
 					action={summary.pending > 0 && !isOffline ? syncFirst : undefined}
+				/>
+			)}
+			{waiting > 0 && (
+				<Notice
+					tone="danger"
+					message={`${counted(waiting, 'photo')} still being added will be lost. If the journal is locked, unlock it first.`}
 				/>
 			)}
 			<Text tone="muted">
