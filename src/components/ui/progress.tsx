@@ -26,7 +26,7 @@ export function Progress({ label, done, total }: Props): ReactNode {
 				variant="detail"
 				tone="muted"
 			>{`${label} ${formatNumber(done)} of ${formatNumber(total)}`}</Text>
-			<View className="h-1 overflow-hidden rounded-full bg-default">
+			<View className="h-1 overflow-hidden rounded-full bg-separator">
 				<View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
 			</View>
 		</View>
