@@ -13,7 +13,9 @@ async function addJournal(page: Page) {
 	await journalCard(page).waitFor();
 }
 
-test('the app starts with no network, on a deep route too', async ({ openDevice }) => {
+test('the app starts with no network, on a deep route too, or says that it can’t', async ({
+	openDevice,
+}) => {
 	const { page, context } = await openDevice('A', { isInstalled: true });
 	await addJournal(page);
 	await context.setOffline(true);
@@ -24,6 +26,10 @@ test('the app starts with no network, on a deep route too', async ({ openDevice 
 
 	expect((await page.reload())?.fromServiceWorker()).toBe(true);
 	await expect(page.getByRole('button', { name: 'New entry' }).first()).toBeVisible();
+
+	await page.addInitScript(() => Reflect.deleteProperty(window, 'Worker'));
+	await page.reload();
+	await expect(page.getByText('Your journals didn’t open')).toBeVisible();
 });
 
 test('the offline cache holds SQLite and the fonts, and no API reply', async ({ openDevice }) => {

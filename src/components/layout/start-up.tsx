@@ -15,7 +15,7 @@ import { describeError } from '@/services/errors';
 import { Breakdown } from './breakdown';
 
 const ADVICE = Platform.select({
-	web: ' If it keeps happening, check that your browser lets this site store data.',
+	web: '\nIf it keeps happening, check that your browser lets this site store data.',
 	default: '',
 });
 
