@@ -19,7 +19,7 @@ export async function knownPlan({ ports, user }: Context): Promise<Plan> {
 
 export async function refreshPlan(context: Context): Promise<Plan> {
 	const { ports, user, api } = context;
-	const plan = await (billingOf(context)?.getPlan() ?? api.plan.read());
+	const plan = planSchema.parse(await (billingOf(context)?.getPlan() ?? api.plan.read()));
 	if (isEqual(plan, await knownPlan(context))) return plan;
 	await changeSession(ports, (session) =>
 		session?.user.id === user.id ? { ...session, user: { ...session.user, ...plan } } : session,
