@@ -54,7 +54,7 @@ export function refuseUnreadable(error: ConnectionError, socket: Socket): void {
 	const head = [
 		`HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
 		'content-type: application/json',
-		`content-length: ${body.length}`,
+		`content-length: ${Buffer.byteLength(body)}`,
 		'cache-control: no-store',
 		'connection: close',
 	];
