@@ -62,7 +62,8 @@ export async function pushAll(
 		database.read((queries) => isUpToDate(queries, batch));
 
 	const rescue = createRescue(context);
-	await rescue.run();
+	// The early batch was taken unchecked. Every other is checked as it is taken.
+	if (early) await rescue.run();
 	let since = (await database.read(readCursor)).cursor ?? undefined;
 	const opening = early && (await canSend(early.batch)) ? early : await openPush(context, rescue);
 	if (!opening) return false;
