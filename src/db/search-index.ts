@@ -1,8 +1,9 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 
 import type { Queries } from './database';
 import { searchKeys, searchProgress } from './schema';
-import { builtOnce, placeholders } from './statements';
+import { builtOnce, bulkInsert, placeholders } from './statements';
 
 /** The index holds entries in order of their date's minute, and then of their last write. */
 export interface IndexPlace {
@@ -20,6 +21,13 @@ function rowidOf(place: Record<keyof IndexPlace, SQLWrapper | number>): SQL {
 
 const selectProgress = builtOnce((queries) => queries.select().from(searchProgress).prepare());
 
+const insertKeys = bulkInsert((queries, rows) => {
+	const { sequence, minute, keys } = searchKeys;
+	return queries
+		.insert(searchKeys)
+		.values(range(rows).map(() => placeholders({ sequence, minute, keys })));
+});
+
 export async function indexedUpTo(queries: Queries): Promise<number> {
 	return (await selectProgress(queries).all())[0]?.sequence ?? 0;
 }
@@ -29,11 +37,7 @@ export function storeKeys(
 	queries: Queries,
 	rows: readonly (typeof searchKeys.$inferInsert)[],
 ): Promise<void> {
-	const { sequence, minute, keys } = searchKeys;
-	return queries.runEach(
-		queries.insert(searchKeys).values(placeholders({ sequence, minute, keys })),
-		rows,
-	);
+	return insertKeys(queries, rows);
 }
 
 /** Takes in the stored keys of the records that follow `indexedUpTo`, as far as `upTo`. */
