@@ -20,6 +20,8 @@ export interface RenderPlan {
 	readonly full: JpegRecipe;
 	readonly thumbnail: JpegRecipe;
 	readonly isHeic: boolean;
+	/** The file's format has no transparency. */
+	readonly isOpaque: boolean;
 }
 
 /** The size is that of `jpeg`. */

@@ -18,12 +18,7 @@ import { keychain } from './support/native/secure-store';
 import { phoneWorld } from './support/world';
 
 const isAndroid = Platform.OS === 'android';
-const TITLES = titlesExcept(
-	'notifications: another tab',
-	'tabs: another tab',
-	// Android's JPEG encoder turns it black, and expo-image-manipulator can't draw a background.
-	...(isAndroid ? ['images: transparency'] : []),
-);
+const TITLES = titlesExcept('notifications: another tab', 'tabs: another tab');
 
 const peer = createPeer();
 let site: Awaited<ReturnType<typeof serve>>;
@@ -68,6 +63,14 @@ test('a large photo is shrunk by at most half at a time', async () => {
 	bitmaps.widths = [];
 	expect(await preparePhoto(file)).toMatchObject({ width: 1536, height: 2048 });
 	expect(bitmaps.widths).toEqual([1650, 1536, 768, 384, 360]);
+});
+
+test('no bitmap outlives a picture that may be transparent', async () => {
+	picker.chosen = [['drawing.png', await drawQuarters().png().toBuffer()]];
+	const [file] = await ports.images.pick('library', 1);
+	bitmaps.held = 0;
+	await preparePhoto(file);
+	expect(bitmaps.held).toBe(0);
 });
 
 if (isAndroid) {

@@ -8,6 +8,7 @@ const planFor = (longestEdge: number) => ({
 	full: { longestEdge, quality: 0.8 },
 	thumbnail: { longestEdge: 16, quality: 0.7 },
 	isHeic: false,
+	isOpaque: false,
 });
 
 async function pick(images, world: World, chosen: Sample[], source = 'library') {

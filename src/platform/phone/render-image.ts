@@ -5,11 +5,13 @@ import {
 	type ImageRef,
 	SaveFormat,
 } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import type { Bytes } from '@/ports/cryptography';
 import type { JpegRecipe, Rendering, RenderPlan } from '@/ports/images';
 
 import { fitWithin } from '../common/fit-within';
+import { jpegOnWhite } from './jpeg-on-white';
 
 function finish(context: ImageManipulatorContext): Promise<ImageRef> {
 	return context.renderAsync().finally(() => context.release());
@@ -23,6 +25,15 @@ function shrink(image: ImageRef, longestEdge: number): Promise<ImageRef> {
 	return finish(context.resize(fitWithin(image, longestEdge)));
 }
 
+/** Android's JPEG encoder turns transparency black, and the manipulator can't draw a background. */
+async function encode(image: ImageRef, quality: number, { isOpaque }: RenderPlan): Promise<Bytes> {
+	const needsWhite = Platform.OS === 'android' && !isOpaque;
+	const format = needsWhite ? SaveFormat.PNG : SaveFormat.JPEG;
+	const { uri } = await image.saveAsync({ format, compress: quality });
+	const file = new File(uri);
+	return (needsWhite ? jpegOnWhite(uri, quality) : file.bytes()).finally(() => file.delete());
+}
+
 /** The manipulator turns a picture upright as it loads it, and saves nothing but its pixels. */
 export async function renderImage(uri: string, plan: RenderPlan): Promise<Rendering> {
 	let image = await finish(ImageManipulator.manipulate(uri));
@@ -32,9 +43,7 @@ export async function renderImage(uri: string, plan: RenderPlan): Promise<Render
 		const larger = image;
 		image = await shrink(larger, longestEdge);
 		larger.release();
-		const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-		const file = new File(saved.uri);
-		return file.bytes().finally(() => file.delete());
+		return encode(image, quality, plan);
 	}
 
 	try {

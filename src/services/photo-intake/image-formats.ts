@@ -5,6 +5,7 @@ import type { Bytes } from '@/ports/cryptography';
 
 export interface ImageFormat {
 	readonly isHeic?: boolean;
+	readonly isOpaque?: boolean;
 	/** May throw a RangeError instead of giving false. */
 	isWhole(bytes: Bytes, view: DataView): boolean;
 }
@@ -49,7 +50,7 @@ const HEIC: ImageFormat = { isHeic: true, isWhole: isWholeHeif };
 
 /** By the names that image-size gives them. */
 export const IMAGE_FORMATS: Readonly<Record<string, ImageFormat>> = {
-	jpg: { isWhole: isWholeJpeg },
+	jpg: { isOpaque: true, isWhole: isWholeJpeg },
 	png: { isWhole: (bytes) => hasMarkAfter(bytes, 0, PNG_END) },
 	gif: { isWhole: (bytes) => hasMarkAfter(bytes, bytes.length - GIF_MOST_PADDING, GIF_END) },
 	webp: { isWhole: ({ length }, view) => view.getUint32(4, true) + 8 <= length },

@@ -47,6 +47,6 @@ export async function preparePhoto(file: PickedFile): Promise<Rendering> {
 		throw new UnusableFileError(file, 'unreadable', cause);
 	}
 	if (file.bytes > MOST_MEGABYTES * 2 ** 20) throw new UnusableFileError(file, 'heavy');
-	const { isHeic = false } = inspect(file, await file.read().catch(fail));
-	return file.render({ full: FULL, thumbnail: THUMBNAIL, isHeic }).catch(fail);
+	const { isHeic = false, isOpaque = false } = inspect(file, await file.read().catch(fail));
+	return file.render({ full: FULL, thumbnail: THUMBNAIL, isHeic, isOpaque }).catch(fail);
 }

@@ -46,6 +46,7 @@ const constants = NativeModules.PlatformConstants.getConstants();
 NativeModules.PlatformConstants.getConstants = () => ({ ...constants, Model: 'Pixel 9' });
 
 jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
+jest.mock('react-native-nitro-image', () => require('./native/nitro-image'));
 jest.mock('react-native-quick-crypto', () => require('./native/quick-crypto'));
 jest.mock('react-native-quick-base64', () => ({
 	fromByteArray: (bytes: Uint8Array) => Buffer.from(bytes).toString('base64'),

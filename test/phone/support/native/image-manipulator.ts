@@ -8,13 +8,13 @@ import { writeToCache } from './file-system';
 export const bitmaps = { held: 0, most: 0, widths: [] as number[] };
 
 /** What each system's JPEG encoder is taken to put behind transparency. */
-const background = process.env.EXPO_OS === 'android' ? 'black' : 'white';
+export const background = process.env.EXPO_OS === 'android' ? 'black' : 'white';
 
-const draw = (picture: Sharp) => picture.raw().toBuffer({ resolveWithObject: true });
-const open = ({ data, info: { width, height, channels } }) =>
+export const draw = (picture: Sharp) => picture.raw().toBuffer({ resolveWithObject: true });
+export const open = ({ data, info: { width, height, channels } }) =>
 	sharp(data, { raw: { width, height, channels } });
 
-function imageRef(pixels) {
+export function imageRef(pixels) {
 	bitmaps.most = Math.max(bitmaps.most, (bitmaps.held += 1));
 	return {
 		pixels,
@@ -23,8 +23,8 @@ function imageRef(pixels) {
 		release: () => (bitmaps.held -= 1),
 		async saveAsync({ format, compress }) {
 			const file = open(pixels)
-				.flatten({ background })
-				.toFormat(format, { quality: Math.round(compress * 100) });
+				.flatten(format === 'jpeg' && { background })
+				.toFormat(format, format === 'jpeg' ? { quality: Math.round(compress * 100) } : {});
 			return { uri: writeToCache('ImageManipulator', await file.toBuffer()) };
 		},
 	};
