@@ -20,7 +20,7 @@ export function DeleteAccountPage(): ReactNode {
 				<Text tone="muted">
 					This deletes the account of <Text variant="label">{user.email}</Text>, with
 					every journal, entry and photo in it, from the server and from this device. Your
-					other signed-in devices are cleared when they next connect.
+					other devices are cleared when they next connect, unsynced writing included.
 				</Text>
 				<Loaded from={journals}>{(list) => <DeletionForm journals={list} />}</Loaded>
 			</PageScroll>
