@@ -1,12 +1,12 @@
-import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { API_PATH } from '@clasp/contract';
 import { generateSW } from 'workbox-build';
 
-import { REPOSITORY, runExpo } from './expo';
+import { EVERY_CORE, REPOSITORY, runExpo, WEB_MAPS } from './expo';
 
 const WEB_ROOT = join(REPOSITORY, 'dist/web');
 const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm|webmanifest)$/;
@@ -44,13 +44,26 @@ async function precompress(path: string): Promise<void> {
 	await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-await runExpo(['export', '--platform', 'web', '--output-dir', WEB_ROOT]);
+async function filesLike(pattern: RegExp): Promise<string[]> {
+	const files = await readdir(WEB_ROOT, { recursive: true });
+	return files.filter((file) => pattern.test(file)).map((file) => join(WEB_ROOT, file));
+}
+
+/** They are for reading stack traces, and no browser should download them. */
+async function setMapsAside(): Promise<void> {
+	await rm(WEB_MAPS, { recursive: true, force: true });
+	await mkdir(WEB_MAPS);
+	for (const map of await filesLike(/\.map$/)) await rename(map, join(WEB_MAPS, basename(map)));
+}
+
+await runExpo([
+	'export',
+	'--platform=web',
+	'--source-maps=external',
+	EVERY_CORE,
+	`--output-dir=${WEB_ROOT}`,
+]);
+await setMapsAside();
 await copyFile(join(REPOSITORY, 'assets/icon.png'), join(WEB_ROOT, 'icon.png'));
 await writeServiceWorker();
-
-const files = await readdir(WEB_ROOT, { recursive: true });
-await Promise.all(
-	files
-		.filter((file) => COMPRESSIBLE.test(file))
-		.map((file) => precompress(join(WEB_ROOT, file))),
-);
+await Promise.all((await filesLike(COMPRESSIBLE)).map(precompress));

@@ -17,6 +17,7 @@ exports.createMetroConfig = (projectRoot) => {
 	config.resolver.blockList = [config.resolver.blockList, OUTPUT_FOLDERS].flat();
 	config.resolver.sourceExts.push('sql');
 	config.resolver.assetExts.push('wasm');
+	config.transformer.minifierPath = require.resolve('./minify.cjs');
 	// In a browser a module runs at its first use, so a start pays only for the screen it shows.
 	config.transformer.getTransformOptions = async (_entries, { platform }) => ({
 		transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },

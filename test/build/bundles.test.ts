@@ -1,11 +1,11 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { zip } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { runExpo } from '../../scripts/expo';
+import { EVERY_CORE, runExpo, WEB_MAPS } from '../../scripts/expo';
 import { callsBeyondHermes } from './hermes';
 
 const EXPORT_LIMIT_MS = 15 * 60_000;
@@ -13,7 +13,7 @@ const output = await mkdtemp(join(tmpdir(), 'clasp-export-'));
 
 /** The path and text of every file in a platform's bundles, going by their source maps. */
 async function filesOf(platform: string): Promise<[string, string][]> {
-	const folder = join(output, platform === 'web' ? 'web' : 'phone', '_expo/static/js', platform);
+	const folder = platform === 'web' ? WEB_MAPS : join(output, '_expo/static/js', platform);
 	const maps = (await readdir(folder)).filter((file) => file.endsWith('.map'));
 	const texts = await Promise.all(maps.map((file) => readFile(join(folder, file), 'utf8')));
 	return texts
@@ -23,28 +23,14 @@ async function filesOf(platform: string): Promise<[string, string][]> {
 
 const sourcesOf = async (platform: string) => (await filesOf(platform)).map(([path]) => path);
 
-function exportTo(folder: string, options: string[]) {
-	// Left to itself, Metro would use only one of two cores.
-	const workers = `--max-workers=${Math.min(availableParallelism(), 4)}`;
-	return runExpo(
-		['export', '--source-maps', workers, '--output-dir', join(output, folder), ...options],
-		{
-			env: { NODE_ENV: 'production' },
-			stdio: 'pipe',
-		},
-	);
-}
-
+// The web's bundle is the one that `npm run build` made.
 beforeAll(async () => {
 	// Hermes's compiler has no build for Linux on Arm.
-	await exportTo('phone', [
-		'--platform=ios',
-		'--platform=android',
-		'--no-bytecode',
-		'--no-minify',
-	]);
-	// Minified as `npm run build` does it, so that Metro's cache has it all.
-	await exportTo('web', ['--platform=web']);
+	const phones = ['--platform=ios', '--platform=android', '--no-bytecode', '--no-minify'];
+	await runExpo(['export', ...phones, '--source-maps', EVERY_CORE, `--output-dir=${output}`], {
+		env: { NODE_ENV: 'production' },
+		stdio: 'pipe',
+	});
 }, EXPORT_LIMIT_MS);
 afterAll(() => rm(output, { recursive: true }));
 

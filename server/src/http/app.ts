@@ -2,7 +2,6 @@ import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -18,7 +17,7 @@ import { addSyncRoutes } from '../sync/routes';
 import { notFound, refuseUnreadable, sendError } from './errors';
 import { parseJsonBodies } from './json-body';
 import { type LoggerOption, loggerOptions, OneLineLog } from './logging';
-import { securityHeaders } from './security-headers';
+import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 export interface AppOptions {
@@ -77,7 +76,7 @@ async function addSignedInRoutes(scope: FastifyInstance, context: Context): Prom
 
 export async function buildApp(context: Context, options: AppOptions): Promise<FastifyInstance> {
 	const app = createFastify(context, options.logger);
-	await app.register(helmet, securityHeaders(context.settings.PUBLIC_URL));
+	addSecurityHeaders(app, context.settings.PUBLIC_URL);
 	if (options.webOrigins) {
 		const methods = ['GET', 'POST', 'DELETE'];
 		await app.register(cors, { origin: [...options.webOrigins], methods, maxAge: 3600 });

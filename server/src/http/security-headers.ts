@@ -1,9 +1,10 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import helmet, { type HelmetOptions } from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export function securityHeaders(publicUrl: string): FastifyHelmetOptions {
+function policyFor(publicUrl: string): HelmetOptions {
 	return {
 		strictTransportSecurity: new URL(publicUrl).protocol === 'https:',
 		xFrameOptions: { action: 'deny' },
@@ -25,4 +26,12 @@ export function securityHeaders(publicUrl: string): FastifyHelmetOptions {
 			},
 		},
 	};
+}
+
+/** Helmet is set up once here. Its Fastify plugin would do that again for every request. */
+export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
+	const setHeaders = helmet(policyFor(publicUrl));
+	app.addHook('onRequest', (request, reply, done) =>
+		setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+	);
 }
