@@ -4,6 +4,7 @@ import {
 	useQueryClient,
 	type UseQueryResult,
 } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 
@@ -18,6 +19,8 @@ interface Options<Value> {
 	readonly keepsPrevious?: boolean;
 	/** Keeps its result when a journal locks: it holds no writing, or unmounts with its own journal. */
 	readonly outlastsLocks?: boolean;
+	/** Reads take turns, and this one lets the screen's main content go first. */
+	readonly isAside?: boolean;
 }
 
 function useQueryKey(key: QueryKey, outlastsLocks: boolean): QueryKey {
@@ -38,13 +41,14 @@ export function useLastRead<Value>(
 export function useAccountQuery<Value>(
 	key: QueryKey,
 	read: (account: Account, previous: Value | undefined) => Promise<Value>,
-	{ meanwhile, keepsPrevious = false, outlastsLocks = false }: Options<Value> = {},
+	{ meanwhile, keepsPrevious = false, outlastsLocks = false, isAside }: Options<Value> = {},
 ): UseQueryResult<Value> {
 	const account = useAccount();
 	const queryKey = useQueryKey(key, outlastsLocks);
 	return useQuery({
 		queryKey,
-		queryFn({ client }) {
+		async queryFn({ client }) {
+			if (isAside) await delay(0);
 			const previous = client.getQueryData<Value>(queryKey);
 			const reading = read(account, previous);
 			return previous === undefined ? account.precedence.claim(reading) : reading;

@@ -7,7 +7,7 @@ const KEY = ['first-entries'];
 
 /** The shelf reads the top of its journals' lists, so that a tap on one waits for no read. */
 export function useReadingAhead(): void {
-	useAccountQuery(KEY, listFirstEntries);
+	useAccountQuery(KEY, listFirstEntries, { isAside: true });
 }
 
 export function useFirstEntries(journalId: string): readonly EntryOverview[] | undefined {

@@ -7,7 +7,10 @@ export function usePendingResets(): readonly PendingReset[] {
 	// A wait ends with nothing stored having changed, so each sync is the cue to look again.
 	const key = ['pending-resets', useSyncStatus().lastSyncedAt];
 	return (
-		useAccountQuery(key, listPendingResets, { keepsPrevious: true, outlastsLocks: true })
-			.data ?? []
+		useAccountQuery(key, listPendingResets, {
+			keepsPrevious: true,
+			outlastsLocks: true,
+			isAside: true,
+		}).data ?? []
 	);
 }

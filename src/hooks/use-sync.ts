@@ -21,7 +21,8 @@ export function useSyncOutcome(): SyncStatus {
 }
 
 export function useSyncSummary(): SyncSummary | undefined {
-	return useAccountQuery(['sync-summary'], summarizeSync, { outlastsLocks: true }).data;
+	return useAccountQuery(['sync-summary'], summarizeSync, { outlastsLocks: true, isAside: true })
+		.data;
 }
 
 /** A sync that the writer asked for, which retries failed photos too. It shows a spinner. */

@@ -24,9 +24,11 @@ export function followChanges(queries: QueryClient, changes: Changes): Cancel {
 			void queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
 		REREAD_EVERY_MS,
 	);
-	const unsubscribe = changes.subscribe(() => {
+	const unsubscribe = changes.subscribe((source) => {
 		void queries.invalidateQueries({ refetchType: 'none' });
 		reread();
+		// The writer is waiting to see their own.
+		if (source === 'edit') reread.flush();
 	});
 	return () => {
 		unsubscribe();

@@ -75,7 +75,7 @@ export function ConversionNotice({ journalId, className }: Props): ReactNode {
 		// A run shows its own progress, and counting what is unsynced costs more with each batch.
 		async (account, previous) =>
 			(isRunning && previous) || getConversionStatus(account, journalId),
-		{ keepsPrevious: true, outlastsLocks: true },
+		{ keepsPrevious: true, outlastsLocks: true, isAside: true },
 	);
 	if (!status) return null;
 	return (

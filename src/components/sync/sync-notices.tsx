@@ -22,7 +22,7 @@ export function SyncNotices(): ReactNode {
 	const { progress } = useSyncStatus();
 	const { lastError } = useSyncOutcome();
 	const conflicts = useSyncSummary()?.conflicts ?? 0;
-	const notices = useAccountQuery(['notices'], listNotices).data ?? [];
+	const notices = useAccountQuery(['notices'], listNotices, { isAside: true }).data ?? [];
 	const dismiss = useMutation({ mutationFn: (id: number) => dismissNotice(account, id) });
 	const sync = useSyncNow();
 	const review = useConflictReview();

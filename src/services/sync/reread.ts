@@ -8,6 +8,7 @@ import { reviveJournalsInUse } from './tombstones';
 
 /** No pull repeats a record that was set aside, and this release may be one that can read it. */
 export async function rereadSetAside(context: Context): Promise<void> {
+	if ((await context.database.read((queries) => queries.$count(unreadableRecords))) === 0) return;
 	const hasReadAny = await context.database.write(async (queries) => {
 		const rows = await queries.select().from(unreadableRecords);
 		const { valid } = await screenRecords(
