@@ -2,6 +2,7 @@ import journal from './meta/_journal.json';
 import m0000 from './0000_tables.sql';
 import m0001 from './0001_triggers.sql';
 import m0002 from './0002_lean_search_index.sql';
+import m0003 from './0003_small_rewrites.sql';
 
 export default {
 	journal,
@@ -9,5 +10,6 @@ export default {
 		m0000,
 		m0001,
 		m0002,
+		m0003,
 	},
 };

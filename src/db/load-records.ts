@@ -50,7 +50,12 @@ function loaderFor(queries: Queries, { where, orderBy = [], limit = NO_LIMIT }: 
 			history: row.history,
 			deletedAt: row.deletedAt,
 			data: row.data,
-			unsynced: row.copies && { isSent: row.isSent, rejection: row.rejection, ...row.copies },
+			unsynced: row.copies && {
+				isSent: row.isSent,
+				rejection: row.rejection,
+				...row.copies,
+				base: row.copies.base && { data: row.data, ...row.copies.base },
+			},
 		})) as AnyRecord[];
 }
 

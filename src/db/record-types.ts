@@ -49,6 +49,11 @@ export interface Unsynced<Kind extends RecordKind> {
 	readonly rejection: string | null;
 }
 
+/** The copies as they are stored. A base that has its record's data, as after encrypting, leaves it out. */
+export interface StoredCopies extends Omit<Unsynced<RecordKind>, 'base' | 'isSent' | 'rejection'> {
+	readonly base: Partial<Revision<RecordKind>> | null;
+}
+
 export interface LocalRecord<Kind extends RecordKind> extends Versioned<Kind> {
 	readonly unsynced: Unsynced<Kind> | null;
 }

@@ -1,8 +1,8 @@
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
 import type { Queries } from './database';
-import { searchKeys, searchProgress } from './schema';
+import { searchKeys, searchProgress, staleKeys } from './schema';
 import { builtOnce, bulkInsert, placeholders } from './statements';
 
 /** The index holds entries in order of their date's minute, and then of their last write. */
@@ -58,13 +58,13 @@ export async function eraseStale(queries: Queries): Promise<boolean> {
 	const [stale] = await queries
 		.select()
 		.from(searchKeys)
-		.where(sql`is_stale`)
-		.limit(1);
+		.where(inArray(searchKeys.sequence, queries.select().from(staleKeys).limit(1)));
 	if (!stale) return false;
 	await queries.run(
 		sql`insert into search_index (search_index, rowid, keys) values ('delete', ${rowidOf(stale)}, ${stale.keys})`,
 	);
 	await queries.delete(searchKeys).where(eq(searchKeys.sequence, stale.sequence));
+	await queries.delete(staleKeys).where(eq(staleKeys.sequence, stale.sequence));
 	return true;
 }
 
@@ -73,6 +73,7 @@ export function emptyIndex(queries: Queries): Promise<void> {
 	return queries.transaction(async (transaction) => {
 		await transaction.run(sql`insert into search_index (search_index) values ('delete-all')`);
 		await transaction.delete(searchKeys);
+		await transaction.delete(staleKeys);
 		await transaction.delete(searchProgress);
 	});
 }

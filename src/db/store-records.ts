@@ -50,7 +50,8 @@ function stageOf({ kind, deletedAt }: AnyRecord): number {
 function outboxRows(record: AnyRecord): (typeof outbox.$inferInsert)[] {
 	const state = isWaiting(record) ? 'waiting' : syncStateOf(record);
 	if (!record.unsynced || state === 'synced') return [];
-	const { isSent, rejection, ...copies } = record.unsynced;
+	const { isSent, rejection, base, ...others } = record.unsynced;
+	const copies = { base: base?.data === record.data ? omit(base, ['data']) : base, ...others };
 	return [{ id: record.id, stage: stageOf(record), state, isSent, rejection, copies }];
 }
 

@@ -1,7 +1,6 @@
-import type { RecordKind } from '@clasp/contract';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Unsynced } from '../record-types';
+import type { StoredCopies } from '../record-types';
 
 /** A row for each record that is pending or in conflict. */
 export const outbox = sqliteTable(
@@ -15,9 +14,7 @@ export const outbox = sqliteTable(
 		state: text('state', { enum: ['pending', 'waiting', 'conflict'] }).notNull(),
 		isSent: integer('is_sent', { mode: 'boolean' }).notNull(),
 		rejection: text('rejection'),
-		copies: text('copies', { mode: 'json' })
-			.$type<Omit<Unsynced<RecordKind>, 'isSent' | 'rejection'>>()
-			.notNull(),
+		copies: text('copies', { mode: 'json' }).$type<StoredCopies>().notNull(),
 	},
 	(table) => [index('outbox_in_order').on(table.state, table.stage, table.position)],
 );

@@ -12,8 +12,8 @@ import { takeBytes } from '../take-bytes';
 import { isPushable, pushableKeys } from './pushable';
 import { toWire } from './wire';
 
-/** With the one record that passes it, this still stays under the server's limit for a push. */
-const BATCH_BYTES = LIMITS.pageBytes / 4;
+/** Encoding and sending so much is one short task. The record that passes it still fits a push. */
+const BATCH_BYTES = LIMITS.pageBytes / 16;
 /** Nothing travels while the first batch is read. Of later ones, three are in memory at once. */
 const BATCH_RECORDS = { first: 200, later: 1000 };
 
