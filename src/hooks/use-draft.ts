@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useCallback, useEffect } from 'react';
 
 import type { OpenDraft } from '@/services/entries/drafts';
 import type { EntryAddress } from '@/services/entries/read-entry';
@@ -25,5 +25,14 @@ export function useDraft({ journalId, entryId }: EntryAddress): Loadable<OpenDra
 		}
 		return { ...draft, close };
 	}, [drafts, precedence, journalId, entryId, showToast]);
-	return useOpened(open);
+	const opened = useOpened(open);
+
+	// Closing would save too, but only after the list behind has read the entry as it was.
+	const navigation = useNavigation();
+	const flush = opened.data?.flush;
+	useEffect(
+		() => navigation.addListener('beforeRemove', () => void flush?.()),
+		[navigation, flush],
+	);
+	return opened;
 }

@@ -33,7 +33,7 @@ async function readAround(
 	place: number,
 ): Promise<Listing> {
 	const above = known.slice(0, Math.max(0, place - BEHIND));
-	const limit = Math.min(place, BEHIND) + (known.length === 0 ? LEAST_AHEAD : AHEAD);
+	const limit = Math.min(place, BEHIND) + (place === 0 ? LEAST_AHEAD : AHEAD);
 	const page = await listEntries(account, journalId, { after: above.at(-1), limit });
 	// A new date can have moved an entry from above into this page.
 	const ids = new Set(page.entries.map((entry) => entry.id));

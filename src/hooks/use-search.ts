@@ -14,6 +14,9 @@ import { useLockings } from './use-locks';
 /** A slow search shows what it has after this long, and then adds to that now and then. */
 const PATIENCE_MS = { first: 30, later: 300 };
 
+/** About what a phone shows. The rest of the first page follows once these are drawn. */
+const FIRST_HITS = 6;
+
 interface Search {
 	/** Those of the last request, until this one's arrive. */
 	readonly hits: readonly Hit[];
@@ -44,7 +47,7 @@ function useRehearsal(): void {
 	useEffect(() => {
 		account.precedence
 			.giveWay()
-			.then(() => findEntries(account, { query: '' }, { limit: 5, patience: 0 }))
+			.then(() => findEntries(account, { query: '' }, { limit: FIRST_HITS, patience: 0 }))
 			.catch(noop);
 	}, [account]);
 }
@@ -65,8 +68,9 @@ export function useSearch(request: SearchRequest): Search {
 		useInfiniteQuery({
 			queryKey: ['search', useLockings(), request, attempt],
 			queryFn({ client, queryKey, pageParam: after, signal }) {
+				const limit = after ? HITS_A_PAGE : FIRST_HITS;
 				const search = (patience?: number): Promise<HitPage> =>
-					findEntries(account, request, { after, signal, patience });
+					findEntries(account, request, { after, limit, signal, patience });
 				const shown = client.getQueryData<InfiniteData<HitPage>>(queryKey);
 				if (!shown) return account.precedence.claim(search(PATIENCE_MS.first));
 				// A page that is read again is read in full, or the list would shrink.

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +14,9 @@ import { describeError } from '@/services/errors';
 import { whilePresent } from '@/services/locks/relock';
 
 import { LockoutCountdown } from './lockout-countdown';
+
+/** How long after a key the writer may still be about to unlock. */
+const EXPECTING_MS = 2000;
 
 interface Props {
 	readonly journalId: string;
@@ -33,6 +37,12 @@ export function SecretPrompt({ journalId, label, open }: Props): ReactNode {
 	useOnAbsence(() => setSecret(''));
 	const canTry = secret !== '' && lockout === 0;
 
+	function type(text: string): void {
+		setSecret(text);
+		// A long job needs a moment to stop, and unlocking would wait for that.
+		void account.precedence.claim(delay(EXPECTING_MS));
+	}
+
 	return (
 		<View className="w-full gap-4">
 			<SecretField
@@ -42,7 +52,7 @@ export function SecretPrompt({ journalId, label, open }: Props): ReactNode {
 				enterKeyHint="go"
 				blurOnSubmit={false}
 				value={secret}
-				onChangeText={setSecret}
+				onChangeText={type}
 				onSubmitEditing={() => canTry && !isPending && mutate()}
 				error={error && lockout === 0 ? describeError(error) : undefined}
 			/>
