@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React captures a stack for every element, which is slow at the 100 frames that Jest asks for.
+Error.stackTraceLimit = 15;
+
 jest.mock('react-native-keyboard-controller', () =>
 	require('react-native-keyboard-controller/jest'),
 );
