@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { Images } from 'react-native-nitro-image';
 
 import { createPorts } from '@/platform';
 import { parseServerUrl } from '@/platform/phone/server-url';
@@ -74,6 +75,15 @@ test('no bitmap outlives a picture that may be transparent', async () => {
 });
 
 if (isAndroid) {
+	test('Android 7, which can’t draw on white, still takes a PNG', async () => {
+		jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(25).mockReturnValueOnce(25);
+		const load = jest.spyOn(Images, 'loadFromFileAsync');
+		picker.chosen = [['drawing.png', await drawQuarters(90, 120).png().toBuffer()]];
+		const [file] = await ports.images.pick('library', 1);
+		expect(await preparePhoto(file)).toMatchObject({ width: 90, height: 120 });
+		expect(load).not.toHaveBeenCalled();
+	});
+
 	test('a file that the disk took only part of is not written', async () => {
 		disk.freeBytes = 2;
 		await expect(ports.files.write('album', 'one', new Uint8Array(3))).rejects.toThrow(

@@ -13,6 +13,9 @@ import type { JpegRecipe, Rendering, RenderPlan } from '@/ports/images';
 import { fitWithin } from '../common/fit-within';
 import { jpegOnWhite } from './jpeg-on-white';
 
+/** The library that draws on white uses calls that came with this version. */
+const ANDROID_8 = 26;
+
 function finish(context: ImageManipulatorContext): Promise<ImageRef> {
 	return context.renderAsync().finally(() => context.release());
 }
@@ -27,7 +30,7 @@ function shrink(image: ImageRef, longestEdge: number): Promise<ImageRef> {
 
 /** Android's JPEG encoder turns transparency black, and the manipulator can't draw a background. */
 async function encode(image: ImageRef, quality: number, { isOpaque }: RenderPlan): Promise<Bytes> {
-	const needsWhite = Platform.OS === 'android' && !isOpaque;
+	const needsWhite = Platform.OS === 'android' && Platform.Version >= ANDROID_8 && !isOpaque;
 	const format = needsWhite ? SaveFormat.PNG : SaveFormat.JPEG;
 	const { uri } = await image.saveAsync({ format, compress: quality });
 	const file = new File(uri);

@@ -3,7 +3,7 @@ import './native/networking';
 import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import app from '../../../app.json';
 import { disk, documentsPath, FileSystem } from './native/file-system';
@@ -44,6 +44,7 @@ for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
 
 const constants = NativeModules.PlatformConstants.getConstants();
 NativeModules.PlatformConstants.getConstants = () => ({ ...constants, Model: 'Pixel 9' });
+if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
 
 jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
 jest.mock('react-native-nitro-image', () => require('./native/nitro-image'));

@@ -11,8 +11,6 @@ function image(pixels) {
 		width,
 		height,
 		dispose: release,
-		resizeAsync: async (width, height) =>
-			image(await draw(open(pixels).resize({ width, height, fit: 'fill' }))),
 		async renderIntoAsync(other, left, top, width, height) {
 			const input = await open(other.pixels).resize(width, height).png().toBuffer();
 			return image(await draw(open(pixels).composite([{ input, left, top }])));
@@ -26,6 +24,9 @@ function image(pixels) {
 
 export const Images = {
 	loadFromFileAsync: async (uri) => image(await draw(sharp(fileURLToPath(uri)))),
-	loadFromRawPixelData: ({ buffer, width, height, pixelFormat }) =>
-		image({ data: Buffer.from(buffer), info: { width, height, channels: pixelFormat.length } }),
+	async createBlankImageAsync(width, height, hasAlpha, { r, g, b }) {
+		const background = { r: 255 * r, g: 255 * g, b: 255 * b };
+		const create = { width, height, channels: hasAlpha ? 4 : 3, background };
+		return image(await draw(sharp({ create })));
+	},
 };
