@@ -10,6 +10,7 @@ import { EVERY_CORE, REPOSITORY, runExpo, WEB_MAPS } from './expo';
 
 const WEB_ROOT = join(REPOSITORY, 'dist/web');
 const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm|webmanifest)$/;
+const MAP_LINK = /^\/\/# sourceMappingURL=.*\n/m;
 /** One step below the best, which takes over twice as long to save about 2%. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
@@ -53,7 +54,11 @@ async function filesLike(pattern: RegExp): Promise<string[]> {
 async function setMapsAside(): Promise<void> {
 	await rm(WEB_MAPS, { recursive: true, force: true });
 	await mkdir(WEB_MAPS);
-	for (const map of await filesLike(/\.map$/)) await rename(map, join(WEB_MAPS, basename(map)));
+	for (const map of await filesLike(/\.map$/)) {
+		await rename(map, join(WEB_MAPS, basename(map)));
+		const bundle = map.slice(0, -'.map'.length);
+		await writeFile(bundle, (await readFile(bundle, 'utf8')).replace(MAP_LINK, ''));
+	}
 }
 
 await runExpo([

@@ -6,7 +6,8 @@ module.exports = async ({ code, map, reserved }) => {
 	const small = await minify(code, {
 		module: false,
 		mangle: { reserved },
-		format: { asciiOnly: true },
+		// These are the libraries' licence notices.
+		format: { asciiOnly: true, comments: 'some' },
 		sourceMap: true,
 		inlineSourcesContent: false,
 	});
