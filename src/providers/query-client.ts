@@ -27,7 +27,7 @@ export function followChanges(queries: QueryClient, changes: Changes): Cancel {
 	const unsubscribe = changes.subscribe((source) => {
 		void queries.invalidateQueries({ refetchType: 'none' });
 		reread();
-		// The writer is waiting to see their own.
+		// The writer may be waiting to see an edit, and edits come far less often than a pull's pages.
 		if (source === 'edit') reread.flush();
 	});
 	return () => {
