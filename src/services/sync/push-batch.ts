@@ -13,9 +13,9 @@ import { isPushable, pushableKeys } from './pushable';
 import { toWire } from './wire';
 
 /** Encoding and sending so much is one short task. The record that passes it still fits a push. */
-const BATCH_BYTES = LIMITS.pageBytes / 16;
+const BATCH_BYTES = LIMITS.pageBytes / 8;
 /** Nothing travels while the first batch is read. Of later ones, three are in memory at once. */
-const BATCH_RECORDS = { first: 200, later: 1000 };
+const BATCH_RECORDS = { first: 200, later: 750 };
 
 export interface OutboxPlace {
 	readonly stage: number;
