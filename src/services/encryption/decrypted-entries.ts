@@ -28,6 +28,8 @@ interface Memory {
 
 const NEWEST: Dated = { entryTime: Number.MAX_SAFE_INTEGER, id: '' };
 const DECRYPTED_AT_ONCE = 200;
+/** A search that begins meanwhile has to wait for these. */
+const AHEAD_AT_ONCE = 80;
 const RECALLED_AT_ONCE = 2000;
 
 /** Held by the pass, so that locking lets go of the text with the keys. */
@@ -131,7 +133,7 @@ export async function decryptAhead(
 			if (signal.aborted) return;
 			const { reached, olderThan } = await decryptedEntries(context, pass);
 			if (!reached || !isUnlocked(context, pass)) break;
-			await olderThan(reached, DECRYPTED_AT_ONCE);
+			await olderThan(reached, AHEAD_AT_ONCE);
 			onMore();
 		}
 	}
