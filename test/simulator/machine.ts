@@ -77,6 +77,13 @@ export class Machine {
 		return this.outbox.all(state) as string[];
 	}
 
+	hasUploadToRetry() {
+		const tried = this.sqlite.prepare(
+			`select 1 from blobs where state = 'pending' and tries > 0`,
+		);
+		return tried.get() !== undefined;
+	}
+
 	/** A record marked as sent may never have arrived, so only the server's answer counts. */
 	hasWritingBesides(accepted: readonly { id: string }[]) {
 		const rows = this.sqlite.prepare('select id, is_sent as isSent from outbox').all();

@@ -13,6 +13,7 @@ import type { Tab } from './tab';
 import type { World } from './world';
 
 const MOST_ROUNDS = 20;
+const LONGEST_BACKOFF_MS = 600_000;
 
 /** Every device starts with the same journal and entry, so that writers soon collide. */
 async function begin(world: World) {
@@ -60,10 +61,16 @@ async function play(world: World) {
 /** Resolves to whether the device had nothing of its own left to tell the server. */
 async function catchUp(world: World, machine: Tab['machine']) {
 	let hasPushed = false;
-	await world.sync(machine, ({ name }) => {
+	function notePush({ name }) {
 		hasPushed ||= name === 'push' || name === 'upload';
 		return false;
-	});
+	}
+	await world.sync(machine, notePush);
+	// An upload that failed is tried again only once time has passed.
+	if (machine.hasUploadToRetry()) {
+		machine.hardware.clock.advance(LONGEST_BACKOFF_MS);
+		await world.carry(machine, notePush);
+	}
 	const [tab] = machine.tabs;
 	if ((await unlockAll(tab)) || (await vouchForAll(tab))) return false;
 	const conflicts = machine.unsynced('conflict').length;
