@@ -1,6 +1,7 @@
 import { UnreadableEntryError } from '@/services/entries/read-entry';
 import { NotFoundError } from '@/services/errors';
 import { JournalLockedError } from '@/services/locks/gate';
+import { BACKOFF_MS } from '@/services/photos/upload-queue';
 
 import { check } from './checks';
 import { handOver } from './hand-over';
@@ -13,7 +14,6 @@ import type { Tab } from './tab';
 import type { World } from './world';
 
 const MOST_ROUNDS = 20;
-const LONGEST_BACKOFF_MS = 600_000;
 
 /** Every device starts with the same journal and entry, so that writers soon collide. */
 async function begin(world: World) {
@@ -68,7 +68,7 @@ async function catchUp(world: World, machine: Tab['machine']) {
 	await world.sync(machine, notePush);
 	// An upload that failed is tried again only once time has passed.
 	if (machine.hasUploadToRetry()) {
-		machine.hardware.clock.advance(LONGEST_BACKOFF_MS);
+		machine.hardware.clock.advance(Math.max(...BACKOFF_MS));
 		await world.carry(machine, notePush);
 	}
 	const [tab] = machine.tabs;

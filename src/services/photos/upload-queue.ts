@@ -12,7 +12,7 @@ import { currentKeyId, keysOf } from './blob-keys';
 import { findHeld, type HeldBlob, IS_SHOWN, IS_UNSENT, readHeld, updateHeld } from './held-blobs';
 import { isKeyShared } from './stale';
 
-const BACKOFF_MS = [5000, 30_000, 120_000, 600_000];
+export const BACKOFF_MS = [5000, 30_000, 120_000, 600_000];
 
 /** Refusals that the next sync or sign-in clears up, and that say nothing about the photo. */
 const PASSING = ['key_mismatch', 'journal_missing', 'unauthorized'];
