@@ -14,7 +14,7 @@ import { useLockings } from './use-locks';
 /** A slow search shows what it has after this long, and then adds to that now and then. */
 const PATIENCE_MS = { first: 30, later: 300 };
 
-/** About what a phone shows. The rest of the first page follows once these are drawn. */
+/** About what a phone shows. A whole page follows once these are drawn. */
 const FIRST_HITS = 6;
 
 interface Search {
